@@ -1,0 +1,59 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const backendPort = Number(process.env.E2E_PORT ?? 18080);
+const previewPort = backendPort + 1;
+const apiUrl = `http://127.0.0.1:${backendPort}`;
+const previewUrl = `http://127.0.0.1:${previewPort}`;
+const reuseExistingServer = process.env.E2E_REUSE === '1';
+const SERVER_START_TIMEOUT_MS = 10 * 60_000;
+
+process.env.E2E_API_URL = apiUrl;
+
+export default defineConfig({
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  retries: 0,
+  reporter: 'list',
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  use: {
+    baseURL: previewUrl,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: [
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-quic',
+        '--disable-sync',
+        '--no-first-run',
+      ],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: 'e2e/screenshots/**' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.spec.ts' },
+  ],
+  webServer: [
+    {
+      name: 'backend',
+      command: `go -C backend run ./dev -ephemeral -listen 127.0.0.1:${backendPort}`,
+      url: `${apiUrl}/readyz`,
+      reuseExistingServer,
+      timeout: SERVER_START_TIMEOUT_MS,
+      // `go run` exits at once on SIGTERM. On SIGINT it waits until the backend drops its database.
+      gracefulShutdown: { signal: 'SIGINT', timeout: 30_000 },
+    },
+    {
+      name: 'preview',
+      command: `npm run preview:build && npm run preview:serve -- --port ${previewPort} --api-url ${apiUrl}`,
+      url: previewUrl,
+      reuseExistingServer,
+      timeout: SERVER_START_TIMEOUT_MS,
+    },
+  ],
+});
