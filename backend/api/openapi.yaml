@@ -193,7 +193,9 @@ paths:
       operationId: previewInvite
       tags: [server]
       summary: Preview the server of an invite
-      description: An unknown code gives `invite_not_found`; an expired or exhausted one gives `invite_expired`.
+      description: |
+        An unknown code gives `invite_not_found`. An expired or exhausted one gives `invite_expired`,
+        except to a member of the server.
       responses:
         '200':
           description: The preview.

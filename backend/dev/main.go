@@ -1,0 +1,129 @@
+// Command dev runs the backend for development: it creates, migrates and seeds a database on the
+// local PostgreSQL, and receives email itself.
+package main
+
+import (
+	"context"
+	"errors"
+	"flag"
+	"fmt"
+	"log/slog"
+	"maps"
+	"net"
+	"net/http"
+	"os"
+	"os/signal"
+	"strings"
+	"syscall"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/jonboulle/clockwork"
+
+	"fivestack/backend/dev/mailbox"
+	"fivestack/backend/dev/sandbox"
+	"fivestack/backend/dev/seed"
+	"fivestack/backend/internal/app"
+	"fivestack/backend/internal/config"
+	"fivestack/backend/internal/database"
+)
+
+const raisedRate = "10000/1h"
+
+func main() {
+	address := flag.String("listen", "127.0.0.1:8080", "address of the API")
+	isEphemeral := flag.Bool("ephemeral", false, "use a new database and Redis key prefix, and drop them on exit")
+	flag.Parse()
+
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runBackend(ctx, *address, *isEphemeral)
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runBackend(ctx context.Context, address string, isEphemeral bool) (err error) {
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return fmt.Errorf("-listen: %w", err)
+	}
+	defer listener.Close()
+
+	name := "fivestack_dev"
+	if isEphemeral {
+		name = sandbox.GenerateName("ephemeral")
+	}
+	storage, err := sandbox.Open(ctx, name, "template0")
+	if err != nil {
+		return err
+	}
+	if isEphemeral {
+		defer func() { err = errors.Join(err, storage.Drop(context.WithoutCancel(ctx))) }()
+	}
+	if err := prepareDatabase(ctx, storage.DatabaseURL); err != nil {
+		return err
+	}
+
+	inbox, err := mailbox.Start(func(email mailbox.Email) {
+		fmt.Printf("Sign-in code for %s: %s\n", email.To, email.Code)
+	})
+	if err != nil {
+		return err
+	}
+	defer inbox.Close()
+
+	baseURL := "http://" + listener.Addr().String()
+	settings, err := loadSettings(storage.GetEnvironment(baseURL, inbox.Port), isEphemeral)
+	if err != nil {
+		return err
+	}
+	metricsListener, err := net.Listen("tcp", settings.MetricsAddress)
+	if err != nil {
+		return fmt.Errorf("METRICS_ADDRESS: %w", err)
+	}
+	defer metricsListener.Close()
+
+	fmt.Printf("Backend:       %s\nSign-in codes: %s/dev/mail\nTest logins:   %s\n",
+		baseURL, baseURL, strings.Join(seed.ListEmails(), ", "))
+	return app.Run(ctx, app.Options{
+		Config:          settings,
+		Clock:           clockwork.NewRealClock(),
+		Logger:          slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
+		Listener:        listener,
+		MetricsListener: metricsListener,
+		Middlewares:     []func(http.Handler) http.Handler{allowLoopbackOrigins, newMailRoutes(inbox)},
+	})
+}
+
+func prepareDatabase(ctx context.Context, databaseURL string) error {
+	db, err := database.Open(ctx, databaseURL)
+	if err != nil {
+		return err
+	}
+	defer db.Pool.Close()
+	if err := db.Migrate(); err != nil {
+		return err
+	}
+	return seed.Apply(ctx, db, time.Now())
+}
+
+// loadSettings adds the development defaults to environment. The process environment overrides
+// every setting except the two that select the sandbox.
+func loadSettings(environment map[string]string, isEphemeral bool) (config.Config, error) {
+	environment["METRICS_ADDRESS"] = "127.0.0.1:0"
+	environment["LOG_LEVEL"] = "warn"
+	environment["RATE_LIMIT_CODE_PER_EMAIL"] = raisedRate
+	if isEphemeral {
+		environment["RATE_LIMIT_CODE_PER_IP"] = raisedRate
+		environment["RATE_LIMIT_VERIFY_PER_IP"] = raisedRate
+	}
+
+	overrides := env.ToMap(os.Environ())
+	maps.DeleteFunc(overrides, func(name, value string) bool {
+		return value == "" || name == "DATABASE_URL" || name == "REDIS_KEY_PREFIX"
+	})
+	maps.Copy(environment, overrides)
+	return config.Load(environment)
+}

@@ -1,0 +1,117 @@
+package app
+
+import (
+	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/audit"
+	"fivestack/backend/internal/auth"
+	"fivestack/backend/internal/event"
+	"fivestack/backend/internal/mail"
+	"fivestack/backend/internal/message"
+	"fivestack/backend/internal/permission"
+	"fivestack/backend/internal/ratelimit"
+	"fivestack/backend/internal/realtime"
+	"fivestack/backend/internal/server"
+	"fivestack/backend/internal/task"
+	"fivestack/backend/internal/user"
+)
+
+// The aliases give the embedded handlers distinct field names.
+type (
+	auditHandler   = audit.Handler
+	authHandler    = auth.Handler
+	messageHandler = message.Handler
+	serverHandler  = server.Handler
+	userHandler    = user.Handler
+)
+
+// handlers implements every route of the OpenAPI document.
+type handlers struct {
+	auditHandler
+	authHandler
+	messageHandler
+	serverHandler
+	userHandler
+}
+
+type features struct {
+	routes   api.StrictServerInterface
+	sessions *auth.Service
+	hub      *realtime.Hub
+	tasks    *task.Queue
+}
+
+// wireFeatures creates each feature's service and registers its routes, events and tasks.
+func (n *node) wireFeatures() (features, error) {
+	keyPrefix, rates := n.Config.RedisKeyPrefix, n.Config.RateLimits
+	events := event.NewBus(n.redis, keyPrefix, n.Logger)
+	tasks := task.NewQueue(n.redis, keyPrefix, n.Logger)
+	limits := ratelimit.NewStore(n.redis, keyPrefix, n.Clock)
+	permissions := permission.NewService(n.db)
+	mailer, err := mail.NewSender(n.Config.SMTP)
+	if err != nil {
+		return features{}, err
+	}
+	keys, err := auth.DeriveKeys(n.Config.TokenSecret)
+	if err != nil {
+		return features{}, err
+	}
+
+	var routes handlers
+	sessions := &auth.Service{
+		DB:               n.db,
+		Clock:            n.Clock,
+		Events:           events,
+		Tasks:            tasks,
+		Mailer:           mailer,
+		Keys:             keys,
+		CodeEmailLimiter: limits.NewLimiter("code-email", rates.CodePerEmail),
+		CodeIPLimiter:    limits.NewLimiter("code-ip", rates.CodePerIP),
+		VerifyIPLimiter:  limits.NewLimiter("verify-ip", rates.VerifyPerIP),
+		ConvertAccount:   user.ConvertAccount,
+	}
+	routes.authHandler.Service = sessions
+	sessions.RegisterTasks(tasks)
+
+	hub := realtime.NewHub(realtime.Options{
+		Settings: n.Config.Socket,
+		Spec:     n.spec,
+		Events:   events,
+		Sessions: sessions,
+		Topics:   permissions,
+		Logger:   n.Logger,
+		Metrics:  n.metrics,
+	})
+
+	routes.auditHandler.Service = &audit.Service{DB: n.db, Clock: n.Clock, Permissions: permissions}
+	routes.auditHandler.Service.RegisterTasks(tasks)
+
+	routes.userHandler.Service = &user.Service{
+		DB:          n.db,
+		Events:      events,
+		EditLimiter: limits.NewLimiter("account-edit", rates.AccountEdit),
+	}
+
+	routes.serverHandler.Service = &server.Service{
+		DB:                  n.db,
+		Clock:               n.Clock,
+		Events:              events,
+		Permissions:         permissions,
+		PublicURL:           n.Config.PublicURL,
+		CreateLimiter:       limits.NewLimiter("server-create", rates.ServerCreate),
+		InviteCreateLimiter: limits.NewLimiter("invite-create", rates.InviteCreate),
+		InviteLookupLimiter: limits.NewLimiter("invite-lookup", rates.InviteLookup),
+	}
+
+	routes.messageHandler.Service = &message.Service{
+		DB:            n.db,
+		Clock:         n.Clock,
+		Events:        events,
+		Permissions:   permissions,
+		SendLimiter:   limits.NewLimiter("message-send", rates.MessageSend),
+		EditLimiter:   limits.NewLimiter("message-edit", rates.MessageEdit),
+		TypingLimiter: limits.NewLimiter("typing", rates.Typing),
+	}
+	routes.messageHandler.RegisterEvents(hub)
+
+	return features{routes: routes, sessions: sessions, hub: hub, tasks: tasks}, nil
+}

@@ -1,0 +1,112 @@
+package app
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"io"
+	"net/http"
+	"strings"
+
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/getkin/kin-openapi/routers"
+	"github.com/go-chi/chi/v5"
+
+	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/auth"
+)
+
+// accountPath is the only authenticated path that a user without a username may call.
+const accountPath = "/me"
+
+// newRequestChecker returns a middleware that authenticates a routed request and validates it
+// against its operation in the OpenAPI document.
+func (n *node) newRequestChecker(sessions *auth.Service) func(http.Handler) http.Handler {
+	return func(next http.Handler) http.Handler {
+		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+			if err := bufferBody(w, r); err != nil {
+				n.writeError(w, r, err)
+				return
+			}
+			ctx, cancel := api.NewOperationContext(r.Context())
+			defer cancel()
+
+			route := n.getRoute(r)
+			ctx, err := authenticateRequest(ctx, sessions, route, r.Header.Get("Authorization"))
+			if err != nil {
+				n.writeError(w, r, err)
+				return
+			}
+			r = r.WithContext(ctx)
+			if err := validateRequest(r, route); err != nil {
+				n.writeError(w, r, err)
+				return
+			}
+			next.ServeHTTP(w, r)
+		})
+	}
+}
+
+func (n *node) getRoute(r *http.Request) *routers.Route {
+	path := getRoutePattern(r)
+	pathItem := n.spec.Paths.Value(path)
+	return &routers.Route{
+		Spec: n.spec, Path: path, PathItem: pathItem, Method: r.Method, Operation: pathItem.GetOperation(r.Method),
+	}
+}
+
+// bufferBody reads the body within the size limit and checks its text before anything decodes it.
+func bufferBody(w http.ResponseWriter, r *http.Request) error {
+	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, api.MaxPayloadBytes))
+	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		return api.NewLimitError(api.ErrorCodePayloadTooLarge, "request body exceeds %d bytes", api.MaxPayloadBytes)
+	}
+	if err != nil {
+		return api.NewError(api.ErrorCodeInvalidRequest, "request body is incomplete")
+	}
+	r.Body = io.NopCloser(bytes.NewReader(body))
+	return api.CheckJSONText(body)
+}
+
+// authenticateRequest adds the caller to ctx, unless the operation declares `security: []`.
+func authenticateRequest(
+	ctx context.Context, sessions *auth.Service, route *routers.Route, authorization string,
+) (context.Context, error) {
+	if security := route.Operation.Security; security != nil && len(*security) == 0 {
+		return ctx, nil
+	}
+	scheme, accessToken, _ := strings.Cut(authorization, " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		return nil, api.NewError(api.ErrorCodeUnauthorized, "Authorization header must be Bearer ACCESS_TOKEN")
+	}
+	caller, err := sessions.Authenticate(ctx, accessToken)
+	if err != nil {
+		return nil, err
+	}
+	if route.Path != accountPath {
+		if err := caller.RequireUsername(); err != nil {
+			return nil, err
+		}
+	}
+	return api.WithCaller(ctx, caller), nil
+}
+
+func validateRequest(r *http.Request, route *routers.Route) error {
+	if err := api.CheckText([]byte(r.URL.Path)); err != nil {
+		return err
+	}
+	pathParams := map[string]string{}
+	for _, name := range chi.RouteContext(r.Context()).URLParams.Keys {
+		pathParams[name] = chi.URLParam(r, name)
+	}
+	err := openapi3filter.ValidateRequest(r.Context(), &openapi3filter.RequestValidationInput{
+		Request:    r,
+		PathParams: pathParams,
+		Route:      route,
+		Options:    &openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
+	})
+	if err != nil {
+		return api.NewValidationError(err)
+	}
+	return nil
+}

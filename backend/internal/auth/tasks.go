@@ -1,0 +1,80 @@
+package auth
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/hibiken/asynq"
+
+	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/task"
+)
+
+const (
+	// PurgeTask is the type of the periodic task that deletes expired codes, sessions and tokens.
+	PurgeTask    = "auth:purge"
+	sendCodeTask = "auth:send-code"
+	// With asynq's backoff, the last retry starts within the lifetime of the code.
+	maxSendRetries = 4
+)
+
+type codeEmail struct {
+	To     string
+	Code   string
+	Locale api.Locale
+}
+
+// codeEmailTexts holds the subject and the body format of each locale.
+var codeEmailTexts = map[api.Locale]struct{ subject, body string }{
+	api.LocaleEn: {
+		subject: "Your Fivestack sign-in code",
+		body: "Your Fivestack code is:\n\n%s\n\nIt works once and expires in %.0f minutes.\n" +
+			"If you didn't ask for it, you can ignore this email.\n",
+	},
+	api.LocaleEs: {
+		subject: "Tu código para entrar en Fivestack",
+		body: "Tu código de Fivestack es:\n\n%s\n\nSirve una sola vez y caduca en %.0f minutos.\n" +
+			"Si no lo has pedido, puedes ignorar este correo.\n",
+	},
+}
+
+// RegisterTasks registers the package's tasks with queue.
+func (s *Service) RegisterTasks(queue *task.Queue) {
+	queue.Handle(sendCodeTask, s.sendCodeEmail)
+	queue.Schedule(PurgeTask, time.Hour, s.purgeExpired)
+}
+
+// enqueueCodeEmail encrypts the payload, so Redis holds no readable code in a queued or archived task.
+func (s *Service) enqueueCodeEmail(ctx context.Context, email codeEmail) error {
+	plaintext, err := json.Marshal(email)
+	if err != nil {
+		return fmt.Errorf("encode code email: %w", err)
+	}
+	payload := s.Keys.taskPayload.Seal(nil, nil, plaintext, nil)
+	return s.Tasks.Enqueue(ctx, sendCodeTask, payload, asynq.MaxRetry(maxSendRetries))
+}
+
+func (s *Service) sendCodeEmail(ctx context.Context, payload []byte) error {
+	plaintext, err := s.Keys.taskPayload.Open(nil, nil, payload, nil)
+	if err != nil {
+		return fmt.Errorf("decrypt code email: %w", err)
+	}
+	var email codeEmail
+	if err := json.Unmarshal(plaintext, &email); err != nil {
+		return fmt.Errorf("decode code email: %w", err)
+	}
+	texts := codeEmailTexts[email.Locale]
+	return s.Mailer.Send(ctx, email.To, texts.subject, fmt.Sprintf(texts.body, email.Code, codeLifetime.Minutes()))
+}
+
+func (s *Service) purgeExpired(ctx context.Context) error {
+	now := s.Clock.Now()
+	return errors.Join(
+		s.DB.DeleteExpiredSignInCodes(ctx, now),
+		s.DB.DeleteExpiredSessions(ctx, now),
+		s.DB.DeleteExpiredRefreshTokens(ctx, now),
+	)
+}

@@ -1,0 +1,103 @@
+// Package config reads the backend's settings from environment variables.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/netip"
+	"net/url"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minTokenSecretLength = 32
+
+// Config holds every setting of the serve command. docs/backend.md describes each one.
+type Config struct {
+	Database       Database
+	RedisURL       string         `env:"REDIS_URL,notEmpty"`
+	RedisKeyPrefix string         `env:"REDIS_KEY_PREFIX" envDefault:"fivestack:"`
+	PublicURL      url.URL        `env:"PUBLIC_URL,notEmpty"`
+	TokenSecret    string         `env:"TOKEN_SECRET,notEmpty"`
+	ListenAddress  string         `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	MetricsAddress string         `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9090"`
+	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+	LogLevel       slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
+	SMTP           SMTP           `envPrefix:"SMTP_"`
+	Socket         Socket         `envPrefix:"SOCKET_"`
+	RateLimits     RateLimits     `envPrefix:"RATE_LIMIT_"`
+	AppLinks       AppLinks
+}
+
+// Database holds the only setting of the migrate command.
+type Database struct {
+	URL string `env:"DATABASE_URL,notEmpty"`
+}
+
+// SMTP describes the relay that delivers email.
+type SMTP struct {
+	Host     string `env:"HOST,notEmpty"`
+	Port     int    `env:"PORT" envDefault:"587"`
+	Security string `env:"SECURITY" envDefault:"starttls"`
+	Username string `env:"USERNAME"`
+	Password string `env:"PASSWORD"`
+	From     string `env:"FROM,notEmpty"`
+}
+
+// Socket holds the timeouts of a realtime connection.
+type Socket struct {
+	PingInterval   time.Duration `env:"PING_INTERVAL" envDefault:"25s"`
+	PingTimeout    time.Duration `env:"PING_TIMEOUT" envDefault:"20s"`
+	ConnectTimeout time.Duration `env:"CONNECT_TIMEOUT" envDefault:"10s"`
+}
+
+// RateLimits holds one rate per limited action. A rate applies per user unless its name differs.
+type RateLimits struct {
+	CodePerEmail Rate `env:"CODE_PER_EMAIL" envDefault:"5/1h"`
+	CodePerIP    Rate `env:"CODE_PER_IP" envDefault:"30/1h"`
+	VerifyPerIP  Rate `env:"VERIFY_PER_IP" envDefault:"100/1h"`
+	AccountEdit  Rate `env:"ACCOUNT_EDIT" envDefault:"20/1m"`
+	ServerCreate Rate `env:"SERVER_CREATE" envDefault:"10/1h"`
+	InviteCreate Rate `env:"INVITE_CREATE" envDefault:"20/1m"`
+	InviteLookup Rate `env:"INVITE_LOOKUP" envDefault:"30/1m"`
+	MessageSend  Rate `env:"MESSAGE_SEND" envDefault:"10/5s"`
+	MessageEdit  Rate `env:"MESSAGE_EDIT" envDefault:"10/5s"`
+	Typing       Rate `env:"TYPING" envDefault:"5/5s"`
+}
+
+// AppLinks identifies the signed app builds that may open this backend's links.
+type AppLinks struct {
+	AndroidFingerprints []string `env:"ANDROID_CERTIFICATE_FINGERPRINTS"`
+	AppleTeamID         string   `env:"APPLE_TEAM_ID"`
+}
+
+// Load parses environment. Its error names every missing setting.
+func Load(environment map[string]string) (Config, error) {
+	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	return settings, settings.validate()
+}
+
+// LoadDatabase parses only the database setting of environment.
+func LoadDatabase(environment map[string]string) (Database, error) {
+	return env.ParseAsWithOptions[Database](env.Options{Environment: environment})
+}
+
+func (c Config) validate() error {
+	var errs []error
+	if len(c.TokenSecret) < minTokenSecretLength {
+		errs = append(errs, fmt.Errorf("TOKEN_SECRET must have at least %d bytes", minTokenSecretLength))
+	}
+	if scheme := c.PublicURL.Scheme; (scheme != "http" && scheme != "https") || c.PublicURL.Host == "" {
+		errs = append(errs, errors.New("PUBLIC_URL must be an absolute http or https URL"))
+	}
+	if min(c.Socket.PingInterval, c.Socket.PingTimeout, c.Socket.ConnectTimeout) <= 0 {
+		errs = append(errs, errors.New(
+			"SOCKET_PING_INTERVAL, SOCKET_PING_TIMEOUT and SOCKET_CONNECT_TIMEOUT must be positive"))
+	}
+	return errors.Join(errs...)
+}

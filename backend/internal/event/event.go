@@ -1,0 +1,48 @@
+// Package event carries realtime events and access changes to every node through one Redis
+// pub/sub channel, so all nodes see them in the same order.
+package event
+
+import (
+	"encoding/json"
+
+	"github.com/google/uuid"
+)
+
+// Name is a property of the BackendEvents schema.
+type Name string
+
+// The events that the backend emits.
+const (
+	MessageNew    Name = "message:new"
+	MessageEdit   Name = "message:edit"
+	MessageDelete Name = "message:delete"
+	Typing        Name = "typing"
+	ServerJoin    Name = "server:join"
+	MemberJoin    Name = "member:join"
+)
+
+// Topic addresses a set of connections.
+type Topic struct {
+	Scope string    `json:"scope"`
+	ID    uuid.UUID `json:"id"`
+}
+
+// SessionTopic addresses the connections of one signed-in device.
+func SessionTopic(sessionID uuid.UUID) Topic { return Topic{"session", sessionID} }
+
+// UserTopic addresses the connections of all of a user's devices.
+func UserTopic(userID uuid.UUID) Topic { return Topic{"user", userID} }
+
+// ServerTopic addresses the connections of a server's members.
+func ServerTopic(serverID uuid.UUID) Topic { return Topic{"server", serverID} }
+
+// ChannelTopic addresses the connections of the users who can view a channel.
+func ChannelTopic(channelID uuid.UUID) Topic { return Topic{"channel", channelID} }
+
+// Envelope is one pub/sub message: an access change or an event.
+type Envelope struct {
+	Topic          Topic `json:"topic"`
+	IsAccessChange bool  `json:"isAccessChange,omitempty"`
+	// Arguments is the JSON array [name, payload] of an event.
+	Arguments json.RawMessage `json:"arguments,omitempty"`
+}

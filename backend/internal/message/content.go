@@ -1,0 +1,36 @@
+package message
+
+import (
+	"strings"
+	"unicode/utf8"
+
+	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/database"
+)
+
+func normalizeContent(input string) (string, error) {
+	// Only white space is trimmed: some emoji, such as subdivision flags, end in a format character.
+	content := strings.TrimSpace(strings.ReplaceAll(input, "\r\n", "\n"))
+	if api.TrimInvisible(content) == "" {
+		return "", api.NewError(api.ErrorCodeMessageEmpty, "content has no visible character")
+	}
+	if utf8.RuneCountInString(content) > api.MaxMessageLength {
+		return "", api.NewLimitError(api.ErrorCodeMessageTooLong, "content exceeds %d code points", api.MaxMessageLength)
+	}
+	return content, nil
+}
+
+func convertMessage(stored database.Message, authorUsername string) api.Message {
+	return api.Message{
+		ID:        stored.ID,
+		ChannelID: stored.ChannelID,
+		Sequence:  stored.Sequence,
+		Revision:  stored.Revision,
+		ClientID:  stored.ClientID,
+		Author:    api.User{ID: stored.AuthorID, Username: authorUsername},
+		Content:   stored.Content,
+		CreatedAt: stored.CreatedAt,
+		EditedAt:  stored.EditedAt,
+		DeletedAt: stored.DeletedAt,
+	}
+}

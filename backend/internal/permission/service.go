@@ -1,0 +1,163 @@
+package permission
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"maps"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/database"
+	"fivestack/backend/internal/event"
+)
+
+// A server or a channel that the user cannot see is indistinguishable from a missing one.
+var (
+	errServerNotFound  = api.NewError(api.ErrorCodeNotFound, "server not found")
+	errChannelNotFound = api.NewError(api.ErrorCodeNotFound, "channel not found")
+)
+
+// Channel is a channel that a member can view.
+type Channel struct {
+	database.ChannelAccess
+	IsPrivate bool
+	// Permissions are the member's effective permissions in the channel.
+	Permissions Set
+}
+
+// Service loads the inputs of Compute from PostgreSQL.
+type Service struct {
+	db *database.DB
+}
+
+// NewService returns a Service.
+func NewService(db *database.DB) *Service {
+	return &Service{db: db}
+}
+
+// GetMember returns the roles of a member, or not_found for a non-member.
+func (s *Service) GetMember(ctx context.Context, userID, serverID uuid.UUID) (database.MemberAccess, error) {
+	member, err := s.db.GetMemberAccess(ctx, database.GetMemberAccessParams{ServerID: serverID, UserID: userID})
+	if database.IsNoRows(err) {
+		return member, errServerNotFound
+	}
+	if err != nil {
+		return member, fmt.Errorf("get member access: %w", err)
+	}
+	return member, nil
+}
+
+// RequireInServer fails unless the user is a member who has the permission name in the server.
+func (s *Service) RequireInServer(ctx context.Context, userID, serverID uuid.UUID, name api.Permission) error {
+	member, err := s.GetMember(ctx, userID, serverID)
+	if err != nil {
+		return err
+	}
+	return Compute(member, nil).Require(name)
+}
+
+// GetChannel returns a channel, or not_found when the user cannot view it.
+func (s *Service) GetChannel(ctx context.Context, userID, channelID uuid.UUID) (Channel, error) {
+	row, err := s.db.GetChannelAccess(ctx, database.GetChannelAccessParams{ChannelID: channelID, UserID: userID})
+	if database.IsNoRows(err) {
+		return Channel{}, errChannelNotFound
+	}
+	if err != nil {
+		return Channel{}, fmt.Errorf("get channel access: %w", err)
+	}
+	rules, err := decodeRules(row.ChannelAccess)
+	if err != nil {
+		return Channel{}, err
+	}
+	channel, isVisible := rules.evaluate(row.MemberAccess)
+	if !isVisible {
+		return Channel{}, errChannelNotFound
+	}
+	return channel, nil
+}
+
+// ListChannels returns the channels that member can view, in display order.
+func (s *Service) ListChannels(ctx context.Context, member database.MemberAccess) ([]Channel, error) {
+	rulesByServer, err := s.loadRules(ctx, []uuid.UUID{member.ServerID})
+	if err != nil {
+		return nil, err
+	}
+	var channels []Channel
+	for _, rules := range rulesByServer[member.ServerID] {
+		if channel, isVisible := rules.evaluate(member); isVisible {
+			channels = append(channels, channel)
+		}
+	}
+	return channels, nil
+}
+
+// ResolveTopics returns the server and channel topics of each user, in two queries.
+func (s *Service) ResolveTopics(ctx context.Context, userIDs []uuid.UUID) (map[uuid.UUID][]event.Topic, error) {
+	members, err := s.db.ListMemberAccess(ctx, userIDs)
+	if err != nil {
+		return nil, fmt.Errorf("list member access: %w", err)
+	}
+	serverIDs := map[uuid.UUID]struct{}{}
+	for _, member := range members {
+		serverIDs[member.ServerID] = struct{}{}
+	}
+	rulesByServer, err := s.loadRules(ctx, slices.Collect(maps.Keys(serverIDs)))
+	if err != nil {
+		return nil, err
+	}
+
+	topicsByUser := map[uuid.UUID][]event.Topic{}
+	for _, member := range members {
+		topics := append(topicsByUser[member.UserID], event.ServerTopic(member.ServerID))
+		for _, rules := range rulesByServer[member.ServerID] {
+			if channel, isVisible := rules.evaluate(member); isVisible {
+				topics = append(topics, event.ChannelTopic(channel.ID))
+			}
+		}
+		topicsByUser[member.UserID] = topics
+	}
+	return topicsByUser, nil
+}
+
+func (s *Service) loadRules(ctx context.Context, serverIDs []uuid.UUID) (map[uuid.UUID][]channelRules, error) {
+	rows, err := s.db.ListChannelAccess(ctx, serverIDs)
+	if err != nil {
+		return nil, fmt.Errorf("list channel access: %w", err)
+	}
+	rulesByServer := map[uuid.UUID][]channelRules{}
+	for _, row := range rows {
+		rules, err := decodeRules(row)
+		if err != nil {
+			return nil, err
+		}
+		rulesByServer[row.ServerID] = append(rulesByServer[row.ServerID], rules)
+	}
+	return rulesByServer, nil
+}
+
+// channelRules is a channel with its overrides decoded, ready to evaluate for many members.
+type channelRules struct {
+	row       database.ChannelAccess
+	overrides []Override
+	isPrivate bool
+}
+
+func decodeRules(row database.ChannelAccess) (channelRules, error) {
+	rules := channelRules{row: row}
+	if err := json.Unmarshal(row.Overrides, &rules.overrides); err != nil {
+		return rules, fmt.Errorf("decode overrides of channel %s: %w", row.ID, err)
+	}
+	rules.isPrivate = slices.ContainsFunc(rules.overrides, func(override Override) bool {
+		return override.TargetID == row.ServerID && override.Deny.Has(api.PermissionViewChannel)
+	})
+	return rules, nil
+}
+
+func (r channelRules) evaluate(member database.MemberAccess) (channel Channel, isVisible bool) {
+	granted := Compute(member, r.overrides) & ChannelScoped
+	channel = Channel{ChannelAccess: r.row, IsPrivate: r.isPrivate, Permissions: granted}
+	return channel, granted.Has(api.PermissionViewChannel)
+}

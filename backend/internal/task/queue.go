@@ -1,0 +1,114 @@
+// Package task runs background and periodic tasks on asynq. A task runs at least once, and every
+// node schedules every periodic task, so handlers must be idempotent.
+package task
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
+)
+
+const (
+	concurrency  = 10
+	pollInterval = 100 * time.Millisecond
+)
+
+// Queue enqueues and processes the tasks of the nodes that have the same key prefix.
+type Queue struct {
+	redis    *redis.Client
+	client   *asynq.Client
+	name     string
+	handlers *asynq.ServeMux
+	periods  map[string]time.Duration
+	logger   *slog.Logger
+}
+
+// NewQueue returns a queue without handlers. Register them before calling Run.
+func NewQueue(client *redis.Client, keyPrefix string, logger *slog.Logger) *Queue {
+	return &Queue{
+		redis:    client,
+		client:   asynq.NewClientFromRedisClient(client),
+		name:     GetQueueName(keyPrefix),
+		handlers: asynq.NewServeMux(),
+		periods:  map[string]time.Duration{},
+		logger:   logger,
+	}
+}
+
+// GetQueueName returns the name of the asynq queue of keyPrefix.
+func GetQueueName(keyPrefix string) string {
+	return keyPrefix + "tasks"
+}
+
+// Handle registers the handler of taskType. An error makes asynq retry the task.
+func (q *Queue) Handle(taskType string, handler func(ctx context.Context, payload []byte) error) {
+	q.handlers.HandleFunc(taskType, func(ctx context.Context, task *asynq.Task) error {
+		return handler(ctx, task.Payload())
+	})
+}
+
+// Schedule registers handler to run once per period.
+func (q *Queue) Schedule(taskType string, period time.Duration, handler func(context.Context) error) {
+	q.periods[taskType] = period
+	q.Handle(taskType, func(ctx context.Context, _ []byte) error { return handler(ctx) })
+}
+
+// Enqueue adds a task. Redis keeps the payload of a task that exhausts its retries for 90 days.
+func (q *Queue) Enqueue(ctx context.Context, taskType string, payload []byte, options ...asynq.Option) error {
+	task := asynq.NewTask(taskType, payload, options...)
+	if _, err := q.client.EnqueueContext(ctx, task, asynq.Queue(q.name)); err != nil {
+		return fmt.Errorf("enqueue %s: %w", taskType, err)
+	}
+	return nil
+}
+
+// Run processes tasks until ctx ends, then waits for the active ones.
+func (q *Queue) Run(ctx context.Context) error {
+	scheduler := asynq.NewSchedulerFromRedisClient(q.redis, &asynq.SchedulerOpts{
+		Logger:   asynqLogger{q.logger},
+		LogLevel: asynq.WarnLevel,
+	})
+	for taskType, period := range q.periods {
+		task := asynq.NewTask(taskType, nil, asynq.Queue(q.name), asynq.MaxRetry(0))
+		if _, err := scheduler.Register("@every "+period.String(), task); err != nil {
+			return fmt.Errorf("schedule %s: %w", taskType, err)
+		}
+	}
+	if err := scheduler.Start(); err != nil {
+		return fmt.Errorf("start task scheduler: %w", err)
+	}
+	defer scheduler.Shutdown()
+
+	worker := asynq.NewServerFromRedisClient(q.redis, asynq.Config{
+		Queues:            map[string]int{q.name: 1},
+		Concurrency:       concurrency,
+		TaskCheckInterval: pollInterval,
+		ErrorHandler:      asynq.ErrorHandlerFunc(q.logFailure),
+		Logger:            asynqLogger{q.logger},
+		LogLevel:          asynq.WarnLevel,
+	})
+	if err := worker.Start(q.handlers); err != nil {
+		return fmt.Errorf("start task worker: %w", err)
+	}
+	defer worker.Shutdown()
+
+	<-ctx.Done()
+	return nil
+}
+
+func (q *Queue) logFailure(ctx context.Context, task *asynq.Task, err error) {
+	q.logger.ErrorContext(ctx, "task failed", "task", task.Type(), "error", err)
+}
+
+// asynqLogger adapts slog to asynq.Logger.
+type asynqLogger struct{ logger *slog.Logger }
+
+func (l asynqLogger) Debug(args ...any) { l.logger.Debug(fmt.Sprint(args...)) }
+func (l asynqLogger) Info(args ...any)  { l.logger.Info(fmt.Sprint(args...)) }
+func (l asynqLogger) Warn(args ...any)  { l.logger.Warn(fmt.Sprint(args...)) }
+func (l asynqLogger) Error(args ...any) { l.logger.Error(fmt.Sprint(args...)) }
+func (l asynqLogger) Fatal(args ...any) { l.logger.Error(fmt.Sprint(args...)) }

@@ -1,0 +1,2 @@
+DROP TABLE messages;
+ALTER TABLE channels DROP COLUMN last_sequence;
