@@ -42,6 +42,8 @@ export default defineConfig({
     {
       name: 'backend',
       command: `go -C backend run ./dev -ephemeral -listen 127.0.0.1:${backendPort}`,
+      // Invite links open the preview.
+      env: { PUBLIC_URL: previewUrl },
       url: `${apiUrl}/readyz`,
       reuseExistingServer,
       timeout: SERVER_START_TIMEOUT_MS,

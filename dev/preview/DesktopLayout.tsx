@@ -21,7 +21,6 @@ export function DesktopLayout({ apiUrl }: { apiUrl: string }): ReactElement {
             </li>
           ))}
         </ul>
-        <h2>Inbox</h2>
         <iframe className="mail-frame" title="Sign-in codes" src={`${apiUrl}/dev/mail`} />
       </aside>
     </main>

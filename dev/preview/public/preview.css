@@ -72,6 +72,7 @@ textarea:focus {
 
 .desktop-layout .mail-frame {
   flex: 1;
+  margin-top: 16px;
   border-radius: 20px;
   background: #151a3b;
 }
