@@ -1,0 +1,50 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AuditLogScreen } from '@features/audit';
+import { ChannelScreen } from '@features/message';
+import {
+  CreateServerScreen,
+  InvitePeopleScreen,
+  InvitePreviewScreen,
+  JoinServerScreen,
+  ServerSettingsScreen,
+} from '@features/server';
+import { EditUsernameScreen } from '@features/user';
+import type { StackRoutes } from '@shared/navigation/routes';
+import { NavigationRoot, Stack } from './NavigationRoot';
+import { TabNavigator } from './TabNavigator';
+import type { PendingInvite } from './usePendingInvite';
+
+export function SignedInNavigator({
+  pendingInvite,
+}: {
+  pendingInvite?: PendingInvite;
+}): ReactElement {
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady && pendingInvite) {
+      navigationRef.navigate('InvitePreview', { code: pendingInvite.code });
+      pendingInvite.clear();
+    }
+  }, [isReady, pendingInvite, navigationRef]);
+
+  return (
+    <NavigationRoot navigationRef={navigationRef} onReady={() => setIsReady(true)}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Channel" component={ChannelScreen} />
+      <Stack.Screen name="CreateServer" component={CreateServerScreen} />
+      <Stack.Screen name="JoinServer" component={JoinServerScreen} />
+      <Stack.Screen
+        name="InvitePreview"
+        component={InvitePreviewScreen}
+        getId={({ params }) => params.code}
+      />
+      <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
+      <Stack.Screen name="ServerSettings" component={ServerSettingsScreen} />
+      <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+      <Stack.Screen name="EditUsername" component={EditUsernameScreen} />
+    </NavigationRoot>
+  );
+}

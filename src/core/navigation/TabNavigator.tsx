@@ -1,0 +1,17 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { HomeScreen } from '@features/server';
+import { ProfileScreen } from '@features/user';
+import type { TabRoutes } from '@shared/navigation/routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}

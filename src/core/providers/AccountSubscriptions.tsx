@@ -1,0 +1,9 @@
+import { useServerEvents } from '@features/server';
+import { useAccountSync } from '@features/user';
+
+/** Mounts, once per account, the subscriptions of features that have no provider. */
+export function AccountSubscriptions(): null {
+  useAccountSync();
+  useServerEvents();
+  return null;
+}

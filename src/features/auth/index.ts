@@ -1,0 +1,2 @@
+export { SignInCodeScreen } from './screens/SignInCodeScreen/SignInCodeScreen';
+export { WelcomeScreen } from './screens/WelcomeScreen/WelcomeScreen';

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '@shared/components/Avatar';
+import { Text } from '@shared/components/Text';
+import { getIdentityColor } from '@shared/theme/identity';
+import { identityColors } from '@shared/theme/tokens';
+import type { MessageRowModel } from '../messageRows';
+
+const AVATAR_SIZE = 40;
+
+interface MessageBodyProps {
+  row: MessageRowModel;
+  numberOfLines?: number;
+  /** Shown below the text. */
+  children?: ReactNode;
+}
+
+/** The text of a message. The first message of a group also has its author and time. */
+export function MessageBody({ row, numberOfLines, children }: MessageBodyProps): ReactElement {
+  const { t } = useTranslation();
+  const { author, isGroupStart } = row;
+  return (
+    <View className="flex-row gap-3">
+      <View className={isGroupStart ? 'pt-0.5' : undefined} style={{ width: AVATAR_SIZE }}>
+        {isGroupStart && <Avatar id={author.id} name={author.username} size={AVATAR_SIZE} />}
+      </View>
+      <View className="flex-1">
+        {isGroupStart && (
+          <View className="flex-row items-baseline gap-1.5">
+            <Text
+              variant="titleSmall"
+              numberOfLines={1}
+              className="shrink"
+              style={{ color: identityColors[getIdentityColor(author.id)].name }}
+            >
+              {author.username}
+            </Text>
+            <Text variant="caption" color="textTertiary">
+              {t('time.time', { date: new Date(row.createdAt) })}
+            </Text>
+          </View>
+        )}
+        <Text
+          testID="message-content"
+          color={row.entry ? 'textTertiary' : 'text'}
+          numberOfLines={numberOfLines}
+        >
+          {row.content}
+          {row.message?.editedAt !== undefined && (
+            <Text variant="caption" color="textTertiary">
+              {' '}
+              {t('message.edited')}
+            </Text>
+          )}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useAccountScope, useCurrentUser } from '@shared/account/AccountContext';
+import { useDevice } from '@shared/device/DeviceContext';
+import { useRealtimeEvent } from '@shared/realtime/useRealtimeEvent';
+import { type Messaging, MessagingContext } from '../hooks/useMessaging';
+import { createOutbox } from '../services/createOutbox';
+import { HistoryCache } from '../services/HistoryCache';
+import { TypingTracker } from '../services/TypingTracker';
+
+/** Owns the account's outbox and writes message events into the cache. */
+export function MessagingProvider({ children }: { children: ReactNode }): ReactElement {
+  const scope = useAccountScope();
+  const queryClient = useQueryClient();
+  const { crashReporter } = useDevice();
+  const currentUser = useCurrentUser();
+  const [messaging] = useState((): Messaging => {
+    const historyCache = new HistoryCache(queryClient);
+    const outbox = createOutbox(scope, historyCache, crashReporter);
+    return { historyCache, outbox, typingTracker: new TypingTracker() };
+  });
+  const { historyCache, outbox, typingTracker } = messaging;
+
+  useEffect(() => scope.realtime.onConnect(() => outbox.drain()), [scope, outbox]);
+  useEffect(() => () => typingTracker.clear(), [typingTracker]);
+
+  useRealtimeEvent('message:new', message => {
+    historyCache.addMessage(message);
+    typingTracker.remove({ channelId: message.channelId, user: message.author });
+    if (message.author.id === currentUser.id) {
+      outbox.remove([message.clientId]);
+    }
+  });
+  useRealtimeEvent('message:edit', message => historyCache.editMessage(message));
+  useRealtimeEvent('message:delete', deletion => historyCache.deleteMessage(deletion));
+  useRealtimeEvent('typing', typing => {
+    if (typing.user.id !== currentUser.id) {
+      typingTracker.add(typing);
+    }
+  });
+
+  return <MessagingContext value={messaging}>{children}</MessagingContext>;
+}

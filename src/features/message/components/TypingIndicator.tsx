@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@shared/components/Icon';
+import { Text } from '@shared/components/Text';
+import { useTypingUsernames } from '../hooks/useTyping';
+
+/** Keeps its height while empty, so that the list does not move when someone starts typing. */
+export function TypingIndicator({ channelId }: { channelId: string }): ReactElement {
+  const { t } = useTranslation();
+  const [first, second, third] = useTypingUsernames(channelId);
+
+  function describeTyping(): string {
+    if (second === undefined) {
+      return t('typing.single', { first });
+    }
+    return third === undefined ? t('typing.pair', { first, second }) : t('typing.several');
+  }
+
+  return (
+    <View className="min-h-6 flex-row items-center gap-1">
+      {first !== undefined && (
+        <>
+          <Icon name="dots-horizontal" color="textTertiary" />
+          <Text variant="caption" color="textSecondary" numberOfLines={1} className="flex-1">
+            {describeTyping()}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}

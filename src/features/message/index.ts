@@ -1,0 +1,3 @@
+export { MessagingProvider } from './components/MessagingProvider';
+export { ChannelScreen } from './screens/ChannelScreen/ChannelScreen';
+export { persistedHistoryQuery } from './services/HistoryCache';

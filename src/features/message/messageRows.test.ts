@@ -1,0 +1,71 @@
+import { buildMessage, currentUser } from '@test/factories';
+import { buildMessageRows } from './messageRows';
+
+function buildEntry(operation, overrides = {}) {
+  const createdAt = '2027-01-01T12:00:00Z';
+  return {
+    id: 'entry-1',
+    channelId: 'channel-1',
+    operation,
+    createdAt,
+    attemptCount: 0,
+    ...overrides,
+  };
+}
+
+function listContents(messages, entries) {
+  return buildMessageRows(messages, entries, currentUser).map(({ content }) => content);
+}
+
+test('lists queued messages after the stored ones', () => {
+  const entries = [buildEntry({ type: 'send', content: 'queued' })];
+
+  expect(listContents([buildMessage(2), buildMessage(1)], entries)).toEqual([
+    'message 1',
+    'message 2',
+    'queued',
+  ]);
+});
+
+test('shows a queued message once after it is stored', () => {
+  const message = buildMessage(1, { author: currentUser, clientId: 'entry-1', content: 'gg' });
+
+  expect(listContents([message], [buildEntry({ type: 'send', content: 'gg' })])).toEqual(['gg']);
+});
+
+test('shows a queued message whose client id another author used', () => {
+  const message = buildMessage(1, { clientId: 'entry-1' });
+
+  expect(listContents([message], [buildEntry({ type: 'send', content: 'gg' })])).toHaveLength(2);
+});
+
+test('shows the text of a queued edit', () => {
+  const entry = buildEntry({ type: 'edit', messageId: 'message-1', content: 'edited' });
+
+  expect(listContents([buildMessage(1)], [entry])).toEqual(['edited']);
+});
+
+test('hides a message whose deletion is queued', () => {
+  const entry = buildEntry({ type: 'delete', messageId: 'message-1' });
+
+  expect(listContents([buildMessage(1)], [entry])).toEqual([]);
+});
+
+test('shows a message again when its deletion failed', () => {
+  const entry = buildEntry(
+    { type: 'delete', messageId: 'message-1' },
+    { failure: { code: 'timeout' } },
+  );
+
+  expect(listContents([buildMessage(1)], [entry])).toEqual(['message 1']);
+});
+
+test.each([
+  ['the same author within 5 minutes', { createdAt: '2027-01-01T12:05:00Z' }, false],
+  ['the same author after 5 minutes', { createdAt: '2027-01-01T12:05:01Z' }, true],
+  ['another author', { author: currentUser }, true],
+])('grouping of a message by %s', (_description, overrides, expectedGroupStart) => {
+  const rows = buildMessageRows([buildMessage(2, overrides), buildMessage(1)], [], currentUser);
+
+  expect(rows[1]?.isGroupStart).toBe(expectedGroupStart);
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useServer } from '@features/server';
+import { OfflineBanner } from '@shared/components/OfflineBanner';
+import { QueryView } from '@shared/components/QueryView';
+import { Screen } from '@shared/components/Screen';
+import { ScreenHeader } from '@shared/components/ScreenHeader';
+import { DangerTile, StateView } from '@shared/components/StateView';
+import type { ScreenProps } from '@shared/navigation/routes';
+import { Conversation } from '../../components/Conversation';
+
+export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
+  const { t } = useTranslation();
+  const { serverId, channelId } = route.params;
+  const server = useServer(serverId);
+  const channel = server.data?.channels.find(({ id }) => id === channelId);
+
+  return (
+    <Screen surface="surface1">
+      <ScreenHeader title={channel?.name} titleIcon="pound" subtitle={server.data?.name} />
+      <OfflineBanner description={t('offline.savedMessages')} />
+      <View className="flex-1 bg-background">
+        <QueryView query={server}>
+          {() =>
+            channel ? (
+              <Conversation key={channel.id} channel={channel} />
+            ) : (
+              <StateView
+                illustration={<DangerTile icon="lock" />}
+                title={t('channel.unavailableTitle')}
+                description={t('channel.unavailableDescription')}
+              />
+            )
+          }
+        </QueryView>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import fc from 'fast-check';
+import { createQueryClient } from '@shared/api/queryClient';
+import { buildMessage } from '@test/factories';
+import { createFakeDevice } from '@test/fakes/createFakeDevice';
+import { type History, listMessages } from './history';
+import { getHistoryKey, HistoryCache } from './HistoryCache';
+
+const queryKey = getHistoryKey('channel-1');
+
+function createCache(sequences: number[], nextCursor?: string) {
+  const queryClient = createQueryClient(createFakeDevice().crashReporter);
+  const items = sequences.map(sequence => buildMessage(sequence));
+  queryClient.setQueryData(queryKey, { pages: [{ items, nextCursor }], pageParams: [undefined] });
+  const getHistory = () => queryClient.getQueryData(queryKey) as History;
+  return {
+    queryClient,
+    cache: new HistoryCache(queryClient),
+    getHistory,
+    listSequences: () => listMessages(getHistory()).map(({ sequence }) => sequence),
+  };
+}
+
+test('orders messages by sequence, whatever their arrival order and repetition', () => {
+  fc.assert(
+    fc.property(fc.array(fc.integer({ min: 1, max: 20 })), sequences => {
+      const { cache, listSequences } = createCache([]);
+
+      sequences.forEach(sequence => cache.addMessage(buildMessage(sequence)));
+
+      expect(listSequences()).toEqual([...new Set(sequences)].sort((a, b) => b - a));
+    }),
+  );
+});
+
+test('keeps the highest revision, whatever the arrival order', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(9), { minLength: 1 }), revisions => {
+      const { cache, getHistory } = createCache([1]);
+
+      revisions.forEach(revision => cache.editMessage(buildMessage(1, { revision })));
+
+      expect(listMessages(getHistory())[0]?.revision).toBe(Math.max(...revisions));
+    }),
+  );
+});
+
+test('does not restore a deleted message when its acknowledgement arrives late', () => {
+  const { cache, listSequences } = createCache([1]);
+
+  cache.deleteMessage(buildMessage(2));
+  cache.addMessage(buildMessage(2));
+
+  expect(listSequences()).toEqual([1]);
+});
+
+test('ignores a message that is older than the loaded range', () => {
+  const { cache, listSequences } = createCache([51, 50], '50');
+
+  cache.addMessage(buildMessage(7));
+
+  expect(listSequences()).toEqual([51, 50]);
+});
+
+test('does not append to the stale history of a closed channel', async () => {
+  const { queryClient, cache, listSequences } = createCache([1]);
+  await queryClient.invalidateQueries();
+
+  cache.addMessage(buildMessage(122));
+
+  expect(listSequences()).toEqual([1]);
+});
+
+test('keeps the newest 100 messages of a closed channel, with a cursor to the rest', () => {
+  const { cache, getHistory } = createCache([]);
+
+  for (let sequence = 1; sequence <= 130; sequence += 1) {
+    cache.addMessage(buildMessage(sequence));
+  }
+
+  expect(getHistory().pages).toMatchObject([{ items: { length: 100 }, nextCursor: '31' }]);
+});

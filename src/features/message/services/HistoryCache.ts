@@ -1,0 +1,62 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Schemas } from '@shared/api/types';
+import { updateCachedQuery } from '@shared/api/updateCachedQuery';
+import type { PersistedQuery } from '@shared/storage/persistQueries';
+import { type History, insertMessage, removeMessage, replaceMessage, trimHistory } from './history';
+
+/** The number of messages kept for a channel that is not open. */
+const RETAINED_MESSAGE_COUNT = 100;
+
+const HISTORY_KEY_PREFIX = ['messages'];
+
+export function getHistoryKey(channelId: string): QueryKey {
+  return [...HISTORY_KEY_PREFIX, channelId];
+}
+
+export const persistedHistoryQuery: PersistedQuery<History> = {
+  keyPrefix: HISTORY_KEY_PREFIX,
+  format: { name: 'messages', migrations: [] },
+  compact: history => trimHistory(history, RETAINED_MESSAGE_COUNT),
+};
+
+/** Applies message events and acknowledgements, in any order, to the cached histories. */
+export class HistoryCache {
+  private readonly deletedIds = new Set<string>();
+
+  constructor(private readonly queryClient: QueryClient) {}
+
+  addMessage(message: Schemas['Message']): void {
+    const { channelId } = message;
+    if (message.deletedAt !== undefined || this.deletedIds.has(message.id)) {
+      this.deleteMessage(message);
+      return;
+    }
+    const query = this.queryClient.getQueryCache().find({ queryKey: getHistoryKey(channelId) });
+    if (query && (query.isActive() || query.state.fetchStatus !== 'idle')) {
+      this.updateHistory(channelId, history => insertMessage(history, message));
+    } else if (query && !query.state.isInvalidated) {
+      // A stale history is left as it is: it can lack the messages before this one.
+      this.updateHistory(channelId, history =>
+        trimHistory(insertMessage(history, message), RETAINED_MESSAGE_COUNT),
+      );
+    }
+  }
+
+  editMessage(message: Schemas['Message']): void {
+    this.updateHistory(message.channelId, history => replaceMessage(history, message));
+  }
+
+  deleteMessage({ id, channelId }: Schemas['MessageDeletion']): void {
+    this.deletedIds.add(id);
+    this.updateHistory(channelId, history => removeMessage(history, id));
+  }
+
+  /** Drops the older pages of a channel that was closed, so that revalidating it is one request. */
+  releaseOlderPages(channelId: string): void {
+    this.updateHistory(channelId, history => trimHistory(history, RETAINED_MESSAGE_COUNT));
+  }
+
+  private updateHistory(channelId: string, update: (history: History) => History): void {
+    updateCachedQuery(this.queryClient, getHistoryKey(channelId), update);
+  }
+}

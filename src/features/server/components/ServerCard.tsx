@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '@shared/api/types';
+import { Avatar } from '@shared/components/Avatar';
+import { BannerArt } from '@shared/components/BannerArt';
+import { Text } from '@shared/components/Text';
+
+export function ServerCard({ server }: { server: Schemas['Server'] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3.5 overflow-hidden rounded-cardLarge bg-surface2 p-4">
+      <View className="absolute inset-y-0 left-1/4 right-0">
+        <BannerArt id={server.id} fadeColor="surface2" fadeAngle={270} />
+      </View>
+      <Avatar id={server.id} name={server.name} size={60} />
+      <View className="mr-12 flex-1">
+        <Text variant="titleLarge" numberOfLines={2}>
+          {server.name}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {t('server.memberCount', { count: server.memberCount })}
+        </Text>
+      </View>
+    </View>
+  );
+}

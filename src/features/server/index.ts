@@ -1,0 +1,10 @@
+export { useServer } from './hooks/useServers';
+export { useServerEvents } from './hooks/useServerEvents';
+export { extractInviteCode } from './input';
+export { CreateServerScreen } from './screens/CreateServerScreen/CreateServerScreen';
+export { HomeScreen } from './screens/HomeScreen/HomeScreen';
+export { InvitePeopleScreen } from './screens/InvitePeopleScreen/InvitePeopleScreen';
+export { InvitePreviewScreen } from './screens/InvitePreviewScreen/InvitePreviewScreen';
+export { JoinServerScreen } from './screens/JoinServerScreen/JoinServerScreen';
+export { ServerSettingsScreen } from './screens/ServerSettingsScreen/ServerSettingsScreen';
+export { persistedServerQueries } from './services/serverQueries';

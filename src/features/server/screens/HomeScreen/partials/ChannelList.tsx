@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@shared/api/types';
+import { Icon } from '@shared/components/Icon';
+import { StateView } from '@shared/components/StateView';
+import { Text } from '@shared/components/Text';
+import { IconTile } from '@shared/components/Tile';
+import { Touchable } from '@shared/components/Touchable';
+import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
+import type { StoredFormat } from '@shared/storage/StoredFormat';
+import { useStoredValue } from '@shared/storage/useStoredValue';
+import { buildChannelListItems } from '../../../channelListItems';
+import { ChannelRow } from './ChannelRow';
+import { InviteCard } from './InviteCard';
+
+const collapsedCategoriesFormat: StoredFormat<string[]> = {
+  name: 'collapsed-categories',
+  migrations: [],
+};
+
+export function ChannelList({ server }: { server: Schemas['Server'] }): ReactElement {
+  const { t } = useTranslation();
+  const paddingBottom = useFloatingBarInset();
+  const [collapsedIds = [], setCollapsedIds] = useStoredValue(collapsedCategoriesFormat, server.id);
+
+  function toggleCategory(categoryId: string): void {
+    setCollapsedIds(
+      collapsedIds.includes(categoryId)
+        ? collapsedIds.filter(id => id !== categoryId)
+        : [...collapsedIds, categoryId],
+    );
+  }
+
+  return (
+    <FlashList
+      data={buildChannelListItems(server, collapsedIds)}
+      keyExtractor={item => item.id}
+      getItemType={item => item.type}
+      contentContainerStyle={{ paddingBottom }}
+      renderItem={({ item }) =>
+        item.type === 'channel' ? (
+          <ChannelRow serverId={server.id} channel={item.channel} />
+        ) : (
+          <Touchable
+            aria-expanded={!item.isCollapsed}
+            onPress={() => toggleCategory(item.id)}
+            className="min-h-touch flex-row items-center gap-1 px-3.5 pt-2"
+          >
+            <Icon
+              name={item.isCollapsed ? 'chevron-right' : 'chevron-down'}
+              size={18}
+              color="textTertiary"
+            />
+            <Text variant="overline" color="textTertiary" numberOfLines={1} className="flex-1">
+              {item.name}
+            </Text>
+          </Touchable>
+        )
+      }
+      ListEmptyComponent={
+        <StateView
+          illustration={<IconTile icon="lock" color="slate" size={56} />}
+          title={t('server.noChannelsTitle')}
+          description={t('server.noChannelsDescription')}
+        />
+      }
+      ListFooterComponent={server.memberCount === 1 ? <InviteCard serverId={server.id} /> : null}
+    />
+  );
+}

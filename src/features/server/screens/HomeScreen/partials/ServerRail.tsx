@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '@shared/api/types';
+import { Avatar } from '@shared/components/Avatar';
+import { Icon, type IconName } from '@shared/components/Icon';
+import { Touchable } from '@shared/components/Touchable';
+import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+
+const RAIL_ITEM_CLASSES = 'h-[60px] items-center justify-center';
+
+interface ServerRailProps {
+  servers: readonly Schemas['ServerSummary'][];
+  selectedId: string;
+  onSelect: (serverId: string) => void;
+}
+
+export function ServerRail({ servers, selectedId, onSelect }: ServerRailProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const paddingBottom = useFloatingBarInset();
+
+  return (
+    <View className="w-rail">
+      <FlashList
+        data={servers}
+        keyExtractor={server => server.id}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingBottom }}
+        renderItem={({ item: server }) => (
+          <Touchable
+            aria-label={server.name}
+            aria-selected={server.id === selectedId}
+            onPress={() => onSelect(server.id)}
+            className={RAIL_ITEM_CLASSES}
+          >
+            {server.id === selectedId && (
+              <View className="absolute left-0 h-9 w-1 rounded-r-tag bg-text" />
+            )}
+            <Avatar id={server.id} name={server.name} size={48} />
+          </Touchable>
+        )}
+        ListFooterComponent={
+          <>
+            <RailAction
+              icon="plus"
+              label={t('createServer.title')}
+              onPress={() => navigation.navigate('CreateServer')}
+            />
+            <RailAction
+              icon="link-variant"
+              label={t('joinServer.title')}
+              onPress={() => navigation.navigate('JoinServer')}
+            />
+          </>
+        }
+      />
+    </View>
+  );
+}
+
+interface RailActionProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+function RailAction({ icon, label, onPress }: RailActionProps): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={onPress} className={RAIL_ITEM_CLASSES}>
+      <View className="h-12 w-12 items-center justify-center rounded-input bg-surface2">
+        <Icon name={icon} size={24} color="primary" />
+      </View>
+    </Touchable>
+  );
+}

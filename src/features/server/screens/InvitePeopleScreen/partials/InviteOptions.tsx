@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@shared/api/types';
+import { ChipGroup } from '@shared/components/ChipGroup';
+
+const HOUR_SECONDS = 3600;
+const DAY_SECONDS = 24 * HOUR_SECONDS;
+const MAX_USES_OPTIONS = [1, 5, 25, 100];
+
+export const DEFAULT_INVITE_OPTIONS: Schemas['InviteCreation'] = {
+  expiresInSeconds: 7 * DAY_SECONDS,
+};
+
+interface InviteOptionsProps {
+  options: Schemas['InviteCreation'];
+  onChange: (options: Schemas['InviteCreation']) => void;
+}
+
+export function InviteOptions({ options, onChange }: InviteOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ChipGroup
+        label={t('invitePeople.expiresAfter')}
+        options={[
+          { label: t('time.hours', { count: 1 }), value: HOUR_SECONDS },
+          { label: t('time.days', { count: 1 }), value: DAY_SECONDS },
+          { label: t('time.days', { count: 7 }), value: 7 * DAY_SECONDS },
+          { label: t('invitePeople.never'), value: undefined },
+        ]}
+        value={options.expiresInSeconds}
+        onChange={expiresInSeconds => onChange({ ...options, expiresInSeconds })}
+      />
+      <ChipGroup
+        label={t('invitePeople.maxUses')}
+        options={[
+          ...MAX_USES_OPTIONS.map(value => ({ label: t('common.number', { value }), value })),
+          { label: t('invitePeople.noLimit'), value: undefined },
+        ]}
+        value={options.maxUses}
+        onChange={maxUses => onChange({ ...options, maxUses })}
+      />
+    </>
+  );
+}

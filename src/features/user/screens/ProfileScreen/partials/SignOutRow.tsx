@@ -1,0 +1,32 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '@shared/components/ConfirmDialog';
+import { ListRow } from '@shared/components/ListRow';
+import { useSession } from '@shared/session/SessionContext';
+
+export function SignOutRow(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <ListRow
+        isDestructive
+        icon="logout"
+        label={t('profile.signOut')}
+        trailing={null}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          icon="logout"
+          title={t('profile.signOutTitle')}
+          description={t('profile.signOutDescription')}
+          confirmLabel={t('profile.signOut')}
+          onConfirm={() => void session.signOut()}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { getIdentityColor } from '@shared/theme/identity';
+import { avatarRadiusRatio, type IdentityColor } from '@shared/theme/tokens';
+import { getInitials } from '@shared/utils/text';
+import { Gradient } from './Gradient';
+import { Text } from './Text';
+import { Tile } from './Tile';
+
+const HIGHLIGHT_COLORS = ['#FFFFFF2E', '#FFFFFF2E', '#FFFFFF00', '#FFFFFF00'];
+const HIGHLIGHT_LOCATIONS = [0, 0.38, 0.385, 1];
+const TWO_INITIALS_MIN_SIZE = 30;
+
+interface AvatarProps {
+  /** The id of a user or a server. It selects the colour. */
+  id: string;
+  name: string;
+  size: number;
+  color?: IdentityColor;
+}
+
+export function Avatar({
+  id,
+  name,
+  size,
+  color = getIdentityColor(id),
+}: AvatarProps): ReactElement {
+  const initials = getInitials(name);
+  const hasTwoInitials = size >= TWO_INITIALS_MIN_SIZE;
+  const fontSize = size * (hasTwoInitials ? 0.36 : 0.45);
+  return (
+    <Tile color={color} size={size}>
+      <Gradient
+        colors={HIGHLIGHT_COLORS}
+        locations={HIGHLIGHT_LOCATIONS}
+        angle={135}
+        radius={size * avatarRadiusRatio}
+      />
+      <Text
+        variant="title"
+        color="onAvatar"
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.3 }}
+      >
+        {hasTwoInitials ? initials : Array.from(initials)[0]}
+      </Text>
+    </Tile>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function ErrorText({ children }: { children: string }): ReactElement {
+  return (
+    <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5 px-1">
+      <Icon name="alert-circle" size={17} color="danger" />
+      <Text variant="bodySmall" color="danger" className="flex-1">
+        {children}
+      </Text>
+    </View>
+  );
+}

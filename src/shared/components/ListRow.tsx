@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ROW_CLASSES = 'min-h-[50px] flex-row items-center gap-3 px-4 py-2';
+
+interface ListRowProps {
+  icon: IconName;
+  label: string;
+  value?: string;
+  /** Without it the row only displays its value. */
+  onPress?: () => void;
+  isDestructive?: boolean;
+  /** Replaces the chevron of a pressable row. `null` shows nothing. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  icon,
+  label,
+  value,
+  onPress,
+  isDestructive = false,
+  trailing = onPress && <Icon name="chevron-right" color="textTertiary" />,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />
+      <Text variant="label" color={isDestructive ? 'danger' : 'text'} className="max-w-[70%]">
+        {label}
+      </Text>
+      <Text color="textTertiary" numberOfLines={1} className="flex-1 text-right">
+        {value}
+      </Text>
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} className={ROW_CLASSES}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible className={ROW_CLASSES}>
+      {content}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Leaves room for a field's error and the submit button between the field and the keyboard. */
+const KEYBOARD_CLEARANCE = 120;
+
+/** The padded, scrolling body of a stack screen. It keeps the focused field above the keyboard. */
+export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}
+    >
+      <View className="grow gap-5 px-4 pb-4 pt-1">{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}

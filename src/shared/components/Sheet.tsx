@@ -1,0 +1,92 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, sizes } from '@shared/theme/tokens';
+
+interface SheetProps {
+  /** Called after the sheet has slid away. The parent then stops rendering it. */
+  onClose: () => void;
+  /** `close` slides the sheet away. */
+  children: (close: () => void) => ReactNode;
+}
+
+/** A bottom sheet that opens when it is mounted and is as tall as its content. */
+export function Sheet({ onClose, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={onClose}
+      // As one accessibility element, the sheet would hide its controls from VoiceOver.
+      accessible={false}
+      topInset={insets.top + sizes.header}
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: colors.surface1, borderRadius: radii.sheet }}
+      handleIndicatorStyle={{ backgroundColor: colors.textTertiary, width: 40, opacity: 0.6 }}
+    >
+      <BottomSheetScrollView>
+        <SheetContent bottomInset={insets.bottom}>{children}</SheetContent>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetContent({
+  bottomInset,
+  children,
+}: Pick<SheetProps, 'children'> & { bottomInset: number }): ReactElement {
+  const { close } = useBottomSheet();
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => {
+      subscription.remove();
+    };
+  }, [close]);
+
+  return (
+    <View
+      aria-modal
+      role="dialog"
+      className="gap-2.5 px-4 pt-1"
+      style={{ paddingBottom: bottomInset + 16 }}
+    >
+      {children(() => {
+        close();
+      })}
+    </View>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint=""
+      style={[props.style, { backgroundColor: colors.scrim }]}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SubmitForm } from '@shared/hooks/useSubmitForm';
+import { Button } from './Button';
+import { ErrorText } from './ErrorText';
+
+interface SubmitButtonProps {
+  form: Omit<SubmitForm<FieldValues>, 'control' | 'setValue'>;
+  label: string;
+  isDisabled?: boolean;
+}
+
+/** Submits `form`. After a transient failure it shows the reason and becomes Retry. */
+export function SubmitButton({ form, label, isDisabled }: SubmitButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-2.5">
+      {form.formError !== undefined && <ErrorText>{form.formError}</ErrorText>}
+      <Button
+        label={form.canRetry ? t('common.retry') : label}
+        icon={form.canRetry ? 'refresh' : undefined}
+        isLoading={form.isSubmitting}
+        isDisabled={isDisabled}
+        onPress={form.submit}
+      />
+    </View>
+  );
+}

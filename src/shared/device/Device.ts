@@ -1,0 +1,71 @@
+import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { PushGateway } from './PushGateway';
+
+/** Holds one secret, the session, in the platform keychain. */
+export interface SecureStorage {
+  readSecret(): Promise<string | null>;
+  writeSecret(secret: string): Promise<void>;
+  removeSecret(): Promise<void>;
+}
+
+/** The subset of async-storage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+export interface LinkSource {
+  /** Resolves to the URL that launched the app, or null. */
+  getInitialUrl(): Promise<string | null>;
+  /** Calls `listener` for each URL opened while the app runs. Returns the unsubscribe function. */
+  subscribe(listener: (url: string) => void): () => void;
+}
+
+export interface Clipboard {
+  readText(): Promise<string>;
+  writeText(text: string): Promise<void>;
+}
+
+export type HapticFeedback = 'selection' | 'impact' | 'success' | 'error';
+
+export interface CrashReporter {
+  reportError(error: unknown): void;
+  /** `message` must be a constant or a route name, never text that a user wrote. */
+  addBreadcrumb(category: 'navigation' | 'realtime' | 'session', message: string): void;
+}
+
+export interface LinearGradientProps {
+  colors: readonly string[];
+  /** One value from 0 to 1 per colour. Defaults to even spacing. */
+  locations?: readonly number[];
+  /** Degrees, as in CSS: 90 runs left to right and 180 runs top to bottom. */
+  angle: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The platform capabilities that an entry point passes to `App`. */
+export interface Device {
+  secureStorage: SecureStorage;
+  storage: KeyValueStorage;
+  network: NetworkMonitor;
+  links: LinkSource;
+  clipboard: Clipboard;
+  crashReporter: CrashReporter;
+  /** Absent when no push vendor is connected. */
+  pushGateway?: PushGateway;
+  /** Opens the share sheet. Resolves when it closes, also when the user cancels. */
+  shareText(text: string): Promise<void>;
+  triggerHaptic(feedback: HapticFeedback): void;
+  getDeviceName(): Promise<string>;
+  /** Returns the user's BCP 47 language tags, most preferred first. */
+  getLanguageTags(): readonly string[];
+  LinearGradient: ComponentType<LinearGradientProps>;
+}

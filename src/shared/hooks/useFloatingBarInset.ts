@@ -1,0 +1,12 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes } from '@shared/theme/tokens';
+
+/** The distance between the bottom of the screen and the tab bar. */
+export function useFloatingBarOffset(): number {
+  return Math.max(useSafeAreaInsets().bottom, sizes.floatingInset);
+}
+
+/** The bottom padding that keeps the content of a tab clear of the floating bars. */
+export function useFloatingBarInset(): number {
+  return useFloatingBarOffset() + sizes.tabBar + sizes.floatingInset;
+}

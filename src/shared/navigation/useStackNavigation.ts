@@ -1,0 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { StackRoutes } from './routes';
+
+export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+}

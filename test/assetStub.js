@@ -1,0 +1,3 @@
+module.exports = function AssetStub() {
+  return null;
+};

@@ -1,0 +1,43 @@
+import type { PushGateway, PushHandler, PushMessage } from '@shared/device/PushGateway';
+import { Listeners } from '@shared/utils/Listeners';
+
+/** Emits push messages on demand. */
+export class FakePushGateway implements PushGateway {
+  registeredToken: string | null = null;
+  private readonly messageListeners = new Listeners<PushMessage>();
+  private readonly openListeners = new Listeners<PushMessage>();
+
+  register(token: string): Promise<void> {
+    this.registeredToken = token;
+    return Promise.resolve();
+  }
+
+  onMessage(handler: PushHandler): () => void {
+    return this.messageListeners.add(handler);
+  }
+
+  onOpen(handler: PushHandler): () => void {
+    return this.openListeners.add(handler);
+  }
+
+  emitMatchFound(matchId: string): void {
+    this.messageListeners.notify({
+      title: 'Team found',
+      body: 'Tap to join your team.',
+      data: { type: 'match:found', matchId },
+    });
+  }
+
+  emitNoTeamFound(): void {
+    this.messageListeners.notify({
+      title: 'No team found',
+      body: 'Queue again to keep looking.',
+      data: { type: 'match:expired' },
+    });
+  }
+
+  /** Simulates a tap on the notification of `message`. */
+  openMessage(message: PushMessage): void {
+    this.openListeners.notify(message);
+  }
+}

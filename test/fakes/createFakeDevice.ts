@@ -1,0 +1,57 @@
+import { Listeners } from '@shared/utils/Listeners';
+import { FakePushGateway } from './FakePushGateway';
+
+export function createMemoryStorage() {
+  const values = new Map<string, string>();
+  return {
+    values,
+    getItem: async (key: string) => values.get(key) ?? null,
+    setItem: async (key: string, value: string) => void values.set(key, value),
+    getAllKeys: async () => [...values.keys()],
+    removeMany: async (keys: string[]) => keys.forEach(key => values.delete(key)),
+  };
+}
+
+/** An in-memory `Device`. Rendering the app again with the same one simulates a restart. */
+export function createFakeDevice() {
+  const networkListeners = new Listeners<boolean>();
+  const linkListeners = new Listeners<string>();
+  let secret: string | null = null;
+  let clipboardText = '';
+  let isOnline = true;
+
+  return {
+    secureStorage: {
+      readSecret: async () => secret,
+      writeSecret: async (value: string) => void (secret = value),
+      removeSecret: async () => void (secret = null),
+    },
+    storage: createMemoryStorage(),
+    network: {
+      subscribe(listener: (isOnline: boolean) => void) {
+        listener(isOnline);
+        return networkListeners.add(listener);
+      },
+      setOnline(value: boolean) {
+        isOnline = value;
+        networkListeners.notify(value);
+      },
+    },
+    links: {
+      getInitialUrl: jest.fn(async (): Promise<string | null> => null),
+      subscribe: (listener: (url: string) => void) => linkListeners.add(listener),
+      open: (url: string) => linkListeners.notify(url),
+    },
+    clipboard: {
+      readText: async () => clipboardText,
+      writeText: async (text: string) => void (clipboardText = text),
+    },
+    crashReporter: { reportError: jest.fn(), addBreadcrumb: jest.fn() },
+    pushGateway: new FakePushGateway(),
+    shareText: jest.fn(async () => {}),
+    triggerHaptic: jest.fn(),
+    getDeviceName: async () => 'Test phone',
+    getLanguageTags: jest.fn(() => ['en-US']),
+    LinearGradient: jest.fn(() => null),
+  };
+}
