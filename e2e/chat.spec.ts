@@ -46,7 +46,7 @@ test('4,000 emoji arrive whole', async ({ openPhone }) => {
 
   await author.sendMessage(content);
 
-  await expect.poll(() => reader.listMountedMessages()).toContain(content);
+  await expect.poll(() => reader.listVisibleMessages()).toContain(content);
 });
 
 test('a NUL character is refused with its reason', async ({ openPhone }) => {

@@ -59,7 +59,7 @@ test('a lost acknowledgement and a retry store one message', async ({ openPhone 
 
   expect(countSends(phone)).toBe(2);
   expect(await owner.listContents(channelId)).toEqual(['once']);
-  expect(await phone.listMountedMessages()).toEqual(['once']);
+  expect(await phone.listVisibleMessages()).toEqual(['once']);
 });
 
 test('a client that missed messages, an edit and a deletion catches up', async ({ openPhone }) => {

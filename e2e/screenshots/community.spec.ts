@@ -33,7 +33,7 @@ test('channel', async ({ openPhone }) => {
   await phone.sendMessage('on the train, signal keeps dropping');
   await captureScreen(phone, 'channel-offline');
 
-  await phone.openMessageActions((await phone.listMountedMessages()).at(-3) ?? '');
+  await phone.openMessageActions((await phone.listVisibleMessages()).at(-3) ?? '');
   await captureScreen(phone, 'message-actions');
   await phone.getButton('Delete message').click();
   await captureScreen(phone, 'message-delete');

@@ -57,19 +57,23 @@ export class Phone {
     await expect(this.getButton('Copy text')).toBeInViewport();
   }
 
-  /** Returns the text of the mounted messages, top first. The list recycles rows out of DOM order. */
-  listMountedMessages() {
+  /** Returns the text of the messages on screen, top first. Recycled rows are out of DOM order. */
+  listVisibleMessages() {
     return this.page.getByTestId('message-content').evaluateAll(elements =>
       elements
-        .filter(element => element.checkVisibility())
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map(element => element.firstChild?.textContent),
+        .map(element => ({
+          text: element.firstChild?.textContent,
+          box: element.getBoundingClientRect(),
+        }))
+        .filter(({ box }) => box.bottom > 0 && box.top < window.innerHeight)
+        .sort((a, b) => a.box.top - b.box.top)
+        .map(({ text }) => text),
     );
   }
 
   /** Scrolls from the newest message to the start of the channel and returns every message seen. */
   async readWholeHistory() {
-    let contents = await this.listMountedMessages();
+    let contents = await this.listVisibleMessages();
     const channelStart = this.getText('This is where the channel begins.');
     await this.page.mouse.move(195, 400);
     await expect(async () => {
@@ -77,7 +81,7 @@ export class Phone {
       await expect(channelStart)
         .toBeInViewport({ timeout: 200 })
         .finally(async () => {
-          contents = [...new Set([...(await this.listMountedMessages()), ...contents])];
+          contents = [...new Set([...(await this.listVisibleMessages()), ...contents])];
         });
     }).toPass({ intervals: [0], timeout: 40_000 });
     return contents;

@@ -20,6 +20,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multiline input on a phone is as tall as its text. */
+textarea {
+  field-sizing: content;
+}
+
 * {
   scrollbar-width: none;
 }

@@ -16,7 +16,10 @@ beforeEach(async () => {
     getAccessToken: () => accessToken,
     refreshAccessToken: async () => void (accessToken = 'fresh'),
   };
-  client = new RealtimeClient(server.url, tokens, { ackTimeoutMs: 1000, reconnectDelayMs: 10 });
+  client = new RealtimeClient(server.url, tokens, {
+    responseTimeoutMs: 1000,
+    reconnectDelayMs: 10,
+  });
 });
 
 afterEach(async () => {

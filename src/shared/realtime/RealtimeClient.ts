@@ -17,12 +17,13 @@ export interface TokenSource {
 }
 
 interface Timing {
-  ackTimeoutMs: number;
+  /** How long the backend has to answer a request or a connection attempt. */
+  responseTimeoutMs: number;
   /** The first delay between connection attempts. It grows to five times this value. */
   reconnectDelayMs: number;
 }
 
-const DEFAULT_TIMING: Timing = { ackTimeoutMs: 8000, reconnectDelayMs: 1000 };
+const DEFAULT_TIMING: Timing = { responseTimeoutMs: 8000, reconnectDelayMs: 1000 };
 
 /** The typed Socket.IO connection of one account. */
 export class RealtimeClient {
@@ -42,6 +43,7 @@ export class RealtimeClient {
       transports: ['websocket'],
       autoConnect: false,
       forceNew: true,
+      timeout: timing.responseTimeoutMs,
       reconnectionDelay: timing.reconnectDelayMs,
       reconnectionDelayMax: timing.reconnectDelayMs * 5,
       auth: send => {
@@ -116,7 +118,7 @@ export class RealtimeClient {
       throw new RequestError({ code: 'network', message: `${name} needs a connected socket` });
     }
     const acknowledgement = (await this.socket
-      .timeout(this.timing.ackTimeoutMs)
+      .timeout(this.timing.responseTimeoutMs)
       .emitWithAck(name, payload)
       .catch(() => {
         throw this.handleMissingAck(name);

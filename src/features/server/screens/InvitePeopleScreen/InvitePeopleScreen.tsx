@@ -37,7 +37,7 @@ export function InvitePeopleScreen({ route }: ScreenProps<'InvitePeople'>): Reac
           <ScrollContent>
             <ServerCard server={server} />
             <InviteOptions options={options} onChange={changeOptions} />
-            <View className="grow justify-end gap-2.5">
+            <View className="mt-2 gap-2.5">
               {creation.error && <ErrorText>{describeError(t, creation.error)}</ErrorText>}
               {creation.data ? (
                 <InviteLink invite={creation.data} serverName={server.name} />

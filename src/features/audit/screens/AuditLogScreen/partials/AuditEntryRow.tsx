@@ -39,7 +39,7 @@ export function AuditEntryRow({ entry }: { entry: Schemas['AuditEntry'] }): Reac
           </Text>
         )}
         <Text variant="caption" color="textTertiary">
-          {t('time.dayAndTime', { day: formatDay(t, date), date })}
+          {t('time.dayAndTime', { dayLabel: formatDay(t, date), date })}
         </Text>
       </View>
       <Icon name={actionIcons[action]} size={20} color="textTertiary" />
