@@ -111,7 +111,7 @@ func (n *node) wireFeatures() (features, error) {
 		EditLimiter:   limits.NewLimiter("message-edit", rates.MessageEdit),
 		TypingLimiter: limits.NewLimiter("typing", rates.Typing),
 	}
-	routes.messageHandler.RegisterEvents(hub)
+	routes.RegisterEvents(hub)
 
 	return features{routes: routes, sessions: sessions, hub: hub, tasks: tasks}, nil
 }

@@ -24,7 +24,8 @@ const accountPath = "/me"
 func (n *node) newRequestChecker(sessions *auth.Service) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			if err := bufferBody(w, r); err != nil {
+			body, err := bufferBody(w, r)
+			if err != nil {
 				n.writeError(w, r, err)
 				return
 			}
@@ -32,13 +33,13 @@ func (n *node) newRequestChecker(sessions *auth.Service) func(http.Handler) http
 			defer cancel()
 
 			route := n.getRoute(r)
-			ctx, err := authenticateRequest(ctx, sessions, route, r.Header.Get("Authorization"))
+			ctx, err = authenticateRequest(ctx, sessions, route, r.Header.Get("Authorization"))
 			if err != nil {
 				n.writeError(w, r, err)
 				return
 			}
 			r = r.WithContext(ctx)
-			if err := validateRequest(r, route); err != nil {
+			if err := validateRequest(r, route, body); err != nil {
 				n.writeError(w, r, err)
 				return
 			}
@@ -55,17 +56,17 @@ func (n *node) getRoute(r *http.Request) *routers.Route {
 	}
 }
 
-// bufferBody reads the body within the size limit and checks its text before anything decodes it.
-func bufferBody(w http.ResponseWriter, r *http.Request) error {
+// bufferBody reads the body within the size limit, and leaves it readable for the handler.
+func bufferBody(w http.ResponseWriter, r *http.Request) ([]byte, error) {
 	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, api.MaxPayloadBytes))
 	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return api.NewLimitError(api.ErrorCodePayloadTooLarge, "request body exceeds %d bytes", api.MaxPayloadBytes)
+		return nil, api.NewLimitError(api.ErrorCodePayloadTooLarge, "request body exceeds %d bytes", api.MaxPayloadBytes)
 	}
 	if err != nil {
-		return api.NewError(api.ErrorCodeInvalidRequest, "request body is incomplete")
+		return nil, api.NewError(api.ErrorCodeInvalidRequest, "request body is incomplete")
 	}
 	r.Body = io.NopCloser(bytes.NewReader(body))
-	return api.CheckJSONText(body)
+	return body, nil
 }
 
 // authenticateRequest adds the caller to ctx, unless the operation declares `security: []`.
@@ -91,7 +92,7 @@ func authenticateRequest(
 	return api.WithCaller(ctx, caller), nil
 }
 
-func validateRequest(r *http.Request, route *routers.Route) error {
+func validateRequest(r *http.Request, route *routers.Route, body []byte) error {
 	if err := api.CheckText([]byte(r.URL.Path)); err != nil {
 		return err
 	}
@@ -103,10 +104,16 @@ func validateRequest(r *http.Request, route *routers.Route) error {
 		Request:    r,
 		PathParams: pathParams,
 		Route:      route,
-		Options:    &openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
+		Options: &openapi3filter.Options{
+			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
+			ExcludeRequestBody: true,
+		},
 	})
 	if err != nil {
 		return api.NewValidationError(err)
+	}
+	if declared := route.Operation.RequestBody; declared != nil {
+		return api.ValidateJSON(declared.Value.GetMediaType("application/json").Schema.Value, body)
 	}
 	return nil
 }

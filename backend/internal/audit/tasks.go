@@ -14,7 +14,7 @@ const PurgeTask = "audit:purge"
 
 // RegisterTasks registers the package's tasks with queue.
 func (s *Service) RegisterTasks(queue *task.Queue) {
-	queue.Schedule(PurgeTask, time.Hour, func(ctx context.Context) error {
+	queue.Schedule(PurgeTask, "@hourly", func(ctx context.Context) error {
 		return s.DB.DeleteAuditEntriesBefore(ctx, s.Clock.Now().Add(-retention))
 	})
 }

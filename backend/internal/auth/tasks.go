@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"time"
 
 	"github.com/hibiken/asynq"
 
@@ -44,7 +43,7 @@ var codeEmailTexts = map[api.Locale]struct{ subject, body string }{
 // RegisterTasks registers the package's tasks with queue.
 func (s *Service) RegisterTasks(queue *task.Queue) {
 	queue.Handle(sendCodeTask, s.sendCodeEmail)
-	queue.Schedule(PurgeTask, time.Hour, s.purgeExpired)
+	queue.Schedule(PurgeTask, "@hourly", s.purgeExpired)
 }
 
 // enqueueCodeEmail encrypts the payload, so Redis holds no readable code in a queued or archived task.

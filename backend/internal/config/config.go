@@ -7,6 +7,8 @@ import (
 	"log/slog"
 	"net/netip"
 	"net/url"
+	"reflect"
+	"strings"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -77,7 +79,7 @@ type AppLinks struct {
 func Load(environment map[string]string) (Config, error) {
 	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
-		return Config{}, err
+		return Config{}, nameSettings(err)
 	}
 	return settings, settings.validate()
 }
@@ -85,6 +87,36 @@ func Load(environment map[string]string) (Config, error) {
 // LoadDatabase parses only the database setting of environment.
 func LoadDatabase(environment map[string]string) (Database, error) {
 	return env.ParseAsWithOptions[Database](env.Options{Environment: environment})
+}
+
+// nameSettings rewrites the parse errors of the env package, which name Go fields, to name settings.
+func nameSettings(err error) error {
+	aggregate, ok := errors.AsType[env.AggregateError](err)
+	if !ok {
+		return err
+	}
+	for index, cause := range aggregate.Errors {
+		if parseErr, ok := errors.AsType[env.ParseError](cause); ok {
+			name := findSettingName(reflect.TypeFor[Config](), parseErr.Name)
+			aggregate.Errors[index] = fmt.Errorf("%s: %w", name, parseErr.Err)
+		}
+	}
+	return errors.Join(aggregate.Errors...)
+}
+
+func findSettingName(group reflect.Type, fieldName string) string {
+	for field := range group.Fields() {
+		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+		if name == "" {
+			name = findSettingName(field.Type, fieldName)
+		} else if field.Name != fieldName {
+			continue
+		}
+		if name != "" {
+			return field.Tag.Get("envPrefix") + name
+		}
+	}
+	return ""
 }
 
 func (c Config) validate() error {

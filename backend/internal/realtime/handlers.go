@@ -22,15 +22,8 @@ func HandleRequest[Request, Result any](
 		panic(fmt.Sprintf("event %q is not a property of the ClientEvents schema", eventName))
 	}
 	hub.handlers[eventName] = func(ctx context.Context, caller api.Caller, payload json.RawMessage) (any, error) {
-		if err := api.CheckJSONText(payload); err != nil {
+		if err := api.ValidateJSON(schema.Value, payload); err != nil {
 			return nil, err
-		}
-		var document any
-		if err := json.Unmarshal(payload, &document); err != nil {
-			return nil, api.NewError(api.ErrorCodeInvalidRequest, "event %s has no valid payload", eventName)
-		}
-		if err := schema.Value.VisitJSON(document); err != nil {
-			return nil, api.NewValidationError(err)
 		}
 		var request Request
 		if err := json.Unmarshal(payload, &request); err != nil {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"crypto/rand"
 	"encoding/json"
+	"net/http"
 	"runtime/debug"
 	"time"
 
@@ -86,7 +87,7 @@ func (c *connection) acceptConnect() {
 }
 
 func (c *connection) refuseConnect(failure *api.Error) {
-	if failure.Code == api.ErrorCodeInternal {
+	if failure.HTTPStatus() >= http.StatusInternalServerError {
 		c.close(closeUnavailable) // A client retries after a close, but not after a CONNECT_ERROR.
 		return
 	}

@@ -19,23 +19,23 @@ const (
 
 // Queue enqueues and processes the tasks of the nodes that have the same key prefix.
 type Queue struct {
-	redis    *redis.Client
-	client   *asynq.Client
-	name     string
-	handlers *asynq.ServeMux
-	periods  map[string]time.Duration
-	logger   *slog.Logger
+	redis     *redis.Client
+	client    *asynq.Client
+	name      string
+	handlers  *asynq.ServeMux
+	cronSpecs map[string]string
+	logger    *slog.Logger
 }
 
 // NewQueue returns a queue without handlers. Register them before calling Run.
 func NewQueue(client *redis.Client, keyPrefix string, logger *slog.Logger) *Queue {
 	return &Queue{
-		redis:    client,
-		client:   asynq.NewClientFromRedisClient(client),
-		name:     GetQueueName(keyPrefix),
-		handlers: asynq.NewServeMux(),
-		periods:  map[string]time.Duration{},
-		logger:   logger,
+		redis:     client,
+		client:    asynq.NewClientFromRedisClient(client),
+		name:      GetQueueName(keyPrefix),
+		handlers:  asynq.NewServeMux(),
+		cronSpecs: map[string]string{},
+		logger:    logger,
 	}
 }
 
@@ -51,9 +51,9 @@ func (q *Queue) Handle(taskType string, handler func(ctx context.Context, payloa
 	})
 }
 
-// Schedule registers handler to run once per period.
-func (q *Queue) Schedule(taskType string, period time.Duration, handler func(context.Context) error) {
-	q.periods[taskType] = period
+// Schedule registers handler to run at the times of cronSpec, such as "@hourly" or "@every 10s".
+func (q *Queue) Schedule(taskType, cronSpec string, handler func(context.Context) error) {
+	q.cronSpecs[taskType] = cronSpec
 	q.Handle(taskType, func(ctx context.Context, _ []byte) error { return handler(ctx) })
 }
 
@@ -68,13 +68,22 @@ func (q *Queue) Enqueue(ctx context.Context, taskType string, payload []byte, op
 
 // Run processes tasks until ctx ends, then waits for the active ones.
 func (q *Queue) Run(ctx context.Context) error {
-	scheduler := asynq.NewSchedulerFromRedisClient(q.redis, &asynq.SchedulerOpts{
+	// The scheduler closes its Redis client on shutdown, so it cannot share q.redis.
+	options := q.redis.Options()
+	scheduler := asynq.NewScheduler(asynq.RedisClientOpt{
+		Network:   options.Network,
+		Addr:      options.Addr,
+		Username:  options.Username,
+		Password:  options.Password,
+		DB:        options.DB,
+		TLSConfig: options.TLSConfig,
+	}, &asynq.SchedulerOpts{
 		Logger:   asynqLogger{q.logger},
 		LogLevel: asynq.WarnLevel,
 	})
-	for taskType, period := range q.periods {
+	for taskType, cronSpec := range q.cronSpecs {
 		task := asynq.NewTask(taskType, nil, asynq.Queue(q.name), asynq.MaxRetry(0))
-		if _, err := scheduler.Register("@every "+period.String(), task); err != nil {
+		if _, err := scheduler.Register(cronSpec, task); err != nil {
 			return fmt.Errorf("schedule %s: %w", taskType, err)
 		}
 	}

@@ -1,0 +1,88 @@
+version: '2'
+
+formatters:
+  enable: [gofumpt, goimports]
+  settings:
+    gofumpt:
+      module-path: fivestack/backend
+    goimports:
+      local-prefixes: [fivestack/backend]
+
+linters:
+  enable:
+    - bodyclose
+    - depguard
+    - errorlint
+    - misspell
+    - revive
+    - sloglint
+    - testifylint
+    - unconvert
+    - usestdlibvars
+  exclusions:
+    presets: [std-error-handling]
+  settings:
+    depguard:
+      # A package imports only lower layers. In lax mode, the longest matching prefix decides.
+      # Add a new package to the files of its layer, and to the allow
+      # lists of the higher ones.
+      rules:
+        production:
+          list-mode: lax
+          files: ['**/cmd/**', '**/internal/**', '!**/internal/testsupport/**', '!$test']
+          deny:
+            - { pkg: fivestack/backend/dev, desc: production code must not import dev code }
+            - { pkg: fivestack/backend/internal/testsupport, desc: only tests import test support }
+        layer-0:
+          list-mode: lax
+          files: ['**/internal/{api,config,database,event,task}/*.go', '!$test']
+          deny:
+            - { pkg: fivestack/backend/internal, desc: layer 0 imports only lower layers }
+        layer-1:
+          list-mode: lax
+          files: ['**/internal/{applink,audit,auth,mail,permission,ratelimit,realtime}/*.go', '!$test']
+          allow:
+            - fivestack/backend/internal/api
+            - fivestack/backend/internal/config
+            - fivestack/backend/internal/database
+            - fivestack/backend/internal/event
+            - fivestack/backend/internal/task
+          deny:
+            - { pkg: fivestack/backend/internal, desc: layer 1 imports only lower layers }
+        layer-2:
+          list-mode: lax
+          files: ['**/internal/{user}/*.go', '!$test']
+          allow:
+            - fivestack/backend/internal/api
+            - fivestack/backend/internal/config
+            - fivestack/backend/internal/database
+            - fivestack/backend/internal/event
+            - fivestack/backend/internal/task
+            - fivestack/backend/internal/applink
+            - fivestack/backend/internal/audit
+            - fivestack/backend/internal/auth
+            - fivestack/backend/internal/mail
+            - fivestack/backend/internal/permission
+            - fivestack/backend/internal/ratelimit
+            - fivestack/backend/internal/realtime
+          deny:
+            - { pkg: fivestack/backend/internal, desc: layer 2 imports only lower layers }
+        layer-3:
+          list-mode: lax
+          files: ['**/internal/{message,server}/*.go', '!$test']
+          allow:
+            - fivestack/backend/internal/api
+            - fivestack/backend/internal/config
+            - fivestack/backend/internal/database
+            - fivestack/backend/internal/event
+            - fivestack/backend/internal/task
+            - fivestack/backend/internal/applink
+            - fivestack/backend/internal/audit
+            - fivestack/backend/internal/auth
+            - fivestack/backend/internal/mail
+            - fivestack/backend/internal/permission
+            - fivestack/backend/internal/ratelimit
+            - fivestack/backend/internal/realtime
+            - fivestack/backend/internal/user
+          deny:
+            - { pkg: fivestack/backend/internal, desc: layer 3 imports only lower layers }
