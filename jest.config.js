@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@gorhom',
+  '@sentry',
   'nativewind',
   'react-error-boundary',
   'uuid',
