@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { PushGateway } from './PushGateway';
+import type { AudioRouter, CallService } from './Telephony';
+import type { WebRtc } from './WebRtc';
 
 /** Holds one secret, the session, in the platform keychain. */
 export interface SecureStorage {
@@ -34,6 +36,15 @@ export interface Clipboard {
   writeText(text: string): Promise<void>;
 }
 
+export type PermissionName = 'microphone' | 'notifications';
+
+export interface Permissions {
+  /** Resolves to whether the permission is granted, and prompts when the system still allows it. */
+  request(name: PermissionName): Promise<boolean>;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
+}
+
 export type HapticFeedback = 'selection' | 'impact' | 'success' | 'error';
 
 export interface CrashReporter {
@@ -59,6 +70,10 @@ export interface Device {
   links: LinkSource;
   clipboard: Clipboard;
   crashReporter: CrashReporter;
+  permissions: Permissions;
+  webRtc: WebRtc;
+  audioRouter: AudioRouter;
+  callService: CallService;
   /** Absent when no push vendor is connected. */
   pushGateway?: PushGateway;
   /** Opens the share sheet. Resolves when it closes, also when the user cancels. */
