@@ -11,10 +11,14 @@ const NATIVE_LIBRARIES = [
   '@sentry/react-native',
   'react-native-device-info',
   'react-native-haptic-feedback',
+  'react-native-incall-manager',
   'react-native-keychain',
   'react-native-linear-gradient',
   'react-native-localize',
+  'react-native-notify-kit',
+  'react-native-permissions',
   'react-native-share',
+  'react-native-webrtc',
 ];
 
 const featureNames = fs

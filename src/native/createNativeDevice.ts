@@ -1,17 +1,22 @@
 import type { Settings } from '@config/settings';
 import type { Device } from '@shared/device/Device';
+import { createAudioRouter } from './audioRouter/createAudioRouter';
+import { createCallService } from './callService/createCallService';
 import { clipboard } from './clipboard';
 import { getDeviceName } from './getDeviceName';
 import { getLanguageTags } from './getLanguageTags';
 import { LinearGradient } from './LinearGradient';
 import { links } from './links';
 import { network } from './network';
+import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
 import { createCrashReporter } from './sentry/createCrashReporter';
 import { shareText } from './shareText';
 import { storage } from './storage';
 import { triggerHaptic } from './triggerHaptic';
+import { webRtc } from './webRtc/webRtc';
 
+/** Call it once, at the top level of an entry point: it registers Android's headless tasks. */
 export function createNativeDevice(settings: Settings): Device {
   return {
     crashReporter: createCrashReporter(settings.sentryDsn),
@@ -20,6 +25,10 @@ export function createNativeDevice(settings: Settings): Device {
     network,
     links,
     clipboard,
+    permissions,
+    webRtc,
+    audioRouter: createAudioRouter(),
+    callService: createCallService(),
     shareText,
     triggerHaptic,
     getDeviceName,

@@ -1,0 +1,36 @@
+import { Platform } from 'react-native';
+import {
+  openSettings,
+  PERMISSIONS,
+  request,
+  requestMultiple,
+  requestNotifications,
+  RESULTS,
+} from 'react-native-permissions';
+import type { PermissionName, Permissions } from '@shared/device/Device';
+
+async function requestMicrophone(): Promise<boolean> {
+  if (Platform.OS === 'ios') {
+    return (await request(PERMISSIONS.IOS.MICROPHONE)) === RESULTS.GRANTED;
+  }
+  // From Android 12, the audio router finds Bluetooth headsets only if it starts with
+  // BLUETOOTH_CONNECT granted. Android cancels a second request while one is open, so this is one.
+  const { RECORD_AUDIO, BLUETOOTH_CONNECT } = PERMISSIONS.ANDROID;
+  const statuses = await requestMultiple([RECORD_AUDIO, BLUETOOTH_CONNECT]);
+  return statuses[RECORD_AUDIO] === RESULTS.GRANTED;
+}
+
+async function requestNotificationPermission(): Promise<boolean> {
+  const { status } = await requestNotifications(['alert', 'badge', 'sound']);
+  return status === RESULTS.GRANTED;
+}
+
+const REQUESTS: Record<PermissionName, () => Promise<boolean>> = {
+  microphone: requestMicrophone,
+  notifications: requestNotificationPermission,
+};
+
+export const permissions: Permissions = {
+  request: name => REQUESTS[name](),
+  openSettings: () => openSettings('application'),
+};
