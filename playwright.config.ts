@@ -12,7 +12,8 @@ process.env.E2E_API_URL = apiUrl;
 
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
-  fullyParallel: true,
+  // Tests restart the shared backend and measure audio, so they run one at a time.
+  workers: 1,
   retries: 0,
   reporter: 'list',
   timeout: 60_000,
@@ -21,11 +22,12 @@ export default defineConfig({
     baseURL: previewUrl,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    permissions: ['clipboard-read', 'clipboard-write', 'microphone'],
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
       args: [
+        '--allow-loopback-in-peer-connection',
         '--disable-background-networking',
         '--disable-component-update',
         '--disable-quic',

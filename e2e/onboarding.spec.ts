@@ -18,7 +18,7 @@ test('acceptance 02: a new server has its defaults and an audit entry', async ({
   await phone.createServer('Squad');
 
   await expect(phone.getButton('general, text channel')).toBeVisible();
-  await expect(phone.page.getByLabel('General, voice channel')).toBeVisible();
+  await expect(phone.getButton('General, voice channel')).toBeVisible();
   await phone.getButton('Squad, server settings').click();
   await expect(phone.getText('@everyone')).toBeVisible();
   await phone.getButton(/Audit log/).click();

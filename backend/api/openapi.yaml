@@ -280,6 +280,36 @@ paths:
       responses:
         '204': { description: The message is deleted. }
         default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/voice-rooms:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    get:
+      operationId: listVoiceRooms
+      tags: [voice]
+      summary: List the rooms of the voice channels that the caller can view
+      description: A channel that nobody has joined yet has no room.
+      responses:
+        '200':
+          description: The rooms.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VoiceRoomList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/voice-volumes/{userId}:
+    parameters:
+      - { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
+    put:
+      operationId: setVoiceVolume
+      tags: [voice]
+      summary: Set how loud the caller hears a user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VoiceVolumeUpdate' }
+      responses:
+        '204': { description: The volume is stored. }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   securitySchemes:
     accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -336,13 +366,17 @@ components:
         - server_full
         - invite_not_found
         - invite_expired
+        - voice_room_full
+        - voice_expired
+        - voice_replaced
         - message_empty
         - message_too_long
     Limits:
       type: object
       description: Limits that both the backend and the app check. Each property has one value.
-      required: [messageLength, serverNameLength, usernameMinLength, usernameMaxLength]
+      required: [voiceRoomSize, messageLength, serverNameLength, usernameMinLength, usernameMaxLength]
       properties:
+        voiceRoomSize: { type: integer, enum: [10], x-enum-varnames: [MaxVoiceRoomSize] }
         messageLength: { type: integer, enum: [4000], x-enum-varnames: [MaxMessageLength] }
         serverNameLength: { type: integer, enum: [100], x-enum-varnames: [MaxServerNameLength] }
         usernameMinLength: { type: integer, enum: [3], x-enum-varnames: [MinUsernameLength] }
@@ -599,13 +633,116 @@ components:
       properties:
         content: { $ref: '#/components/schemas/MessageContent' }
 
+    VoiceFlags:
+      type: object
+      description: What a participant reports about itself. A deafened participant is also muted.
+      required: [isMuted, isDeafened, isSharingScreen]
+      properties:
+        isMuted: { type: boolean }
+        isDeafened: { type: boolean }
+        isSharingScreen: { type: boolean }
+    VoiceParticipant:
+      type: object
+      required: [id, user, canSpeak, flags]
+      properties:
+        id: { type: string, format: uuid, description: New for each join. }
+        user: { $ref: '#/components/schemas/User' }
+        canSpeak: { type: boolean, description: 'When false, listeners play none of its media.' }
+        flags: { $ref: '#/components/schemas/VoiceFlags' }
+    VoiceRoom:
+      type: object
+      required: [channelId, revision, participants]
+      properties:
+        channelId: { type: string, format: uuid }
+        serverId: { type: string, format: uuid }
+        revision:
+          { type: integer, format: int64, description: The highest revision is the current state. }
+        participants:
+          type: array
+          description: In join order.
+          items: { $ref: '#/components/schemas/VoiceParticipant' }
+    VoiceRoomList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/VoiceRoom' } }
+    IceServer:
+      type: object
+      description: The TURN server, with credentials that are valid for one hour.
+      required: [urls, username, credential]
+      properties:
+        urls: { type: array, items: { type: string } }
+        username: { type: string }
+        credential: { type: string }
+    VoiceVolumeUpdate:
+      type: object
+      required: [volume]
+      properties:
+        volume: { type: integer, minimum: 0, maximum: 200, description: Percent. }
+    VoiceJoinRequest:
+      type: object
+      required: [channelId, flags]
+      properties:
+        channelId: { type: string, format: uuid }
+        flags: { $ref: '#/components/schemas/VoiceFlags' }
+    VoiceJoinResult:
+      type: object
+      required: [participantId, room, iceServer, volumes]
+      properties:
+        participantId: { type: string, format: uuid }
+        room: { $ref: '#/components/schemas/VoiceRoom' }
+        iceServer: { $ref: '#/components/schemas/IceServer' }
+        volumes:
+          type: object
+          description: The caller's volumes other than 100, by user id.
+          additionalProperties: { type: integer }
+    VoiceUpdateRequest:
+      type: object
+      description: Send it on each change and every 5 seconds. A participant expires after 25 seconds.
+      required: [participantId, flags]
+      properties:
+        participantId: { type: string, format: uuid }
+        flags: { $ref: '#/components/schemas/VoiceFlags' }
+    VoiceUpdateResult:
+      type: object
+      required: [room, iceServer]
+      properties:
+        room: { $ref: '#/components/schemas/VoiceRoom' }
+        iceServer: { $ref: '#/components/schemas/IceServer' }
+    VoiceParticipantReference:
+      type: object
+      required: [participantId]
+      properties:
+        participantId: { type: string, format: uuid }
+    VoiceSignal:
+      type: object
+      description: One step of the negotiation between two participants of a room.
+      required: [from, to, type, negotiation]
+      properties:
+        from: { type: string, format: uuid }
+        to: { type: string, format: uuid }
+        type:
+          type: string
+          enum: [offer, answer, candidate, restart]
+          description: '`restart` asks the offerer for an ICE restart.'
+        negotiation: { type: integer, description: The number of the offer that the signal belongs to. }
+        sdp:
+          type: string
+          maxLength: 65536
+          description: The session description of an offer or an answer, or the line of a candidate.
+        sdpMid: { type: string, maxLength: 32, description: The media section of a candidate. }
+
     ClientEvents:
       type: object
       description: |
         Events that a client emits. The CONNECT packet carries `{"token": ACCESS_TOKEN}`; the `data`
         of a CONNECT_ERROR is an `Error`.
-      required: ['message:send', typing]
+      required: ['message:send', typing, 'voice:join', 'voice:update', 'voice:leave', 'voice:signal']
       properties:
+        'voice:join': { $ref: '#/components/schemas/VoiceJoinRequest' }
+        'voice:update': { $ref: '#/components/schemas/VoiceUpdateRequest' }
+        'voice:leave': { $ref: '#/components/schemas/VoiceParticipantReference' }
+        'voice:signal': { $ref: '#/components/schemas/VoiceSignal' }
         'message:send': { $ref: '#/components/schemas/MessageSendRequest' }
         typing: { $ref: '#/components/schemas/TypingRequest' }
     ClientEventResults:
@@ -613,14 +750,28 @@ components:
       description: |
         The `data` of the acknowledgement of each client event that has a result. An acknowledgement
         is `{"data": RESULT}` or `{"error": Error}`.
-      required: ['message:send']
+      required: ['message:send', 'voice:join', 'voice:update']
       properties:
+        'voice:join': { $ref: '#/components/schemas/VoiceJoinResult' }
+        'voice:update': { $ref: '#/components/schemas/VoiceUpdateResult' }
         'message:send': { $ref: '#/components/schemas/Message' }
     BackendEvents:
       type: object
       description: Events that the backend emits. Concurrent events can arrive in any order.
-      required: ['message:new', 'message:edit', 'message:delete', typing, 'server:join', 'member:join']
+      required:
+        - 'voice:state'
+        - 'voice:signal'
+        - 'voice:end'
+        - 'message:new'
+        - 'message:edit'
+        - 'message:delete'
+        - typing
+        - 'server:join'
+        - 'member:join'
       properties:
+        'voice:state': { $ref: '#/components/schemas/VoiceRoom' }
+        'voice:signal': { $ref: '#/components/schemas/VoiceSignal' }
+        'voice:end': { $ref: '#/components/schemas/VoiceParticipantReference' }
         'message:new': { $ref: '#/components/schemas/Message' }
         'message:edit': { $ref: '#/components/schemas/Message' }
         'message:delete': { $ref: '#/components/schemas/MessageDeletion' }

@@ -1,5 +1,5 @@
 // Command dev runs the backend for development: it creates, migrates and seeds a database on the
-// local PostgreSQL, and receives email itself.
+// local PostgreSQL, receives email and relays voice itself.
 package main
 
 import (
@@ -21,6 +21,7 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"fivestack/backend/dev/mailbox"
+	"fivestack/backend/dev/relay"
 	"fivestack/backend/dev/sandbox"
 	"fivestack/backend/dev/seed"
 	"fivestack/backend/internal/app"
@@ -28,7 +29,10 @@ import (
 	"fivestack/backend/internal/database"
 )
 
-const raisedRate = "10000/1h"
+const (
+	raisedRate = "10000/1h"
+	turnPort   = 3478
+)
 
 func main() {
 	address := flag.String("listen", "127.0.0.1:8080", "address of the API")
@@ -75,26 +79,59 @@ func runBackend(ctx context.Context, address string, isEphemeral bool) (err erro
 	defer inbox.Close()
 
 	baseURL := "http://" + listener.Addr().String()
-	settings, err := loadSettings(storage.GetEnvironment(baseURL, inbox.Port), isEphemeral)
+	environment := storage.GetEnvironment(baseURL, inbox.Port)
+	if os.Getenv("TURN_URLS") == "" {
+		turnServer, err := relay.Start(getTURNAddress(listener, isEphemeral), sandbox.TURNSecret)
+		if err != nil {
+			return err
+		}
+		defer turnServer.Close()
+		environment["TURN_URLS"] = strings.Join(turnServer.URLs, ",")
+	}
+	settings, err := loadSettings(environment, isEphemeral)
 	if err != nil {
 		return err
 	}
+
+	fmt.Printf("Backend:       %s\nSign-in codes: %s/dev/mail\nTest logins:   %s\n",
+		baseURL, baseURL, strings.Join(seed.ListEmails(), ", "))
+	for {
+		if err := runNode(ctx, listener, settings, inbox); err != nil || ctx.Err() != nil {
+			return err
+		}
+		if listener, err = net.Listen("tcp", listener.Addr().String()); err != nil {
+			return fmt.Errorf("-listen: %w", err)
+		}
+	}
+}
+
+// runNode serves until ctx ends or until POST /dev/restart is called.
+func runNode(ctx context.Context, listener net.Listener, settings config.Config, inbox *mailbox.Mailbox) error {
 	metricsListener, err := net.Listen("tcp", settings.MetricsAddress)
 	if err != nil {
 		return fmt.Errorf("METRICS_ADDRESS: %w", err)
 	}
 	defer metricsListener.Close()
 
-	fmt.Printf("Backend:       %s\nSign-in codes: %s/dev/mail\nTest logins:   %s\n",
-		baseURL, baseURL, strings.Join(seed.ListEmails(), ", "))
+	ctx, stop := context.WithCancel(ctx)
+	defer stop()
 	return app.Run(ctx, app.Options{
 		Config:          settings,
 		Clock:           clockwork.NewRealClock(),
 		Logger:          slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Listener:        listener,
 		MetricsListener: metricsListener,
-		Middlewares:     []func(http.Handler) http.Handler{allowLoopbackOrigins, newMailRoutes(inbox)},
+		Middlewares:     []func(http.Handler) http.Handler{allowLoopbackOrigins, newDevRoutes(inbox, stop)},
 	})
+}
+
+// getTURNAddress returns the listener's host with the standard TURN port, or with a free one.
+func getTURNAddress(listener net.Listener, isEphemeral bool) *net.TCPAddr {
+	address := &net.TCPAddr{IP: listener.Addr().(*net.TCPAddr).IP}
+	if !isEphemeral {
+		address.Port = turnPort
+	}
+	return address
 }
 
 func prepareDatabase(ctx context.Context, databaseURL string) error {

@@ -37,18 +37,18 @@ func isLoopbackOrigin(origin string) bool {
 	return parsed.Hostname() == "localhost" || address.IsLoopback()
 }
 
-// newMailRoutes returns a middleware that lists the received codes under /dev/mail.
-func newMailRoutes(inbox *mailbox.Mailbox) func(http.Handler) http.Handler {
+// newDevRoutes returns a middleware that serves the routes under /dev/.
+func newDevRoutes(inbox *mailbox.Mailbox, restartNode func()) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
-		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			switch r.URL.Path {
-			case "/dev/mail":
-				_ = mailPage.Execute(w, inbox.List("")) // Fails only when the client has disconnected.
-			case "/dev/mail.json":
-				api.WriteJSON(w, http.StatusOK, inbox.List(r.URL.Query().Get("to")))
-			default:
-				next.ServeHTTP(w, r)
-			}
+		routes := http.NewServeMux()
+		routes.Handle("/", next)
+		routes.HandleFunc("GET /dev/mail", func(w http.ResponseWriter, _ *http.Request) {
+			_ = mailPage.Execute(w, inbox.List("")) // Fails only when the client has disconnected.
 		})
+		routes.HandleFunc("GET /dev/mail.json", func(w http.ResponseWriter, r *http.Request) {
+			api.WriteJSON(w, http.StatusOK, inbox.List(r.URL.Query().Get("to")))
+		})
+		routes.HandleFunc("POST /dev/restart", func(http.ResponseWriter, *http.Request) { restartNode() })
+		return routes
 	}
 }

@@ -1,12 +1,16 @@
 import type { Device } from '@shared/device/Device';
+import { FakeAudioRouter } from '@test/fakes/FakeAudioRouter';
+import { FakeCallService } from '@test/fakes/FakeCallService';
 import { createDevPushGateway } from '../createDevPushGateway';
 import { clipboard } from './standIns/clipboard';
 import { crashReporter } from './standIns/crashReporter';
 import { LinearGradient } from './standIns/LinearGradient';
 import { links } from './standIns/links';
 import { network } from './standIns/network';
+import { permissions } from './standIns/permissions';
 import { secureStorage } from './standIns/secureStorage';
 import { storage } from './standIns/storage';
+import { webRtc } from './standIns/webRtc';
 
 export function createBrowserDevice(): Device {
   return {
@@ -16,6 +20,10 @@ export function createBrowserDevice(): Device {
     links,
     clipboard,
     crashReporter,
+    permissions,
+    webRtc,
+    audioRouter: new FakeAudioRouter(),
+    callService: new FakeCallService(),
     pushGateway: createDevPushGateway(),
     // Desktop browsers do not all have a share sheet, so sharing copies the text.
     shareText: text => clipboard.writeText(text),

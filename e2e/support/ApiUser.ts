@@ -73,7 +73,8 @@ export class ApiUser {
       await Promise.all(members.map(member => member.call('POST', `/invites/${code}/redeem`)));
     }
     const textChannelId = server.channels.find(({ type }) => type === 'text').id;
-    return { ...server, textChannelId };
+    const voiceChannelId = server.channels.find(({ type }) => type === 'voice').id;
+    return { ...server, textChannelId, voiceChannelId };
   }
 
   createInvite(serverId: string, limits = {}) {

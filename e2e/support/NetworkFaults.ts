@@ -6,6 +6,7 @@ export class NetworkFaults {
   /** Frames from the backend that match are not delivered. */
   droppedFramePattern: RegExp | null = null;
   readonly sentFrames: string[] = [];
+  readonly receivedFrames: string[] = [];
   private isReachable = true;
   private readonly sockets = new Set<WebSocketRoute>();
 
@@ -27,6 +28,7 @@ export class NetworkFaults {
         backend.send(frame);
       });
       backend.onMessage(frame => {
+        this.receivedFrames.push(String(frame));
         if (!this.droppedFramePattern?.test(String(frame))) {
           socket.send(frame);
         }

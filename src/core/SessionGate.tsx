@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useMemo } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 import { MessagingProvider } from '@features/message';
+import { VoiceProvider } from '@features/voice';
 import { useLocale } from '@shared/i18n/languages';
 import { useSession } from '@shared/session/SessionContext';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
@@ -47,7 +48,9 @@ export function SessionGate({ apiUrl }: { apiUrl: string }): ReactElement {
     <AccountProvider key={user.id} apiUrl={apiUrl} user={user}>
       <AccountSubscriptions />
       <MessagingProvider>
-        <SignedInNavigator pendingInvite={pendingInvite} />
+        <VoiceProvider>
+          <SignedInNavigator pendingInvite={pendingInvite} />
+        </VoiceProvider>
       </MessagingProvider>
     </AccountProvider>
   );

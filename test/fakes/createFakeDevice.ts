@@ -1,4 +1,7 @@
 import { Listeners } from '@shared/utils/Listeners';
+import { createFakeWebRtc } from './createFakeWebRtc';
+import { FakeAudioRouter } from './FakeAudioRouter';
+import { FakeCallService } from './FakeCallService';
 import { FakePushGateway } from './FakePushGateway';
 
 export function createMemoryStorage() {
@@ -47,6 +50,13 @@ export function createFakeDevice() {
       writeText: async (text: string) => void (clipboardText = text),
     },
     crashReporter: { reportError: jest.fn(), addBreadcrumb: jest.fn() },
+    permissions: {
+      request: jest.fn(async (_name: string) => true),
+      openSettings: jest.fn(async () => {}),
+    },
+    webRtc: createFakeWebRtc(),
+    audioRouter: new FakeAudioRouter(),
+    callService: new FakeCallService(),
     pushGateway: new FakePushGateway(),
     shareText: jest.fn(async () => {}),
     triggerHaptic: jest.fn(),

@@ -22,6 +22,9 @@ import (
 
 const duplicateDatabaseCode = "42P04"
 
+// TURNSecret is the TURN_SECRET setting of a sandbox.
+const TURNSecret = "turn-secret-for-development-and-tests"
+
 // Sandbox is a database and a Redis key prefix that share one name.
 type Sandbox struct {
 	Name        string
@@ -64,6 +67,8 @@ func (s Sandbox) GetEnvironment(publicURL string, smtpPort int) map[string]strin
 		"REDIS_KEY_PREFIX": s.KeyPrefix,
 		"PUBLIC_URL":       publicURL,
 		"TOKEN_SECRET":     "token-secret-for-development-and-tests",
+		"TURN_URLS":        "turn:127.0.0.1:3478",
+		"TURN_SECRET":      TURNSecret,
 		"SMTP_HOST":        "127.0.0.1",
 		"SMTP_PORT":        strconv.Itoa(smtpPort),
 		"SMTP_SECURITY":    "none",

@@ -13,6 +13,7 @@ import (
 	"fivestack/backend/internal/server"
 	"fivestack/backend/internal/task"
 	"fivestack/backend/internal/user"
+	"fivestack/backend/internal/voice"
 )
 
 // The aliases give the embedded handlers distinct field names.
@@ -22,6 +23,7 @@ type (
 	messageHandler = message.Handler
 	serverHandler  = server.Handler
 	userHandler    = user.Handler
+	voiceHandler   = voice.Handler
 )
 
 // handlers implements every route of the OpenAPI document.
@@ -31,6 +33,7 @@ type handlers struct {
 	messageHandler
 	serverHandler
 	userHandler
+	voiceHandler
 }
 
 type features struct {
@@ -112,6 +115,22 @@ func (n *node) wireFeatures() (features, error) {
 		TypingLimiter: limits.NewLimiter("typing", rates.Typing),
 	}
 	routes.RegisterEvents(hub)
+
+	routes.voiceHandler.Service = &voice.Service{
+		DB:            n.db,
+		Clock:         n.Clock,
+		Events:        events,
+		Permissions:   permissions,
+		Sessions:      sessions,
+		TURN:          n.Config.TURN,
+		JoinLimiter:   limits.NewLimiter("voice-join", rates.VoiceJoin),
+		UpdateLimiter: limits.NewLimiter("voice-update", rates.VoiceUpdate),
+		SignalLimiter: limits.NewLimiter("voice-signal", rates.VoiceSignal),
+		VolumeLimiter: limits.NewLimiter("voice-volume", rates.VoiceVolume),
+	}
+	routes.voiceHandler.RegisterEvents(hub)
+	routes.voiceHandler.Service.RegisterTasks(tasks)
+	events.OnAccessChange(routes.voiceHandler.Service.ReviseAccess)
 
 	return features{routes: routes, sessions: sessions, hub: hub, tasks: tasks}, nil
 }

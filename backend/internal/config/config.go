@@ -28,6 +28,7 @@ type Config struct {
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 	SMTP           SMTP           `envPrefix:"SMTP_"`
+	TURN           TURN           `envPrefix:"TURN_"`
 	Socket         Socket         `envPrefix:"SOCKET_"`
 	RateLimits     RateLimits     `envPrefix:"RATE_LIMIT_"`
 	AppLinks       AppLinks
@@ -48,6 +49,12 @@ type SMTP struct {
 	From     string `env:"FROM,notEmpty"`
 }
 
+// TURN describes the coturn server that relays voice.
+type TURN struct {
+	URLs   []string `env:"URLS,notEmpty"`
+	Secret string   `env:"SECRET,notEmpty"`
+}
+
 // Socket holds the timeouts of a realtime connection.
 type Socket struct {
 	PingInterval   time.Duration `env:"PING_INTERVAL" envDefault:"25s"`
@@ -64,6 +71,10 @@ type RateLimits struct {
 	ServerCreate Rate `env:"SERVER_CREATE" envDefault:"10/1h"`
 	InviteCreate Rate `env:"INVITE_CREATE" envDefault:"20/1m"`
 	InviteLookup Rate `env:"INVITE_LOOKUP" envDefault:"30/1m"`
+	VoiceJoin    Rate `env:"VOICE_JOIN" envDefault:"10/10s"`
+	VoiceUpdate  Rate `env:"VOICE_UPDATE" envDefault:"20/5s"`
+	VoiceSignal  Rate `env:"VOICE_SIGNAL" envDefault:"300/10s"`
+	VoiceVolume  Rate `env:"VOICE_VOLUME" envDefault:"60/1m"`
 	MessageSend  Rate `env:"MESSAGE_SEND" envDefault:"10/5s"`
 	MessageEdit  Rate `env:"MESSAGE_EDIT" envDefault:"10/5s"`
 	Typing       Rate `env:"TYPING" envDefault:"5/5s"`
@@ -126,6 +137,11 @@ func (c Config) validate() error {
 	}
 	if scheme := c.PublicURL.Scheme; (scheme != "http" && scheme != "https") || c.PublicURL.Host == "" {
 		errs = append(errs, errors.New("PUBLIC_URL must be an absolute http or https URL"))
+	}
+	for _, turnURL := range c.TURN.URLs {
+		if !strings.HasPrefix(turnURL, "turn:") && !strings.HasPrefix(turnURL, "turns:") {
+			errs = append(errs, fmt.Errorf("TURN_URLS: %q must start with turn: or turns:", turnURL))
+		}
 	}
 	if min(c.Socket.PingInterval, c.Socket.PingTimeout, c.Socket.ConnectTimeout) <= 0 {
 		errs = append(errs, errors.New(

@@ -23,6 +23,8 @@ type Bus struct {
 	redis   *redis.Client
 	channel string
 	logger  *slog.Logger
+
+	accessListeners []func(context.Context, Topic) error
 }
 
 // NewBus returns the bus shared by the nodes that have the same keyPrefix.
@@ -49,7 +51,18 @@ func (b *Bus) PublishAccessChange(ctx context.Context, topic Topic) error {
 	if err := b.publishEnvelope(ctx, Envelope{Topic: topic, IsAccessChange: true}); err != nil {
 		return fmt.Errorf("publish access change: %w", err)
 	}
+	for _, listener := range b.accessListeners {
+		if err := listener(ctx, topic); err != nil {
+			return fmt.Errorf("apply access change: %w", err)
+		}
+	}
 	return nil
+}
+
+// OnAccessChange makes PublishAccessChange call listener on the publishing node, for state that
+// depends on access. Call it before the node serves.
+func (b *Bus) OnAccessChange(listener func(context.Context, Topic) error) {
+	b.accessListeners = append(b.accessListeners, listener)
 }
 
 func (b *Bus) publishEnvelope(ctx context.Context, envelope Envelope) error {

@@ -13,6 +13,9 @@ type Name string
 
 // The events that the backend emits.
 const (
+	VoiceState    Name = "voice:state"
+	VoiceSignal   Name = "voice:signal"
+	VoiceEnd      Name = "voice:end"
 	MessageNew    Name = "message:new"
 	MessageEdit   Name = "message:edit"
 	MessageDelete Name = "message:delete"

@@ -13,8 +13,9 @@ import (
 	"fivestack/backend/internal/api"
 )
 
-// maxPendingPackets limits the packets of one connection that wait for their handler.
-const maxPendingPackets = 32
+// maxPendingPackets limits the packets of one connection that wait for their handler. Joining a
+// full voice room sends an offer and several candidates to each participant at once.
+const maxPendingPackets = 64
 
 // The reasons for which the backend closes a connection. socket.io-client reconnects after each.
 var (

@@ -135,6 +135,20 @@ func ReadEvent[Payload any](s *Socket, expected event.Name) Payload {
 	return payload
 }
 
+// WaitForEvent is ReadEvent that first discards the events that have another name.
+func WaitForEvent[Payload any](s *Socket, expected event.Name) Payload {
+	s.t.Helper()
+	for {
+		if len(s.pendingEvents) == 0 {
+			s.pendingEvents = append(s.pendingEvents, s.readPacket())
+		}
+		if strings.HasPrefix(s.pendingEvents[0], fmt.Sprintf("42[%q,", expected)) {
+			return ReadEvent[Payload](s, expected)
+		}
+		s.pendingEvents = s.pendingEvents[1:]
+	}
+}
+
 // RequireNoEvent stops the test if an unread event has been published to the socket. Delivery is
 // ordered, so it publishes a marker and expects that marker next.
 func (s *Socket) RequireNoEvent() {

@@ -10,6 +10,7 @@ import {
   ServerSettingsScreen,
 } from '@features/server';
 import { EditUsernameScreen } from '@features/user';
+import { ScreenShareScreen, VoicePanelScreen } from '@features/voice';
 import type { StackRoutes } from '@shared/navigation/routes';
 import { NavigationRoot, Stack } from './NavigationRoot';
 import { TabNavigator } from './TabNavigator';
@@ -44,6 +45,16 @@ export function SignedInNavigator({
       <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
       <Stack.Screen name="ServerSettings" component={ServerSettingsScreen} />
       <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+      <Stack.Screen
+        name="VoicePanel"
+        component={VoicePanelScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen
+        name="ScreenShare"
+        component={ScreenShareScreen}
+        options={{ animation: 'fade' }}
+      />
       <Stack.Screen name="EditUsername" component={EditUsernameScreen} />
     </NavigationRoot>
   );

@@ -8,18 +8,11 @@ interface BannerProps {
   icon: IconName;
   title: string;
   description: string;
-  actionLabel: string;
-  onAction: () => void;
+  action?: { label: string; onPress: () => void };
 }
 
-/** A warning strip with one action. */
-export function Banner({
-  icon,
-  title,
-  description,
-  actionLabel,
-  onAction,
-}: BannerProps): ReactElement {
+/** A warning strip with at most one action. */
+export function Banner({ icon, title, description, action }: BannerProps): ReactElement {
   return (
     <View className="min-h-touch flex-row items-center gap-2.5 bg-warning px-4">
       <Icon name={icon} size={20} color="onWarning" />
@@ -35,7 +28,7 @@ export function Banner({
         </Text>{' '}
         {description}
       </Text>
-      <TextButton label={actionLabel} color="onWarning" onPress={onAction} />
+      {action && <TextButton {...action} color="onWarning" />}
     </View>
   );
 }

@@ -16,10 +16,7 @@ export function OfflineBanner({ description }: { description?: string }): ReactE
       icon="wifi-off"
       title={t('offline.title')}
       description={description ?? t('offline.description')}
-      actionLabel={t('common.retry')}
-      onAction={() => {
-        realtime.connect();
-      }}
+      action={{ label: t('common.retry'), onPress: () => realtime.connect() }}
     />
   );
 }

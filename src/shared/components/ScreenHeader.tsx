@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActivityBarContext } from '@shared/navigation/ActivityBarContext';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -21,31 +22,35 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const activityBar = useContext(ActivityBarContext);
   return (
-    <View className="min-h-header flex-row items-center gap-1 px-1.5 py-1">
-      <IconButton
-        icon="arrow-left"
-        label={t('common.back')}
-        onPress={() => {
-          navigation.goBack();
-        }}
-      />
-      <View className="flex-1">
-        {title !== undefined && (
-          <View className="flex-row items-center gap-1">
-            {titleIcon && <Icon name={titleIcon} size={20} color="textTertiary" />}
-            <Text role="heading" variant="title" numberOfLines={1} className="shrink">
-              {title}
+    <>
+      <View className="min-h-header flex-row items-center gap-1 px-1.5 py-1">
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={() => {
+            navigation.goBack();
+          }}
+        />
+        <View className="flex-1">
+          {title !== undefined && (
+            <View className="flex-row items-center gap-1">
+              {titleIcon && <Icon name={titleIcon} size={20} color="textTertiary" />}
+              <Text role="heading" variant="title" numberOfLines={1} className="shrink">
+                {title}
+              </Text>
+            </View>
+          )}
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textTertiary" numberOfLines={1}>
+              {subtitle}
             </Text>
-          </View>
-        )}
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textTertiary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
+          )}
+        </View>
+        {actions}
       </View>
-      {actions}
-    </View>
+      {activityBar && <View className="px-floatingInset pb-2">{activityBar}</View>}
+    </>
   );
 }

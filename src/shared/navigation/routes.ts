@@ -18,6 +18,8 @@ export type StackRoutes = {
   ServerSettings: { serverId: string };
   AuditLog: { serverId: string };
   Channel: { serverId: string; channelId: string };
+  VoicePanel: undefined;
+  ScreenShare: { participantId: string };
   EditUsername: undefined;
 };
 

@@ -30,6 +30,8 @@ export type ColorToken = keyof typeof colors;
 
 export const gradients = {
   primary: ['#B9CDFF', '#5B8FFF'],
+  voiceBar: ['#12434F', '#1E2A5A'],
+  speaking: ['#12434F', '#172447'],
   backdrop: ['#1B2A86', colors.background],
 } as const;
 
@@ -105,6 +107,7 @@ export const sizes = {
   control: 54,
   header: 56,
   tabBar: 64,
+  miniBar: 56,
   rail: 72,
   floatingInset: 12,
 } as const;

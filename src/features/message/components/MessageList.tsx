@@ -53,8 +53,7 @@ export function MessageList({ ref, channel, onSelectRow }: MessageListProps): Re
           icon="cloud-alert"
           title={t('channel.refreshFailedTitle')}
           description={t('channel.refreshFailedDescription')}
-          actionLabel={t('common.retry')}
-          onAction={() => void query.refetch()}
+          action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
         />
       )}
       <FlashList

@@ -11,7 +11,7 @@ import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
 import type { StoredFormat } from '@shared/storage/StoredFormat';
 import { useStoredValue } from '@shared/storage/useStoredValue';
 import { buildChannelListItems } from '../../../channelListItems';
-import { ChannelRow } from './ChannelRow';
+import { ChannelListRow } from './ChannelListRow';
 import { InviteCard } from './InviteCard';
 
 const collapsedCategoriesFormat: StoredFormat<string[]> = {
@@ -40,7 +40,7 @@ export function ChannelList({ server }: { server: Schemas['Server'] }): ReactEle
       contentContainerStyle={{ paddingBottom }}
       renderItem={({ item }) =>
         item.type === 'channel' ? (
-          <ChannelRow serverId={server.id} channel={item.channel} />
+          <ChannelListRow server={server} channel={item.channel} />
         ) : (
           <Touchable
             aria-expanded={!item.isCollapsed}

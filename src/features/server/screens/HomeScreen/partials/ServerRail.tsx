@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ServerVoiceBadge } from '@features/voice';
 import type { Schemas } from '@shared/api/types';
 import { Avatar } from '@shared/components/Avatar';
 import { Icon, type IconName } from '@shared/components/Icon';
@@ -40,6 +41,7 @@ export function ServerRail({ servers, selectedId, onSelect }: ServerRailProps): 
               <View className="absolute left-0 h-9 w-1 rounded-r-tag bg-text" />
             )}
             <Avatar id={server.id} name={server.name} size={48} />
+            <ServerVoiceBadge serverId={server.id} />
           </Touchable>
         )}
         ListFooterComponent={

@@ -1,0 +1,1 @@
+DROP TABLE voice_settings, voice_participants, voice_rooms;

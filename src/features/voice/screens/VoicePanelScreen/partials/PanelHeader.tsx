@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@shared/components/IconButton';
+import { Text } from '@shared/components/Text';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+import { ConnectionQuality } from '../../../components/ConnectionQuality';
+import { useVoiceState } from '../../../hooks/useVoice';
+import type { VoiceTarget } from '../../../services/voiceState';
+
+export function PanelHeader({ target }: { target: VoiceTarget }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const count = useVoiceState(state => state.participants.length);
+  const { title, subtitle, serverId, canInvite } = target;
+
+  return (
+    <View className="min-h-header flex-row items-center gap-1 px-1.5 py-1">
+      <IconButton
+        icon="chevron-down"
+        label={t('voice.minimize')}
+        onPress={() => navigation.goBack()}
+      />
+      <View className="flex-1">
+        <Text role="heading" variant="title" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textTertiary" numberOfLines={1}>
+          {count === 0 ? subtitle : t('voice.subtitle', { name: subtitle, count })}
+        </Text>
+      </View>
+      <ConnectionQuality />
+      {serverId !== undefined && canInvite && (
+        <IconButton
+          icon="account-plus-outline"
+          label={t('invitePeople.title')}
+          onPress={() => navigation.navigate('InvitePeople', { serverId })}
+        />
+      )}
+    </View>
+  );
+}

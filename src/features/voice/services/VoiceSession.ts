@@ -1,0 +1,166 @@
+import { shallow } from 'zustand/shallow';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Failure } from '@shared/api/RequestError';
+import type { Device } from '@shared/device/Device';
+import type { Microphone } from '@shared/device/WebRtc';
+import { RoomConnection, type VoiceTransport } from './RoomConnection';
+import {
+  EMPTY_ROOM_STATE,
+  getFlags,
+  isInRoom,
+  isTransmitting,
+  type VoiceState,
+  type VoiceTarget,
+} from './voiceState';
+
+export interface VoiceSessionOptions {
+  device: Pick<Device, 'webRtc' | 'permissions' | 'crashReporter'>;
+  transport: VoiceTransport;
+  getTimeMs: () => number;
+  noiseSuppression: boolean;
+}
+
+/** The user's voice: at most one room, the microphone, and the settings that outlast a room. */
+export class VoiceSession {
+  readonly store: StoreApi<VoiceState>;
+  private room?: RoomConnection;
+  private microphone?: Microphone;
+  private lastMicrophoneChange = Promise.resolve();
+
+  constructor(private readonly options: VoiceSessionOptions) {
+    const { noiseSuppression } = options;
+    this.store = createStore<VoiceState>(() => ({
+      ...EMPTY_ROOM_STATE,
+      isMuted: false,
+      isDeafened: false,
+      noiseSuppression,
+      volumes: {},
+    }));
+    this.store.subscribe((state, previousState) => {
+      if (this.microphone) {
+        this.microphone.track.enabled = isTransmitting(state);
+      }
+      if (!shallow(getFlags(state), getFlags(previousState))) {
+        this.room?.synchronize();
+      }
+    });
+  }
+
+  /** Call it only for a user's action in the foreground, because it opens the microphone. */
+  join(target: VoiceTarget): void {
+    const state = this.store.getState();
+    if (isInRoom(state) && state.target?.channelId === target.channelId) {
+      return;
+    }
+    const { device, transport, getTimeMs } = this.options;
+    this.closeRoom();
+    this.store.setState({ ...EMPTY_ROOM_STATE, target });
+    this.room = new RoomConnection(target.channelId, {
+      store: this.store,
+      webRtc: device.webRtc,
+      transport,
+      getTimeMs,
+      getMicrophoneTrack: () => this.microphone?.track ?? null,
+      onError: error => device.crashReporter.reportError(error),
+      onFailure: failure => this.failRoom(failure),
+    });
+    this.reopenMicrophone();
+  }
+
+  leave(): void {
+    this.closeRoom();
+    this.store.setState(EMPTY_ROOM_STATE);
+  }
+
+  /** Unmuting also ends deafening, which implies muting. */
+  toggleMute(): void {
+    this.store.setState(({ isMuted, isDeafened }) =>
+      isMuted || isDeafened ? { isMuted: false, isDeafened: false } : { isMuted: true },
+    );
+  }
+
+  toggleDeafen(): void {
+    this.store.setState(({ isDeafened }) => ({ isDeafened: !isDeafened }));
+  }
+
+  setVolume(userId: string, volume: number): void {
+    this.store.setState(({ volumes }) => ({ volumes: { ...volumes, [userId]: volume } }));
+  }
+
+  setNoiseSuppression(noiseSuppression: boolean): void {
+    this.store.setState({ noiseSuppression });
+    if (this.store.getState().microphone === 'open') {
+      this.reopenMicrophone();
+    }
+  }
+
+  /** Asks for the permission when needed. Resolves to whether the microphone is open. */
+  async openMicrophone(): Promise<boolean> {
+    this.reopenMicrophone();
+    await this.lastMicrophoneChange;
+    return this.microphone !== undefined;
+  }
+
+  async sampleSpeakers(): Promise<void> {
+    const speakingIds = (await this.room?.mesh?.listSpeakingIds()) ?? [];
+    if (!shallow<readonly string[]>(speakingIds, this.store.getState().speakingIds)) {
+      this.store.setState({ speakingIds });
+    }
+  }
+
+  async sampleRoundTrip(): Promise<void> {
+    this.store.setState({ roundTripMs: await this.room?.mesh?.readRoundTripMs() });
+  }
+
+  private reopenMicrophone(): void {
+    const { room } = this;
+    this.lastMicrophoneChange = this.lastMicrophoneChange.then(async () => {
+      if (!room || room !== this.room) {
+        return;
+      }
+      this.closeMicrophone();
+      const microphone = await this.requestMicrophone(() => room === this.room);
+      if (room !== this.room) {
+        microphone?.close();
+        return;
+      }
+      this.microphone = microphone;
+      this.store.setState({ microphone: microphone ? 'open' : 'unavailable' });
+    });
+  }
+
+  private async requestMicrophone(isNeeded: () => boolean): Promise<Microphone | undefined> {
+    const { permissions, webRtc, crashReporter } = this.options.device;
+    try {
+      if ((await permissions.request('microphone')) && isNeeded()) {
+        return await webRtc.openMicrophone({
+          noiseSuppression: this.store.getState().noiseSuppression,
+        });
+      }
+    } catch (error) {
+      crashReporter.reportError(error);
+    }
+    return undefined;
+  }
+
+  private failRoom(failure: Failure): void {
+    this.closeRoom();
+    this.store.setState(({ target }) => ({
+      ...EMPTY_ROOM_STATE,
+      target,
+      status: 'failed',
+      failure,
+    }));
+  }
+
+  private closeRoom(): void {
+    this.room?.close();
+    this.room = undefined;
+    this.closeMicrophone();
+  }
+
+  private closeMicrophone(): void {
+    this.microphone?.close();
+    this.microphone = undefined;
+  }
+}

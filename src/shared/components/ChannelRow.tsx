@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@shared/api/types';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChannelRowProps {
+  channel: Schemas['Channel'];
+  onPress: () => void;
+}
+
+export function ChannelRow({ channel, onPress }: ChannelRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t(`channel.label.${channel.type}`, { name: channel.name })}
+      onPress={onPress}
+      className="mx-2 min-h-touch flex-row items-center gap-2.5 rounded-control px-2.5 active:bg-surface3"
+    >
+      <Icon name={channel.type === 'voice' ? 'volume-high' : 'pound'} color="textTertiary" />
+      <Text variant="labelLarge" color="textSecondary" numberOfLines={1} className="flex-1">
+        {channel.name}
+      </Text>
+      {channel.isPrivate && <Icon name="lock" size={16} color="textTertiary" />}
+    </Touchable>
+  );
+}
