@@ -104,6 +104,7 @@ func nameSettings(err error) error {
 	return errors.Join(aggregate.Errors...)
 }
 
+// findSettingName relies on the field names of Config being unique across its groups.
 func findSettingName(group reflect.Type, fieldName string) string {
 	for field := range group.Fields() {
 		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")

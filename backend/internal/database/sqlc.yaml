@@ -14,6 +14,7 @@ sql:
         output_models_file_name: models.gen.go
         output_files_suffix: .gen.go
         rename:
+          override_target_ids: OverrideTargetIDs
           role_ids: RoleIDs
           session_ids: SessionIDs
         overrides:

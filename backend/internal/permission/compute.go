@@ -12,9 +12,9 @@ import (
 // Override changes the permissions of a role or a member in one channel.
 type Override struct {
 	// TargetID is a role id or a user id. The @everyone role has the id of its server.
-	TargetID uuid.UUID `json:"targetId"`
-	Allow    Set       `json:"allow"`
-	Deny     Set       `json:"deny"`
+	TargetID uuid.UUID
+	Allow    Set
+	Deny     Set
 }
 
 // Compute returns the effective permissions of member in a channel that has overrides, or in the

@@ -2,7 +2,6 @@ package permission
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"maps"
 	"slices"
@@ -68,11 +67,7 @@ func (s *Service) GetChannel(ctx context.Context, userID, channelID uuid.UUID) (
 	if err != nil {
 		return Channel{}, fmt.Errorf("get channel access: %w", err)
 	}
-	rules, err := decodeRules(row.ChannelAccess)
-	if err != nil {
-		return Channel{}, err
-	}
-	channel, isVisible := rules.evaluate(row.MemberAccess)
+	channel, isVisible := newChannelRules(row.ChannelAccess).evaluate(row.MemberAccess)
 	if !isVisible {
 		return Channel{}, errChannelNotFound
 	}
@@ -129,31 +124,28 @@ func (s *Service) loadRules(ctx context.Context, serverIDs []uuid.UUID) (map[uui
 	}
 	rulesByServer := map[uuid.UUID][]channelRules{}
 	for _, row := range rows {
-		rules, err := decodeRules(row)
-		if err != nil {
-			return nil, err
-		}
-		rulesByServer[row.ServerID] = append(rulesByServer[row.ServerID], rules)
+		rulesByServer[row.ServerID] = append(rulesByServer[row.ServerID], newChannelRules(row))
 	}
 	return rulesByServer, nil
 }
 
-// channelRules is a channel with its overrides decoded, ready to evaluate for many members.
+// channelRules is a channel with its overrides, ready to evaluate for many members.
 type channelRules struct {
 	row       database.ChannelAccess
 	overrides []Override
 	isPrivate bool
 }
 
-func decodeRules(row database.ChannelAccess) (channelRules, error) {
-	rules := channelRules{row: row}
-	if err := json.Unmarshal(row.Overrides, &rules.overrides); err != nil {
-		return rules, fmt.Errorf("decode overrides of channel %s: %w", row.ID, err)
+func newChannelRules(row database.ChannelAccess) channelRules {
+	rules := channelRules{row: row, overrides: make([]Override, len(row.OverrideTargetIDs))}
+	for index, targetID := range row.OverrideTargetIDs {
+		override := Override{TargetID: targetID, Allow: Set(row.OverrideAllows[index]), Deny: Set(row.OverrideDenies[index])}
+		rules.overrides[index] = override
+		if targetID == row.ServerID {
+			rules.isPrivate = override.Deny.Has(api.PermissionViewChannel)
+		}
 	}
-	rules.isPrivate = slices.ContainsFunc(rules.overrides, func(override Override) bool {
-		return override.TargetID == row.ServerID && override.Deny.Has(api.PermissionViewChannel)
-	})
-	return rules, nil
+	return rules
 }
 
 func (r channelRules) evaluate(member database.MemberAccess) (channel Channel, isVisible bool) {
