@@ -28,6 +28,9 @@ func ValidateJSON(schema *openapi3.Schema, encoded []byte) error {
 func checkPropertyCase(schema *openapi3.Schema, document any) error {
 	switch value := document.(type) {
 	case []any:
+		if schema.Items == nil {
+			return nil // A free-form value has no declared properties.
+		}
 		for _, item := range value {
 			if err := checkPropertyCase(schema.Items.Value, item); err != nil {
 				return err

@@ -59,11 +59,11 @@ func TestMalformedCursorIsRejected(t *testing.T) {
 func TestRepeatedEditIsPublishedOnce(t *testing.T) {
 	community := testsupport.StartCommunity(t)
 	socket := community.Owner.Connect()
-	message := community.Member.SendMessage(community.ChannelID, "the")
+	message := community.Member.SendMessage(community.ChannelID, "first draft")
 	testsupport.ReadEvent[api.Message](socket, event.MessageNew)
 
-	editMessage(community.Member, message, "the")
-	edited := editMessage(community.Member, message, "the")
+	editMessage(community.Member, message, "final")
+	edited := editMessage(community.Member, message, "final")
 
 	assert.Equal(t, 1, edited.Revision)
 	assert.NotNil(t, edited.EditedAt)

@@ -95,6 +95,9 @@ func (c *batchConn) flushBatch() error {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	_, err := c.batch.WriteTo(c.Conn)
+	if err != nil {
+		_ = c.Close() // A later control frame would land inside the partly written one.
+	}
 	c.batch.Reset()
 	batchBuffers.Put(c.batch)
 	c.batch = nil
