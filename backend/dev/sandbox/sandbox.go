@@ -37,6 +37,13 @@ func GenerateName(purpose string) string {
 
 // Open creates the database name as a copy of the database template, unless it exists.
 func Open(ctx context.Context, name, template string) (Sandbox, error) {
+	redisURL := cmp.Or(os.Getenv("REDIS_URL"), "redis://127.0.0.1:6379")
+	client, err := database.OpenRedis(ctx, redisURL) // Fails before anything is created.
+	if err != nil {
+		return Sandbox{}, err
+	}
+	defer client.Close()
+
 	databaseURL, err := url.Parse(getServerURL())
 	if err != nil || databaseURL.Scheme == "" {
 		return Sandbox{}, errors.New("DATABASE_URL must be a postgres:// URL")
@@ -50,7 +57,7 @@ func Open(ctx context.Context, name, template string) (Sandbox, error) {
 	return Sandbox{
 		Name:        name,
 		DatabaseURL: databaseURL.String(),
-		RedisURL:    cmp.Or(os.Getenv("REDIS_URL"), "redis://127.0.0.1:6379"),
+		RedisURL:    redisURL,
 		KeyPrefix:   name + ":",
 	}, err
 }
