@@ -69,7 +69,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 2 imports only lower layers }
         layer-3:
           list-mode: lax
-          files: ['**/internal/{message,server}/*.go', '!$test']
+          files: ['**/internal/{message,server,voice}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config

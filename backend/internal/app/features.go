@@ -114,7 +114,7 @@ func (n *node) wireFeatures() (features, error) {
 		EditLimiter:   limits.NewLimiter("message-edit", rates.MessageEdit),
 		TypingLimiter: limits.NewLimiter("typing", rates.Typing),
 	}
-	routes.RegisterEvents(hub)
+	routes.messageHandler.RegisterEvents(hub)
 
 	routes.voiceHandler.Service = &voice.Service{
 		DB:            n.db,

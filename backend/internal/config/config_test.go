@@ -24,6 +24,8 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 			"REDIS_URL":    "redis://127.0.0.1",
 			"PUBLIC_URL":   "https://fivestack.example",
 			"TOKEN_SECRET": strings.Repeat("x", 32),
+			"TURN_URLS":    "turn:127.0.0.1:3478",
+			"TURN_SECRET":  "secret",
 			"SMTP_HOST":    "127.0.0.1",
 			"SMTP_FROM":    "no-reply@fivestack.example",
 		}
