@@ -8,7 +8,7 @@ const typescript = require('typescript-eslint');
 const importBoundaries = require('./scripts/eslint/importBoundaries');
 const phoneRuntime = require('./scripts/eslint/phoneRuntime');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
 
 module.exports = defineConfig(
   globalIgnores([

@@ -38,6 +38,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: 'e2e/screenshots/**' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 10 * 60_000 },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.spec.ts' },
   ],
   webServer: [

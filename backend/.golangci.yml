@@ -40,7 +40,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 0 imports only lower layers }
         layer-1:
           list-mode: lax
-          files: ['**/internal/{applink,audit,auth,mail,permission,ratelimit,realtime}/*.go', '!$test']
+          files: ['**/internal/{applink,audit,auth,mail,permission,push,ratelimit,realtime}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config
@@ -51,7 +51,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 1 imports only lower layers }
         layer-2:
           list-mode: lax
-          files: ['**/internal/{user}/*.go', '!$test']
+          files: ['**/internal/{quest,shop,user}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config
@@ -63,6 +63,7 @@ linters:
             - fivestack/backend/internal/auth
             - fivestack/backend/internal/mail
             - fivestack/backend/internal/permission
+            - fivestack/backend/internal/push
             - fivestack/backend/internal/ratelimit
             - fivestack/backend/internal/realtime
           deny:
@@ -81,8 +82,11 @@ linters:
             - fivestack/backend/internal/auth
             - fivestack/backend/internal/mail
             - fivestack/backend/internal/permission
+            - fivestack/backend/internal/push
             - fivestack/backend/internal/ratelimit
             - fivestack/backend/internal/realtime
+            - fivestack/backend/internal/quest
+            - fivestack/backend/internal/shop
             - fivestack/backend/internal/user
           deny:
             - { pkg: fivestack/backend/internal, desc: layer 3 imports only lower layers }

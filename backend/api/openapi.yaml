@@ -280,6 +280,183 @@ paths:
       responses:
         '204': { description: The message is deleted. }
         default: { $ref: '#/components/responses/Failure' }
+  /config:
+    get:
+      operationId: getConfig
+      tags: [config]
+      summary: Report which optional services are configured
+      security: []
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BackendConfig' }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/push-token:
+    put:
+      operationId: setPushToken
+      tags: [push]
+      summary: Set the push token of the caller's device
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PushTokenUpdate' }
+      responses:
+        '204': { description: Success. }
+        default: { $ref: '#/components/responses/Failure' }
+  /games:
+    get:
+      operationId: listGames
+      tags: [matchmaking]
+      summary: List the games and regions that can be queued for
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GameCatalogue' }
+        default: { $ref: '#/components/responses/Failure' }
+  /matchmaking:
+    get:
+      operationId: getMatchmaking
+      tags: [matchmaking]
+      summary: Get the caller's latest ticket and open match
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MatchmakingState' }
+        default: { $ref: '#/components/responses/Failure' }
+  /matchmaking/ticket:
+    put:
+      operationId: joinQueue
+      tags: [matchmaking]
+      summary: Join the queue, replacing a queued ticket
+      description: |
+        Repeating `clientId` creates no second ticket. The ticket can be matched at once.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TicketCreation' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MatchmakingState' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: leaveQueue
+      tags: [matchmaking]
+      summary: Cancel the queued ticket
+      description: |
+        A ticket that was matched or expired first keeps that outcome.
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MatchmakingState' }
+        default: { $ref: '#/components/responses/Failure' }
+  /matches/{matchId}:
+    parameters:
+      - { name: matchId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getMatch
+      tags: [matchmaking]
+      summary: Get one of the caller's open matches
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Match' }
+        default: { $ref: '#/components/responses/Failure' }
+  /quests:
+    get:
+      operationId: listQuests
+      tags: [quest]
+      summary: List the current quests with the progress of the caller
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QuestBoard' }
+        default: { $ref: '#/components/responses/Failure' }
+  /quests/{questId}/claim:
+    parameters:
+      - { name: questId, in: path, required: true, schema: { type: string } }
+    post:
+      operationId: claimQuest
+      tags: [quest]
+      summary: Claim the reward of a completed quest
+      description: |
+        A repeated claim succeeds and pays nothing.
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/QuestBoard' }
+        default: { $ref: '#/components/responses/Failure' }
+  /shop:
+    get:
+      operationId: getShop
+      tags: [shop]
+      summary: List the cosmetics with what the caller owns
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Shop' }
+        default: { $ref: '#/components/responses/Failure' }
+  /shop/{cosmeticId}/purchase:
+    parameters:
+      - { name: cosmeticId, in: path, required: true, schema: { type: string } }
+    post:
+      operationId: buyCosmetic
+      tags: [shop]
+      summary: Buy a cosmetic with tokens
+      description: |
+        Buying an owned cosmetic succeeds and costs nothing.
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Shop' }
+        default: { $ref: '#/components/responses/Failure' }
+  /shop/{cosmeticId}/equipment:
+    parameters:
+      - { name: cosmeticId, in: path, required: true, schema: { type: string } }
+    put:
+      operationId: equipCosmetic
+      tags: [shop]
+      summary: Equip an owned cosmetic in place of the one of its type
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Account' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: unequipCosmetic
+      tags: [shop]
+      summary: Unequip a cosmetic
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Account' }
+        default: { $ref: '#/components/responses/Failure' }
   /servers/{serverId}/voice-rooms:
     parameters:
       - $ref: '#/components/parameters/ServerId'
@@ -366,6 +543,9 @@ components:
         - server_full
         - invite_not_found
         - invite_expired
+        - invalid_player_name
+        - quest_incomplete
+        - insufficient_tokens
         - voice_room_full
         - voice_expired
         - voice_replaced
@@ -374,8 +554,9 @@ components:
     Limits:
       type: object
       description: Limits that both the backend and the app check. Each property has one value.
-      required: [voiceRoomSize, messageLength, serverNameLength, usernameMinLength, usernameMaxLength]
+      required: [playerNameLength, voiceRoomSize, messageLength, serverNameLength, usernameMinLength, usernameMaxLength]
       properties:
+        playerNameLength: { type: integer, enum: [64], x-enum-varnames: [MaxPlayerNameLength] }
         voiceRoomSize: { type: integer, enum: [10], x-enum-varnames: [MaxVoiceRoomSize] }
         messageLength: { type: integer, enum: [4000], x-enum-varnames: [MaxMessageLength] }
         serverNameLength: { type: integer, enum: [100], x-enum-varnames: [MaxServerNameLength] }
@@ -437,6 +618,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
+        appearance: { $ref: '#/components/schemas/Appearance' }
         username: { type: string, description: Absent until the user has chosen one. }
         locale: { $ref: '#/components/schemas/Locale' }
         createdAt: { type: string, format: date-time }
@@ -454,6 +636,7 @@ components:
       description: A user as other users see them.
       required: [id, username]
       properties:
+        appearance: { $ref: '#/components/schemas/Appearance' }
         id: { type: string, format: uuid }
         username: { type: string }
 
@@ -512,7 +695,7 @@ components:
         name: { type: string }
     ChannelType:
       type: string
-      enum: [text, voice]
+      enum: [text, voice, match]
     Channel:
       type: object
       required: [id, type, name, isPrivate, permissions]
@@ -632,6 +815,154 @@ components:
       required: [content]
       properties:
         content: { $ref: '#/components/schemas/MessageContent' }
+
+    Appearance:
+      type: object
+      x-go-type-skip-optional-pointer: true
+      description: |
+        The ids of the equipped cosmetics.
+      properties:
+        banner: { type: string, x-go-type-skip-optional-pointer: true }
+        frame: { type: string, x-go-type-skip-optional-pointer: true }
+        nameColor: { type: string, x-go-type-skip-optional-pointer: true }
+    BackendConfig:
+      type: object
+      required: [isPushConfigured]
+      properties:
+        isPushConfigured: { type: boolean, description: 'When false, only a connected app is notified.' }
+    PushTokenUpdate:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string, minLength: 1, maxLength: 512 }
+    Notification:
+      type: object
+      description: |
+        Translated to the recipient's language. `data.type` says what it opens.
+      required: [id, title, body, data]
+      properties:
+        id: { type: string, description: 'A notification replaces an earlier one that has its id.' }
+        title: { type: string }
+        body: { type: string }
+        data: { type: object, additionalProperties: { type: string } }
+    Game:
+      type: object
+      required: [id, name, maxTeamSize, tiers, queuedCount]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        maxTeamSize: { type: integer }
+        tiers: { type: array, items: { type: string }, description: 'Lowest first.' }
+        queuedCount: { type: integer }
+    Region:
+      type: string
+      enum: [north_america_east, north_america_west, south_america, europe_west, europe_east, middle_east, africa, south_asia, southeast_asia, east_asia, oceania]
+    GameCatalogue:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Game' } }
+    QueueChoice:
+      type: object
+      required: [gameId, teamSize, playerName]
+      properties:
+        gameId: { type: string }
+        tierIndex: { type: integer, minimum: 0, description: Absent means Unranked. }
+        teamSize: { type: integer, minimum: 2, maximum: 5, description: Includes the caller. }
+        region: { $ref: '#/components/schemas/Region' }
+        playerName: { type: string, description: 'The in-game name: at most 64 code points, or empty.' }
+    TicketCreation:
+      type: object
+      required: [clientId, choice]
+      properties:
+        clientId: { type: string, format: uuid }
+        choice: { $ref: '#/components/schemas/QueueChoice' }
+    MatchTicketStatus:
+      type: string
+      enum: [queued, matched, cancelled, expired]
+    MatchTicket:
+      type: object
+      required: [id, status, choice, elapsedMs, remainingMs, compatibleCount]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/MatchTicketStatus' }
+        choice: { $ref: '#/components/schemas/QueueChoice' }
+        elapsedMs: { type: integer, format: int64, description: 'The time since it was queued.' }
+        remainingMs: { type: integer, format: int64, description: 'The time until it expires.' }
+        compatibleCount: { type: integer, description: 'The other queued players who could share a team with it.' }
+    MatchMember:
+      type: object
+      required: [user, playerName]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        tierIndex: { type: integer, description: 'Absent means Unranked.' }
+        playerName: { type: string }
+    Match:
+      type: object
+      required: [id, game, members]
+      properties:
+        id: { type: string, format: uuid, description: 'Also the id of its channel, which has voice and messages.' }
+        game: { $ref: '#/components/schemas/Game' }
+        members: { type: array, items: { $ref: '#/components/schemas/MatchMember' } }
+    MatchReference:
+      type: object
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+    MatchmakingState:
+      type: object
+      required: [playerNames]
+      properties:
+        ticket: { $ref: '#/components/schemas/MatchTicket' }
+        match: { $ref: '#/components/schemas/Match' }
+        playerNames: { type: object, description: The last in-game name by game id., additionalProperties: { type: string } }
+    QuestPeriod:
+      type: string
+      enum: [daily, weekly]
+    QuestKind:
+      type: string
+      enum: [voice_minutes, team_match]
+    Quest:
+      type: object
+      required: [id, period, kind, target, reward, progress, isClaimed, resetsInMs]
+      properties:
+        id: { type: string }
+        period: { $ref: '#/components/schemas/QuestPeriod' }
+        kind: { $ref: '#/components/schemas/QuestKind' }
+        target: { type: integer }
+        reward: { type: integer }
+        progress: { type: integer, description: 'At most `target`.' }
+        isClaimed: { type: boolean }
+        resetsInMs: { type: integer, format: int64 }
+    QuestBoard:
+      type: object
+      required: [tokenBalance, items]
+      properties:
+        tokenBalance: { type: integer }
+        items: { type: array, items: { $ref: '#/components/schemas/Quest' } }
+    QuestProgress:
+      type: object
+      required: [questId, progress]
+      properties:
+        questId: { type: string }
+        progress: { type: integer }
+    CosmeticType:
+      type: string
+      enum: [frame, nameColor, banner]
+    Cosmetic:
+      type: object
+      required: [id, type, price, isOwned]
+      properties:
+        id: { type: string }
+        type: { $ref: '#/components/schemas/CosmeticType' }
+        price: { type: integer }
+        isOwned: { type: boolean }
+    Shop:
+      type: object
+      required: [tokenBalance, items]
+      properties:
+        tokenBalance: { type: integer }
+        items: { type: array, items: { $ref: '#/components/schemas/Cosmetic' } }
 
     VoiceFlags:
       type: object
@@ -759,6 +1090,10 @@ components:
       type: object
       description: Events that the backend emits. Concurrent events can arrive in any order.
       required:
+        - 'match:found'
+        - 'match:closed'
+        - 'quest:progress'
+        - 'notification'
         - 'voice:state'
         - 'voice:signal'
         - 'voice:end'
@@ -769,6 +1104,10 @@ components:
         - 'server:join'
         - 'member:join'
       properties:
+        'match:found': { $ref: '#/components/schemas/Match' }
+        'match:closed': { $ref: '#/components/schemas/MatchReference' }
+        'quest:progress': { $ref: '#/components/schemas/QuestProgress' }
+        'notification': { $ref: '#/components/schemas/Notification' }
         'voice:state': { $ref: '#/components/schemas/VoiceRoom' }
         'voice:signal': { $ref: '#/components/schemas/VoiceSignal' }
         'voice:end': { $ref: '#/components/schemas/VoiceParticipantReference' }

@@ -21,6 +21,7 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"fivestack/backend/dev/mailbox"
+	"fivestack/backend/dev/pushqueue"
 	"fivestack/backend/dev/relay"
 	"fivestack/backend/dev/sandbox"
 	"fivestack/backend/dev/seed"
@@ -33,6 +34,14 @@ const (
 	raisedRate = "10000/1h"
 	turnPort   = 3478
 )
+
+// standIns outlive a restart of the node.
+type standIns struct {
+	databaseName string
+	inbox        *mailbox.Mailbox
+	pushQueue    *pushqueue.Queue
+	clock        *offsetClock
+}
 
 func main() {
 	address := flag.String("listen", "127.0.0.1:8080", "address of the API")
@@ -95,8 +104,12 @@ func runBackend(ctx context.Context, address string, isEphemeral bool) (err erro
 
 	fmt.Printf("Backend:       %s\nSign-in codes: %s/dev/mail\nTest logins:   %s\n",
 		baseURL, baseURL, strings.Join(seed.ListEmails(), ", "))
+	services := standIns{
+		inbox: inbox, pushQueue: &pushqueue.Queue{}, clock: &offsetClock{Clock: clockwork.NewRealClock()},
+		databaseName: name,
+	}
 	for {
-		if err := runNode(ctx, listener, settings, inbox); err != nil || ctx.Err() != nil {
+		if err := runNode(ctx, listener, settings, services); err != nil || ctx.Err() != nil {
 			return err
 		}
 		if listener, err = net.Listen("tcp", listener.Addr().String()); err != nil {
@@ -106,7 +119,7 @@ func runBackend(ctx context.Context, address string, isEphemeral bool) (err erro
 }
 
 // runNode serves until ctx ends or until POST /dev/restart is called.
-func runNode(ctx context.Context, listener net.Listener, settings config.Config, inbox *mailbox.Mailbox) error {
+func runNode(ctx context.Context, listener net.Listener, settings config.Config, services standIns) error {
 	metricsListener, err := net.Listen("tcp", settings.MetricsAddress)
 	if err != nil {
 		return fmt.Errorf("METRICS_ADDRESS: %w", err)
@@ -117,11 +130,12 @@ func runNode(ctx context.Context, listener net.Listener, settings config.Config,
 	defer stop()
 	return app.Run(ctx, app.Options{
 		Config:          settings,
-		Clock:           clockwork.NewRealClock(),
+		Clock:           services.clock,
+		PushSender:      services.pushQueue,
 		Logger:          slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Listener:        listener,
 		MetricsListener: metricsListener,
-		Middlewares:     []func(http.Handler) http.Handler{allowLoopbackOrigins, newDevRoutes(inbox, stop)},
+		Middlewares:     []func(http.Handler) http.Handler{allowLoopbackOrigins, newDevRoutes(services, stop)},
 	})
 }
 

@@ -6,10 +6,10 @@ import (
 	"net/http"
 	"net/netip"
 	"net/url"
+	"time"
 
 	"github.com/go-chi/cors"
 
-	"fivestack/backend/dev/mailbox"
 	"fivestack/backend/internal/api"
 )
 
@@ -38,15 +38,30 @@ func isLoopbackOrigin(origin string) bool {
 }
 
 // newDevRoutes returns a middleware that serves the routes under /dev/.
-func newDevRoutes(inbox *mailbox.Mailbox, restartNode func()) func(http.Handler) http.Handler {
+func newDevRoutes(services standIns, restartNode func()) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		routes := http.NewServeMux()
 		routes.Handle("/", next)
 		routes.HandleFunc("GET /dev/mail", func(w http.ResponseWriter, _ *http.Request) {
-			_ = mailPage.Execute(w, inbox.List("")) // Fails only when the client has disconnected.
+			_ = mailPage.Execute(w, services.inbox.List("")) // Fails only when the client has disconnected.
 		})
 		routes.HandleFunc("GET /dev/mail.json", func(w http.ResponseWriter, r *http.Request) {
-			api.WriteJSON(w, http.StatusOK, inbox.List(r.URL.Query().Get("to")))
+			api.WriteJSON(w, http.StatusOK, services.inbox.List(r.URL.Query().Get("to")))
+		})
+		routes.HandleFunc("POST /dev/push/{token}", func(w http.ResponseWriter, r *http.Request) {
+			api.WriteJSON(w, http.StatusOK, services.pushQueue.Drain(r.PathValue("token")))
+		})
+		routes.HandleFunc("POST /dev/clock", func(w http.ResponseWriter, r *http.Request) {
+			duration, err := time.ParseDuration(r.URL.Query().Get("advance"))
+			if err != nil {
+				api.WriteError(w, api.NewValidationError(err))
+				return
+			}
+			services.clock.advance(duration)
+			api.WriteJSON(w, http.StatusOK, services.clock.Now())
+		})
+		routes.HandleFunc("GET /dev/database", func(w http.ResponseWriter, _ *http.Request) {
+			api.WriteJSON(w, http.StatusOK, services.databaseName)
 		})
 		routes.HandleFunc("POST /dev/restart", func(http.ResponseWriter, *http.Request) { restartNode() })
 		return routes

@@ -7,10 +7,14 @@ import { parseSettings } from '@config/settings';
 import { App } from '@core/App';
 import { createNativeDevice } from '@native/createNativeDevice';
 import { name as appName } from '../../app.json';
-import { createDevPushGateway } from '../createDevPushGateway';
+import { DevPushGateway } from '../DevPushGateway';
 
 // `npm run android` forwards this port to the computer. The iOS simulator shares its loopback.
 const settings = parseSettings({ apiUrl: 'http://127.0.0.1:8080' });
-const device = { ...createNativeDevice(settings), pushGateway: createDevPushGateway() };
+const nativeDevice = createNativeDevice(settings);
+const device = {
+  ...nativeDevice,
+  pushGateway: new DevPushGateway(settings.apiUrl, nativeDevice.notifier),
+};
 
 AppRegistry.registerComponent(appName, () => () => createElement(App, { settings, device }));

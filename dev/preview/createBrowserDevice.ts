@@ -1,7 +1,8 @@
 import type { Device } from '@shared/device/Device';
 import { FakeAudioRouter } from '@test/fakes/FakeAudioRouter';
 import { FakeCallService } from '@test/fakes/FakeCallService';
-import { createDevPushGateway } from '../createDevPushGateway';
+import { DevPushGateway } from '../DevPushGateway';
+import { BrowserNotifier } from './standIns/BrowserNotifier';
 import { clipboard } from './standIns/clipboard';
 import { crashReporter } from './standIns/crashReporter';
 import { LinearGradient } from './standIns/LinearGradient';
@@ -12,7 +13,8 @@ import { secureStorage } from './standIns/secureStorage';
 import { storage } from './standIns/storage';
 import { webRtc } from './standIns/webRtc';
 
-export function createBrowserDevice(): Device {
+export function createBrowserDevice(apiUrl: string): Device {
+  const notifier = new BrowserNotifier();
   return {
     secureStorage,
     storage,
@@ -24,7 +26,8 @@ export function createBrowserDevice(): Device {
     webRtc,
     audioRouter: new FakeAudioRouter(),
     callService: new FakeCallService(),
-    pushGateway: createDevPushGateway(),
+    notifier,
+    pushGateway: new DevPushGateway(apiUrl, notifier),
     // Desktop browsers do not all have a share sheet, so sharing copies the text.
     shareText: text => clipboard.writeText(text),
     triggerHaptic: () => {},

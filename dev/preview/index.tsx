@@ -14,7 +14,7 @@ async function startPreview(): Promise<void> {
     window.innerWidth >= DESKTOP_MIN_WIDTH ? (
       <DesktopLayout apiUrl={settings.apiUrl} />
     ) : (
-      <App settings={settings} device={createBrowserDevice()} />
+      <App settings={settings} device={createBrowserDevice(settings.apiUrl)} />
     );
 
   AppRegistry.registerComponent(appName, () => () => root);

@@ -41,7 +41,7 @@ test('channel', async ({ openPhone }) => {
 
 test('profile', async ({ openPhone }) => {
   const phone = await openPhone({ user });
-  await phone.page.getByRole('tab', { name: 'Profile' }).click();
+  await phone.openTab('Profile');
   await captureScreen(phone, 'profile');
   await phone.getButton(/Username/).click();
   await captureScreen(phone, 'edit-username');

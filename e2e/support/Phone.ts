@@ -23,6 +23,10 @@ export class Phone {
     return this.page.getByRole('textbox', { name, exact: true });
   }
 
+  openTab(name: string) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
   async requestCode(email: string) {
     await this.getField('Email address').fill(email);
     return receiveCode(email, () => this.getButton('Continue with email').click());

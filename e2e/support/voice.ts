@@ -3,6 +3,8 @@ import { TONES_HZ, useToneMicrophone } from './audio';
 import { createCommunity } from './createCommunity';
 import type { Phone } from './Phone';
 
+const THUMB_RADIUS = 14;
+
 export function joinVoice(phone: Phone, channelName = 'General') {
   return phone.getButton(new RegExp(`^${channelName}, voice channel`)).click();
 }
@@ -26,7 +28,11 @@ export async function setVolume({ page }: Phone, percent: number) {
   const y = box.y + box.height / 2;
   await page.mouse.move(box.x + box.width / 2, y);
   await page.mouse.down();
-  await page.mouse.move(box.x + (box.width * percent) / 200, y, { steps: 4 });
+  await page.mouse.move(
+    box.x + THUMB_RADIUS + ((box.width - 2 * THUMB_RADIUS) * percent) / 200,
+    y,
+    { steps: 4 },
+  );
   await expect(page.getByTestId('volume-value')).toHaveText(`${percent}%`);
   const saving = page.waitForResponse(/voice-volumes/);
   await page.mouse.up();

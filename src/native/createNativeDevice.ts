@@ -8,6 +8,8 @@ import { getLanguageTags } from './getLanguageTags';
 import { LinearGradient } from './LinearGradient';
 import { links } from './links';
 import { network } from './network';
+import { createNotificationEvents } from './notifications/createNotificationEvents';
+import { createNotifier } from './notifications/createNotifier';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
 import { createCrashReporter } from './sentry/createCrashReporter';
@@ -18,6 +20,7 @@ import { webRtc } from './webRtc/webRtc';
 
 /** Call it once, at the top level of an entry point: it registers Android's headless tasks. */
 export function createNativeDevice(settings: Settings): Device {
+  const notificationEvents = createNotificationEvents();
   return {
     crashReporter: createCrashReporter(settings.sentryDsn),
     secureStorage,
@@ -28,7 +31,8 @@ export function createNativeDevice(settings: Settings): Device {
     permissions,
     webRtc,
     audioRouter: createAudioRouter(),
-    callService: createCallService(),
+    callService: createCallService(notificationEvents),
+    notifier: createNotifier(notificationEvents),
     shareText,
     triggerHaptic,
     getDeviceName,

@@ -20,8 +20,13 @@ export class FakePushGateway implements PushGateway {
     return this.openListeners.add(handler);
   }
 
+  emitMessage(message: PushMessage): void {
+    this.messageListeners.notify(message);
+  }
+
   emitMatchFound(matchId: string): void {
-    this.messageListeners.notify({
+    this.emitMessage({
+      id: matchId,
       title: 'Team found',
       body: 'Tap to join your team.',
       data: { type: 'match:found', matchId },
@@ -29,7 +34,8 @@ export class FakePushGateway implements PushGateway {
   }
 
   emitNoTeamFound(): void {
-    this.messageListeners.notify({
+    this.emitMessage({
+      id: String(Date.now()),
       title: 'No team found',
       body: 'Queue again to keep looking.',
       data: { type: 'match:expired' },

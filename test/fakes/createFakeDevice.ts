@@ -2,6 +2,7 @@ import { Listeners } from '@shared/utils/Listeners';
 import { createFakeWebRtc } from './createFakeWebRtc';
 import { FakeAudioRouter } from './FakeAudioRouter';
 import { FakeCallService } from './FakeCallService';
+import { FakeNotifier } from './FakeNotifier';
 import { FakePushGateway } from './FakePushGateway';
 
 export function createMemoryStorage() {
@@ -57,6 +58,7 @@ export function createFakeDevice() {
     webRtc: createFakeWebRtc(),
     audioRouter: new FakeAudioRouter(),
     callService: new FakeCallService(),
+    notifier: new FakeNotifier(),
     pushGateway: new FakePushGateway(),
     shareText: jest.fn(async () => {}),
     triggerHaptic: jest.fn(),

@@ -17,9 +17,10 @@ func NewOperationContext(ctx context.Context) (context.Context, context.CancelFu
 
 // Caller identifies the author of an authenticated request or socket event.
 type Caller struct {
-	SessionID uuid.UUID
-	UserID    uuid.UUID
-	Username  string
+	SessionID  uuid.UUID
+	UserID     uuid.UUID
+	Username   string
+	Appearance Appearance
 }
 
 type callerKey struct{}
@@ -36,7 +37,7 @@ func GetCaller(ctx context.Context) Caller {
 
 // ToUser returns the caller as other users see them.
 func (c Caller) ToUser() User {
-	return User{ID: c.UserID, Username: c.Username}
+	return User{ID: c.UserID, Username: c.Username, Appearance: c.Appearance}
 }
 
 // RequireUsername fails until the caller has completed sign-up.

@@ -14,6 +14,8 @@ const MaxPayloadBytes = 256 << 10
 
 // The values of the Limits schema.
 const (
+	MaxPlayerNameLength = int(LimitsPlayerNameLengthMaxPlayerNameLength)
+	MaxVoiceRoomSize    = int(LimitsVoiceRoomSizeMaxVoiceRoomSize)
 	MaxMessageLength    = int(LimitsMessageLengthMaxMessageLength)
 	MaxServerNameLength = int(LimitsServerNameLengthMaxServerNameLength)
 	MinUsernameLength   = int(LimitsUsernameMinLengthMinUsernameLength)

@@ -20,6 +20,7 @@ import (
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/config"
 	"fivestack/backend/internal/database"
+	"fivestack/backend/internal/push"
 )
 
 const (
@@ -36,6 +37,8 @@ type Options struct {
 	Config config.Config
 	Clock  clockwork.Clock
 	Logger *slog.Logger
+	// PushSender delivers notifications to closed apps. Nil means that no vendor is connected.
+	PushSender push.Sender
 	// Listener serves the API and the sockets. MetricsListener serves /metrics.
 	Listener        net.Listener
 	MetricsListener net.Listener

@@ -6,11 +6,15 @@ import (
 	"fivestack/backend/internal/auth"
 	"fivestack/backend/internal/event"
 	"fivestack/backend/internal/mail"
+	"fivestack/backend/internal/matchmaking"
 	"fivestack/backend/internal/message"
 	"fivestack/backend/internal/permission"
+	"fivestack/backend/internal/push"
+	"fivestack/backend/internal/quest"
 	"fivestack/backend/internal/ratelimit"
 	"fivestack/backend/internal/realtime"
 	"fivestack/backend/internal/server"
+	"fivestack/backend/internal/shop"
 	"fivestack/backend/internal/task"
 	"fivestack/backend/internal/user"
 	"fivestack/backend/internal/voice"
@@ -18,12 +22,16 @@ import (
 
 // The aliases give the embedded handlers distinct field names.
 type (
-	auditHandler   = audit.Handler
-	authHandler    = auth.Handler
-	messageHandler = message.Handler
-	serverHandler  = server.Handler
-	userHandler    = user.Handler
-	voiceHandler   = voice.Handler
+	auditHandler       = audit.Handler
+	authHandler        = auth.Handler
+	messageHandler     = message.Handler
+	serverHandler      = server.Handler
+	userHandler        = user.Handler
+	voiceHandler       = voice.Handler
+	matchmakingHandler = matchmaking.Handler
+	pushHandler        = push.Handler
+	questHandler       = quest.Handler
+	shopHandler        = shop.Handler
 )
 
 // handlers implements every route of the OpenAPI document.
@@ -34,6 +42,11 @@ type handlers struct {
 	serverHandler
 	userHandler
 	voiceHandler
+	matchmakingHandler
+	pushHandler
+	questHandler
+	shopHandler
+	configHandler
 }
 
 type features struct {
@@ -116,7 +129,27 @@ func (n *node) wireFeatures() (features, error) {
 	}
 	routes.messageHandler.RegisterEvents(hub)
 
+	notifications := &push.Service{DB: n.db, Clock: n.Clock, Events: events, Tasks: tasks, Sender: n.PushSender, Logger: n.Logger}
+	routes.pushHandler.Service = notifications
+	notifications.RegisterTasks(tasks)
+	routes.config = api.BackendConfig{IsPushConfigured: n.PushSender != nil}
+
+	quests := &quest.Service{DB: n.db, Clock: n.Clock, Events: events}
+	routes.questHandler.Service = quests
+
+	routes.shopHandler.Service = &shop.Service{
+		DB: n.db, Clock: n.Clock, Events: events, ConvertAccount: user.ConvertAccount,
+		EquipLimiter: limits.NewLimiter("account-edit", rates.AccountEdit),
+	}
+
+	routes.matchmakingHandler.Service = &matchmaking.Service{
+		DB: n.db, Clock: n.Clock, Events: events, Notifications: notifications, Quests: quests,
+		QueueLimiter: limits.NewLimiter("queue-join", rates.QueueJoin),
+	}
+	routes.matchmakingHandler.Service.RegisterTasks(tasks)
+
 	routes.voiceHandler.Service = &voice.Service{
+		Quests:        quests,
 		DB:            n.db,
 		Clock:         n.Clock,
 		Events:        events,

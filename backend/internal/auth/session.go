@@ -68,7 +68,9 @@ func (s *Service) ResolveSessions(ctx context.Context, sessionIDs []uuid.UUID) (
 	}
 	callers := make(map[uuid.UUID]api.Caller, len(rows))
 	for _, row := range rows {
-		callers[row.SessionID] = api.Caller{SessionID: row.SessionID, UserID: row.UserID, Username: row.Username}
+		callers[row.SessionID] = api.Caller{
+			SessionID: row.SessionID, UserID: row.UserID, Username: row.Username, Appearance: api.Appearance(row.Appearance),
+		}
 	}
 	return callers, nil
 }

@@ -71,6 +71,7 @@ type RateLimits struct {
 	ServerCreate Rate `env:"SERVER_CREATE" envDefault:"10/1h"`
 	InviteCreate Rate `env:"INVITE_CREATE" envDefault:"20/1m"`
 	InviteLookup Rate `env:"INVITE_LOOKUP" envDefault:"30/1m"`
+	QueueJoin    Rate `env:"QUEUE_JOIN" envDefault:"10/1m"`
 	VoiceJoin    Rate `env:"VOICE_JOIN" envDefault:"10/10s"`
 	VoiceUpdate  Rate `env:"VOICE_UPDATE" envDefault:"20/5s"`
 	VoiceSignal  Rate `env:"VOICE_SIGNAL" envDefault:"300/10s"`

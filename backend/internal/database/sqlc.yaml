@@ -18,6 +18,10 @@ sql:
           role_ids: RoleIDs
           session_ids: SessionIDs
         overrides:
+          - { column: users.appearance, go_type: { type: Appearance } }
+          # uuid.Nil stands for the missing server of a direct channel.
+          - { column: channels.server_id, go_type: github.com/google/uuid.UUID }
+          - { column: channel_access.server_id, go_type: github.com/google/uuid.UUID }
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - db_type: uuid
             nullable: true

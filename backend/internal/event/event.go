@@ -13,6 +13,10 @@ type Name string
 
 // The events that the backend emits.
 const (
+	MatchFound    Name = "match:found"
+	MatchClosed   Name = "match:closed"
+	QuestProgress Name = "quest:progress"
+	Notification  Name = "notification"
 	VoiceState    Name = "voice:state"
 	VoiceSignal   Name = "voice:signal"
 	VoiceEnd      Name = "voice:end"

@@ -20,14 +20,14 @@ func normalizeContent(input string) (string, error) {
 	return content, nil
 }
 
-func convertMessage(stored database.Message, authorUsername string) api.Message {
+func convertMessage(stored database.Message, author api.User) api.Message {
 	return api.Message{
 		ID:        stored.ID,
 		ChannelID: stored.ChannelID,
 		Sequence:  stored.Sequence,
 		Revision:  stored.Revision,
 		ClientID:  stored.ClientID,
-		Author:    api.User{ID: stored.AuthorID, Username: authorUsername},
+		Author:    author,
 		Content:   stored.Content,
 		CreatedAt: stored.CreatedAt,
 		EditedAt:  stored.EditedAt,

@@ -51,7 +51,9 @@ func (s *Service) List(
 	rows, nextCursor := api.CutPage(rows, func(row database.ListMessagesRow) int64 { return row.Message.Sequence })
 	items := make([]api.Message, len(rows))
 	for index, row := range rows {
-		items[index] = convertMessage(row.Message, row.AuthorUsername)
+		items[index] = convertMessage(row.Message, api.User{
+			ID: row.Message.AuthorID, Username: row.AuthorUsername, Appearance: api.Appearance(row.AuthorAppearance),
+		})
 	}
 	return api.MessagePage{Items: items, NextCursor: nextCursor}, nil
 }
@@ -86,7 +88,7 @@ func (s *Service) Send(ctx context.Context, caller api.Caller, request api.Messa
 	if err != nil {
 		return api.Message{}, fmt.Errorf("create message: %w", err)
 	}
-	message := convertMessage(stored, caller.Username)
+	message := convertMessage(stored, caller.ToUser())
 	s.Events.Publish(ctx, event.ChannelTopic(channel.ID), event.MessageNew, message)
 	return message, nil
 }
@@ -108,7 +110,7 @@ func (s *Service) Edit(
 		return api.Message{}, err
 	}
 	if content == stored.Content {
-		return convertMessage(stored, caller.Username), nil
+		return convertMessage(stored, caller.ToUser()), nil
 	}
 	if err := s.EditLimiter.Admit(ctx, caller.UserID.String()); err != nil {
 		return api.Message{}, err
@@ -121,7 +123,7 @@ func (s *Service) Edit(
 	if err != nil {
 		return api.Message{}, fmt.Errorf("edit message: %w", err)
 	}
-	message := convertMessage(stored, caller.Username)
+	message := convertMessage(stored, caller.ToUser())
 	s.Events.Publish(ctx, event.ChannelTopic(channelID), event.MessageEdit, message)
 	return message, nil
 }
@@ -184,7 +186,7 @@ func (s *Service) NotifyTyping(ctx context.Context, caller api.Caller, request a
 
 func (s *Service) getTextChannel(ctx context.Context, caller api.Caller, channelID uuid.UUID) (permission.Channel, error) {
 	channel, err := s.Permissions.GetChannel(ctx, caller.UserID, channelID)
-	if err == nil && api.ChannelType(channel.Type) != api.ChannelTypeText {
+	if err == nil && api.ChannelType(channel.Type) == api.ChannelTypeVoice {
 		return channel, api.NewError(api.ErrorCodeInvalidRequest, "a %s channel has no messages", channel.Type)
 	}
 	return channel, err
@@ -214,5 +216,5 @@ func (s *Service) getOriginal(ctx context.Context, caller api.Caller, clientID u
 	if err != nil {
 		return api.Message{}, fmt.Errorf("get message by client id: %w", err)
 	}
-	return convertMessage(stored, caller.Username), nil
+	return convertMessage(stored, caller.ToUser()), nil
 }

@@ -62,7 +62,7 @@ func (s *Service) RequireInServer(ctx context.Context, userID, serverID uuid.UUI
 func (s *Service) GetChannel(ctx context.Context, userID, channelID uuid.UUID) (Channel, error) {
 	row, err := s.db.GetChannelAccess(ctx, database.GetChannelAccessParams{ChannelID: channelID, UserID: userID})
 	if database.IsNoRows(err) {
-		return Channel{}, errChannelNotFound
+		return s.getDirectChannel(ctx, userID, channelID)
 	}
 	if err != nil {
 		return Channel{}, fmt.Errorf("get channel access: %w", err)
@@ -89,7 +89,7 @@ func (s *Service) ListChannels(ctx context.Context, member database.MemberAccess
 	return channels, nil
 }
 
-// ResolveTopics returns the server and channel topics of each user, in two queries.
+// ResolveTopics returns the server and channel topics of each user, in three queries.
 func (s *Service) ResolveTopics(ctx context.Context, userIDs []uuid.UUID) (map[uuid.UUID][]event.Topic, error) {
 	members, err := s.db.ListMemberAccess(ctx, userIDs)
 	if err != nil {
@@ -104,7 +104,10 @@ func (s *Service) ResolveTopics(ctx context.Context, userIDs []uuid.UUID) (map[u
 		return nil, err
 	}
 
-	topicsByUser := map[uuid.UUID][]event.Topic{}
+	topicsByUser, err := s.resolveDirectTopics(ctx, userIDs)
+	if err != nil {
+		return nil, err
+	}
 	for _, member := range members {
 		topics := append(topicsByUser[member.UserID], event.ServerTopic(member.ServerID))
 		for _, rules := range rulesByServer[member.ServerID] {

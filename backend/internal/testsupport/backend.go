@@ -16,6 +16,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"fivestack/backend/dev/mailbox"
+	"fivestack/backend/dev/pushqueue"
 	"fivestack/backend/dev/sandbox"
 	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/event"
@@ -66,12 +67,13 @@ func runWithTemplate(ctx context.Context, m *testing.M) (err error) {
 // Backend is one deployment. It embeds its first node.
 type Backend struct {
 	*Node
-	Clock   *clockwork.FakeClock
-	DB      *database.DB
-	Redis   *redis.Client
-	Events  *event.Bus
-	Mailbox *mailbox.Mailbox
-	Sandbox sandbox.Sandbox
+	Clock     *clockwork.FakeClock
+	DB        *database.DB
+	Redis     *redis.Client
+	Events    *event.Bus
+	Mailbox   *mailbox.Mailbox
+	Sandbox   sandbox.Sandbox
+	PushQueue pushqueue.Queue
 
 	t *testing.T
 }

@@ -46,6 +46,7 @@ func (b *Backend) StartNode(settings ...string) *Node {
 		Config:          b.loadConfig(settings),
 		Clock:           b.Clock,
 		Logger:          slog.New(slog.NewTextHandler(&node.log, &slog.HandlerOptions{Level: slog.LevelDebug})),
+		PushSender:      &b.PushQueue,
 		Listener:        listener,
 		MetricsListener: metricsListener,
 	}

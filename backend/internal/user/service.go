@@ -64,6 +64,7 @@ func (s *Service) Update(ctx context.Context, caller api.Caller, update api.Acco
 // ConvertAccount returns a user as that user sees themselves.
 func ConvertAccount(user database.User) api.Account {
 	account := api.Account{ID: user.ID, Email: user.Email, Locale: api.Locale(user.Locale), CreatedAt: user.CreatedAt}
+	account.Appearance = api.Appearance(user.Appearance)
 	if user.Username != "" {
 		account.Username = &user.Username
 	}

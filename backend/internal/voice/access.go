@@ -66,7 +66,7 @@ func (s *Service) authorizeUser(ctx context.Context, userID, channelID uuid.UUID
 	if err != nil {
 		return false, err
 	}
-	if api.ChannelType(channel.Type) != api.ChannelTypeVoice {
+	if channel.ServerID != uuid.Nil && api.ChannelType(channel.Type) != api.ChannelTypeVoice {
 		return false, api.NewError(api.ErrorCodeInvalidRequest, "a %s channel has no voice room", channel.Type)
 	}
 	return channel.Permissions.Has(api.PermissionSpeak), channel.Permissions.Require(api.PermissionConnect)

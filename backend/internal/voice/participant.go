@@ -13,8 +13,6 @@ import (
 	"fivestack/backend/internal/event"
 )
 
-const maxRoomSize = int(api.LimitsVoiceRoomSizeMaxVoiceRoomSize)
-
 // vacateRooms locks the room of channelID and the user's current room, and deletes and returns the
 // user's current participant, if any.
 func vacateRooms(
@@ -49,8 +47,8 @@ func (s *Service) createParticipant(
 	if err != nil {
 		return uuid.Nil, err
 	}
-	if participantCount >= int64(maxRoomSize) {
-		return uuid.Nil, api.NewLimitError(api.ErrorCodeVoiceRoomFull, "a voice room has at most %d participants", maxRoomSize)
+	if participantCount >= int64(api.MaxVoiceRoomSize) {
+		return uuid.Nil, api.NewLimitError(api.ErrorCodeVoiceRoomFull, "a voice room has at most %d participants", api.MaxVoiceRoomSize)
 	}
 	flags := normalizeFlags(request.Flags)
 	return tx.CreateVoiceParticipant(ctx, database.CreateVoiceParticipantParams{

@@ -53,7 +53,10 @@ func (s *Service) loadRooms(ctx context.Context, channelIDs []uuid.UUID) ([]api.
 	}
 	rooms := make([]api.VoiceRoom, len(rows))
 	for index, row := range rows {
-		rooms[index] = api.VoiceRoom{ChannelID: row.ChannelID, ServerID: &row.ServerID, Revision: row.Revision}
+		rooms[index] = api.VoiceRoom{ChannelID: row.ChannelID, Revision: row.Revision}
+		if row.ServerID != uuid.Nil {
+			rooms[index].ServerID = &row.ServerID
+		}
 		if err := json.Unmarshal(row.Participants, &rooms[index].Participants); err != nil {
 			return nil, fmt.Errorf("decode participants of room %s: %w", row.ChannelID, err)
 		}

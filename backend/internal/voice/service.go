@@ -18,6 +18,7 @@ import (
 	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/event"
 	"fivestack/backend/internal/permission"
+	"fivestack/backend/internal/quest"
 	"fivestack/backend/internal/ratelimit"
 )
 
@@ -41,6 +42,7 @@ type Service struct {
 	Events        *event.Bus
 	Permissions   *permission.Service
 	Sessions      Sessions
+	Quests        *quest.Service
 	TURN          config.TURN
 	JoinLimiter   *ratelimit.Limiter
 	UpdateLimiter *ratelimit.Limiter
@@ -94,14 +96,21 @@ func (s *Service) Update(
 	if err := s.UpdateLimiter.Admit(ctx, caller.UserID.String()); err != nil {
 		return api.VoiceUpdateResult{}, err
 	}
-	participant, err := s.DB.ExtendVoiceParticipant(ctx, database.ExtendVoiceParticipantParams{
-		ID: request.ParticipantID, SessionID: caller.SessionID, ExpiresAt: s.Clock.Now().Add(participantLifetime),
+	now := s.Clock.Now()
+	renewal, err := s.DB.ExtendVoiceParticipant(ctx, database.ExtendVoiceParticipantParams{
+		ID: request.ParticipantID, SessionID: caller.SessionID, ExpiresAt: now.Add(participantLifetime),
 	})
 	if database.IsNoRows(err) {
 		return api.VoiceUpdateResult{}, s.explainAbsence(ctx, caller)
 	}
 	if err != nil {
 		return api.VoiceUpdateResult{}, fmt.Errorf("extend voice participant: %w", err)
+	}
+	participant := renewal.VoiceParticipant
+	// Time past the previous deadline does not count: the participant had expired by then.
+	start := renewal.PreviousExpiresAt.Add(-participantLifetime)
+	if err := s.Quests.RecordVoiceTime(ctx, caller.UserID, start, min(now.Sub(start), participantLifetime)); err != nil {
+		return api.VoiceUpdateResult{}, err
 	}
 	if err := s.reviseParticipant(ctx, participant); err != nil {
 		return api.VoiceUpdateResult{}, err

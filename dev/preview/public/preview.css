@@ -81,3 +81,15 @@ textarea {
   border-radius: 20px;
   background: #151a3b;
 }
+
+.notification {
+  position: fixed;
+  inset: 8px 8px auto;
+  display: grid;
+  padding: 12px 16px;
+  border-radius: 20px;
+  background: #f2f3fa;
+  color: #14162b;
+  font: 14px/20px Inter-Regular;
+  text-align: start;
+}

@@ -1,6 +1,7 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { AuditLogScreen } from '@features/audit';
+import { GamePickerScreen, MatchChatScreen, MatchRoomScreen } from '@features/matchmaking';
 import { ChannelScreen } from '@features/message';
 import {
   CreateServerScreen,
@@ -9,9 +10,11 @@ import {
   JoinServerScreen,
   ServerSettingsScreen,
 } from '@features/server';
+import { ShopScreen } from '@features/shop';
 import { EditUsernameScreen } from '@features/user';
 import { ScreenShareScreen, VoicePanelScreen } from '@features/voice';
 import type { StackRoutes } from '@shared/navigation/routes';
+import { EventNavigation } from './EventNavigation';
 import { NavigationRoot, Stack } from './NavigationRoot';
 import { TabNavigator } from './TabNavigator';
 import type { PendingInvite } from './usePendingInvite';
@@ -32,7 +35,11 @@ export function SignedInNavigator({
   }, [isReady, pendingInvite, navigationRef]);
 
   return (
-    <NavigationRoot navigationRef={navigationRef} onReady={() => setIsReady(true)}>
+    <NavigationRoot
+      navigationRef={navigationRef}
+      onReady={() => setIsReady(true)}
+      overlay={<EventNavigation />}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Channel" component={ChannelScreen} />
       <Stack.Screen name="CreateServer" component={CreateServerScreen} />
@@ -45,6 +52,14 @@ export function SignedInNavigator({
       <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
       <Stack.Screen name="ServerSettings" component={ServerSettingsScreen} />
       <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+      <Stack.Screen name="GamePicker" component={GamePickerScreen} />
+      <Stack.Screen
+        name="MatchRoom"
+        component={MatchRoomScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen name="MatchChat" component={MatchChatScreen} />
+      <Stack.Screen name="Shop" component={ShopScreen} />
       <Stack.Screen
         name="VoicePanel"
         component={VoicePanelScreen}

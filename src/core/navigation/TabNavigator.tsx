@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { TeamUpScreen } from '@features/matchmaking';
+import { QuestsScreen } from '@features/quest';
 import { HomeScreen } from '@features/server';
 import { ProfileScreen } from '@features/user';
 import type { TabRoutes } from '@shared/navigation/routes';
@@ -11,6 +13,8 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="TeamUp" component={TeamUpScreen} />
+      <Tabs.Screen name="Quests" component={QuestsScreen} />
       <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );

@@ -1,3 +1,5 @@
+export { buildDirectChannel } from './buildDirectChannel';
+export { Conversation } from './components/Conversation';
 export { MessagingProvider } from './components/MessagingProvider';
 export { ChannelScreen } from './screens/ChannelScreen/ChannelScreen';
 export { persistedHistoryQuery } from './services/HistoryCache';

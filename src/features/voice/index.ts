@@ -1,5 +1,11 @@
+export { CallControls } from './components/CallControls';
 export { ServerVoiceBadge } from './components/ServerVoiceBadge';
+export { SpeakerAvatar } from './components/SpeakerAvatar';
 export { VoiceChannelRow } from './components/VoiceChannelRow';
+export { VoiceNotice } from './components/VoiceNotice';
 export { VoiceProvider } from './components/VoiceProvider';
+export { useRoomMember } from './hooks/useRoomMember';
+export { useVoiceSession, useVoiceState } from './hooks/useVoice';
 export { ScreenShareScreen } from './screens/ScreenShareScreen/ScreenShareScreen';
 export { VoicePanelScreen } from './screens/VoicePanelScreen/VoicePanelScreen';
+export { isInRoom, type VoiceTarget } from './services/voiceState';

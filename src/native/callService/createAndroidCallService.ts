@@ -1,5 +1,6 @@
 import notifee, { type Event, EventType } from 'react-native-notify-kit';
 import type { CallAction, CallService } from '@shared/device/Telephony';
+import { Listeners } from '@shared/utils/Listeners';
 import { CALL_NOTIFICATION_ID, displayCallNotification } from './displayCallNotification';
 
 interface HeadlessTask {
@@ -15,8 +16,8 @@ function createHeadlessTask(): HeadlessTask {
   return { completion, complete };
 }
 
-export function createAndroidCallService(): CallService {
-  const listeners = new Set<(action: CallAction) => void>();
+export function createAndroidCallService(events: Listeners<Event>): CallService {
+  const listeners = new Listeners<CallAction>();
   let task: HeadlessTask | null = null;
   let lastOperation = Promise.resolve();
 
@@ -31,14 +32,13 @@ export function createAndroidCallService(): CallService {
   function handleEvent({ type, detail }: Event): void {
     if (type === EventType.ACTION_PRESS && detail.notification?.id === CALL_NOTIFICATION_ID) {
       const action = detail.pressAction?.id as CallAction;
-      listeners.forEach(listener => listener(action));
+      listeners.notify(action);
     }
   }
 
   // Android runs JavaScript timers in the background only while a headless task is pending.
   notifee.registerForegroundService(() => task?.completion ?? Promise.resolve());
-  notifee.onForegroundEvent(handleEvent);
-  notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
+  events.add(handleEvent);
 
   return {
     show: notification =>
@@ -57,9 +57,6 @@ export function createAndroidCallService(): CallService {
         }
       }),
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listener => listeners.add(listener),
   };
 }

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import notifee, { AndroidForegroundServiceType, EventType } from 'react-native-notify-kit';
 import type { CallNotification, CallService } from '@shared/device/Telephony';
+import { createNotificationEvents } from '../notifications/createNotificationEvents';
 import { createCallService } from './createCallService';
 
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
@@ -43,7 +44,7 @@ function flushPromises(): Promise<void> {
 beforeEach(() => {
   jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', 'android');
-  service = createCallService();
+  service = createCallService(createNotificationEvents());
 });
 
 test('starts a microphone service with an ongoing notification and its actions', async () => {
@@ -204,7 +205,7 @@ test('reports no action after unsubscribing', async () => {
 test('displays no notification on iOS', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
 
-  await createCallService().show(CALL);
+  await createCallService(createNotificationEvents()).show(CALL);
 
   expect(library.displayNotification).not.toHaveBeenCalled();
 });

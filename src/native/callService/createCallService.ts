@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
+import type { Event } from 'react-native-notify-kit';
 import type { CallService } from '@shared/device/Telephony';
+import type { Listeners } from '@shared/utils/Listeners';
 import { createAndroidCallService } from './createAndroidCallService';
 
 /** iOS has no call service: the audio background mode keeps the app running while audio runs. */
@@ -10,6 +12,6 @@ const iosCallService: CallService = {
 };
 
 /** Registers headless tasks, so an entry point must call it once, outside any component. */
-export function createCallService(): CallService {
-  return Platform.OS === 'android' ? createAndroidCallService() : iosCallService;
+export function createCallService(events: Listeners<Event>): CallService {
+  return Platform.OS === 'android' ? createAndroidCallService(events) : iosCallService;
 }

@@ -4,6 +4,7 @@ import notifee, {
   AndroidImportance,
 } from 'react-native-notify-kit';
 import type { CallNotification } from '@shared/device/Telephony';
+import { escapeHtml } from '../notifications/escapeHtml';
 
 export const CALL_NOTIFICATION_ID = 'voice-call';
 
@@ -38,9 +39,4 @@ export async function displayCallNotification(call: CallNotification): Promise<v
       actions: call.actions.map(({ id, label }) => ({ title: label, pressAction: { id } })),
     },
   });
-}
-
-/** The library parses the title and the body as HTML, and both can contain names that users chose. */
-function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
 }

@@ -7,11 +7,12 @@ import { LevelMeter } from './LevelMeter';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type Variant = 'primary' | 'secondary' | 'destructive';
+type Variant = 'primary' | 'secondary' | 'reward' | 'destructive';
 
 const appearances: Record<Variant | 'disabled', { className: string; content: ColorToken }> = {
   primary: { className: 'bg-primaryStrong', content: 'onPrimary' },
   secondary: { className: 'bg-surface3', content: 'text' },
+  reward: { className: 'bg-currency', content: 'onCurrency' },
   destructive: { className: 'bg-dangerFill', content: 'onDangerFill' },
   disabled: { className: 'bg-surface2', content: 'textTertiary' },
 };
@@ -38,7 +39,7 @@ export function Button({
   className,
 }: ButtonProps): ReactElement {
   const appearance = appearances[isDisabled ? 'disabled' : variant];
-  const hasGradient = variant === 'primary' && !isDisabled;
+  const hasGradient = (variant === 'primary' || variant === 'reward') && !isDisabled;
   return (
     <Touchable
       aria-label={label}
@@ -51,9 +52,9 @@ export function Button({
         appearance.className,
         className,
       )}
-      style={hasGradient ? { boxShadow: shadows.primary } : undefined}
+      style={hasGradient && variant === 'primary' ? { boxShadow: shadows.primary } : undefined}
     >
-      {hasGradient && <Gradient colors={gradients.primary} angle={120} radius={radii.pill} />}
+      {hasGradient && <Gradient colors={gradients[variant]} angle={120} radius={radii.pill} />}
       {isLoading ? (
         <LevelMeter color={appearance.content} />
       ) : (

@@ -14,7 +14,9 @@ export function ChannelRow({ channel, onPress }: ChannelRowProps): ReactElement 
   const { t } = useTranslation();
   return (
     <Touchable
-      aria-label={t(`channel.label.${channel.type}`, { name: channel.name })}
+      aria-label={t(channel.type === 'voice' ? 'channel.label.voice' : 'channel.label.text', {
+        name: channel.name,
+      })}
       onPress={onPress}
       className="mx-2 min-h-touch flex-row items-center gap-2.5 rounded-control px-2.5 active:bg-surface3"
     >

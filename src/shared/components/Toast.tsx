@@ -7,7 +7,13 @@ import { createRequiredContext } from '@shared/utils/createRequiredContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-type ToastTone = 'success' | 'error';
+const toneIcons = {
+  success: { name: 'check-circle', color: 'primary' },
+  notice: { name: 'bell', color: 'primary' },
+  error: { name: 'alert-circle', color: 'danger' },
+} as const;
+
+type ToastTone = keyof typeof toneIcons;
 type ShowToast = (text: string, tone?: ToastTone) => void;
 
 interface Toast {
@@ -44,12 +50,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
           style={{ borderRadius: radii.card, boxShadow: shadows.floating, pointerEvents: 'none' }}
         >
           <View className="flex-row items-center gap-3">
-            {toast.tone === 'success' ? (
-              <Icon name="check-circle" color="primary" />
-            ) : (
-              <Icon name="alert-circle" color="danger" />
-            )}
-            <Text variant="label" className="flex-1">
+            <Icon {...toneIcons[toast.tone]} />
+            <Text variant="label" numberOfLines={4} className="flex-1">
               {toast.text}
             </Text>
           </View>

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { Notifier } from './Notifier';
 import type { PushGateway } from './PushGateway';
 import type { AudioRouter, CallService } from './Telephony';
 import type { WebRtc } from './WebRtc';
@@ -74,6 +75,7 @@ export interface Device {
   webRtc: WebRtc;
   audioRouter: AudioRouter;
   callService: CallService;
+  notifier: Notifier;
   /** Absent when no push vendor is connected. */
   pushGateway?: PushGateway;
   /** Opens the share sheet. Resolves when it closes, also when the user cancels. */

@@ -1,4 +1,5 @@
 export interface PushMessage {
+  id: string;
   title: string;
   body: string;
   /** `data.type` names the event, for example `match:found`. */

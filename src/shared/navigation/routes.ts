@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Home: undefined;
+  TeamUp: undefined;
+  Quests: undefined;
   Profile: undefined;
 };
 
@@ -18,6 +20,11 @@ export type StackRoutes = {
   ServerSettings: { serverId: string };
   AuditLog: { serverId: string };
   Channel: { serverId: string; channelId: string };
+  GamePicker: undefined;
+  /** `isUserAction` is false when a new match opens the screen. */
+  MatchRoom: { matchId: string; isUserAction: boolean };
+  MatchChat: { matchId: string };
+  Shop: undefined;
   VoicePanel: undefined;
   ScreenShare: { participantId: string };
   EditUsername: undefined;

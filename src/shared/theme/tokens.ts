@@ -23,6 +23,7 @@ export const colors = {
   warning: '#FFBE7A',
   onWarning: '#331C00',
   currency: '#FFCF5C',
+  onCurrency: '#3A2400',
   onAvatar: '#0E1238',
 } as const;
 
@@ -30,10 +31,22 @@ export type ColorToken = keyof typeof colors;
 
 export const gradients = {
   primary: ['#B9CDFF', '#5B8FFF'],
+  reward: ['#FFE7A0', '#FFB23E'],
+  balance: ['#2436B0', '#7A3CBE'],
+  celebration: ['#3B2FC4', '#1B1F7A', '#0C112E00'],
   voiceBar: ['#12434F', '#1E2A5A'],
   speaking: ['#12434F', '#172447'],
   backdrop: ['#1B2A86', colors.background],
 } as const;
+
+export const gameGradients = [
+  ['#FF6A5C', '#8E1747'],
+  ['#4E86FF', '#1E2490'],
+  ['#F5A02E', '#96331A'],
+  ['#1FB6E8', '#123F8F'],
+  ['#A56BFF', '#431C96'],
+  ['#F05FB5', '#6F1A7C'],
+] as const;
 
 /** The gradient of an avatar and the colour of the matching name in chat. */
 export const identityColors = {

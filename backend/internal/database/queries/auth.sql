@@ -43,12 +43,17 @@ WHERE t.token_hash = @token_hash AND s.expires_at > @now
 FOR NO KEY UPDATE OF s;
 
 -- name: RevokeSessionByRefreshToken :one
-UPDATE sessions SET expires_at = 'epoch'
-WHERE id = (SELECT session_id FROM refresh_tokens WHERE token_hash = @token_hash)
-RETURNING id;
+WITH revoked AS (
+    UPDATE sessions SET expires_at = 'epoch'
+    WHERE sessions.id = (SELECT r.session_id FROM refresh_tokens r WHERE r.token_hash = @token_hash)
+    RETURNING sessions.id
+), unregistered AS (
+    DELETE FROM push_tokens WHERE push_tokens.session_id IN (SELECT revoked.id FROM revoked)
+)
+SELECT revoked.id FROM revoked;
 
 -- name: ListActiveSessions :many
-SELECT s.id AS session_id, s.user_id, u.username
+SELECT s.id AS session_id, s.user_id, u.username, u.appearance
 FROM sessions s
 JOIN users u ON u.id = s.user_id
 WHERE s.id = ANY(@session_ids::uuid[]) AND s.expires_at > @now;

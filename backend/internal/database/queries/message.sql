@@ -17,7 +17,7 @@ SELECT * FROM messages WHERE id = @id AND channel_id = @channel_id;
 SELECT * FROM messages WHERE author_id = @author_id AND client_id = @client_id;
 
 -- name: ListMessages :many
-SELECT sqlc.embed(m), author.username AS author_username
+SELECT sqlc.embed(m), author.username AS author_username, author.appearance AS author_appearance
 FROM messages m
 JOIN users author ON author.id = m.author_id
 WHERE m.channel_id = @channel_id AND m.sequence < @before_sequence AND m.deleted_at IS NULL

@@ -12,7 +12,7 @@ ON CONFLICT (channel_id) DO UPDATE SET revision = voice_rooms.revision + 1;
 SELECT r.channel_id, r.revision, c.server_id, (
     SELECT coalesce(json_agg(json_build_object(
         'id', p.id,
-        'user', json_build_object('id', u.id, 'username', u.username),
+        'user', json_build_object('id', u.id, 'username', u.username, 'appearance', u.appearance),
         'canSpeak', p.can_speak,
         'flags', json_build_object(
             'isMuted', p.is_muted, 'isDeafened', p.is_deafened, 'isSharingScreen', p.is_sharing_screen
@@ -41,9 +41,14 @@ INSERT INTO voice_participants (
 RETURNING id;
 
 -- name: ExtendVoiceParticipant :one
-UPDATE voice_participants SET expires_at = @expires_at
-WHERE id = @id AND session_id = @session_id
-RETURNING *;
+-- The lock makes concurrent renewals see each other's deadline, so no time is counted twice.
+WITH previous AS (
+    SELECT v.id, v.expires_at FROM voice_participants v WHERE v.id = @id AND v.session_id = @session_id FOR UPDATE
+)
+UPDATE voice_participants SET expires_at = greatest(previous.expires_at, @expires_at::timestamptz)
+FROM previous
+WHERE voice_participants.id = previous.id
+RETURNING sqlc.embed(voice_participants), previous.expires_at AS previous_expires_at;
 
 -- name: SetVoiceFlags :exec
 UPDATE voice_participants

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar } from '@shared/components/Avatar';
 import { Text } from '@shared/components/Text';
-import { getIdentityColor } from '@shared/theme/identity';
-import { identityColors } from '@shared/theme/tokens';
+import { UserAvatar } from '@shared/components/UserAvatar';
+import { getNameColor } from '@shared/cosmetics/art';
 import type { MessageRowModel } from '../messageRows';
 
 const AVATAR_SIZE = 40;
@@ -23,7 +22,7 @@ export function MessageBody({ row, numberOfLines, children }: MessageBodyProps):
   return (
     <View className="flex-row gap-3">
       <View className={isGroupStart ? 'pt-0.5' : undefined} style={{ width: AVATAR_SIZE }}>
-        {isGroupStart && <Avatar id={author.id} name={author.username} size={AVATAR_SIZE} />}
+        {isGroupStart && <UserAvatar user={author} size={AVATAR_SIZE} />}
       </View>
       <View className="flex-1">
         {isGroupStart && (
@@ -32,7 +31,7 @@ export function MessageBody({ row, numberOfLines, children }: MessageBodyProps):
               variant="titleSmall"
               numberOfLines={1}
               className="shrink"
-              style={{ color: identityColors[getIdentityColor(author.id)].name }}
+              style={{ color: getNameColor(author) }}
             >
               {author.username}
             </Text>

@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '@shared/components/Icon';
-import { ListGroup } from '@shared/components/ListGroup';
-import { Sheet } from '@shared/components/Sheet';
-import { Text } from '@shared/components/Text';
-import { Touchable } from '@shared/components/Touchable';
+import { ChoiceSheet } from '@shared/components/ChoiceSheet';
 import { type Locale, locales, nativeLanguageNames, useLocale } from '@shared/i18n/languages';
 
 interface LanguageSheetProps {
@@ -12,35 +8,9 @@ interface LanguageSheetProps {
   onClose: () => void;
 }
 
-export function LanguageSheet({ onSelect, onClose }: LanguageSheetProps): ReactElement {
+export function LanguageSheet(props: LanguageSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [currentLocale] = useLocale();
-  return (
-    <Sheet onClose={onClose}>
-      {close => (
-        <>
-          <Text role="heading" variant="titleLarge" className="px-1">
-            {t('language.label')}
-          </Text>
-          <ListGroup isNested>
-            {locales.map(locale => (
-              <Touchable
-                key={locale}
-                role="radio"
-                aria-checked={locale === currentLocale}
-                onPress={() => {
-                  onSelect(locale);
-                  close();
-                }}
-                className="min-h-[50px] flex-row items-center justify-between px-4"
-              >
-                <Text variant="label">{nativeLanguageNames[locale]}</Text>
-                {locale === currentLocale && <Icon name="check-circle" color="primary" />}
-              </Touchable>
-            ))}
-          </ListGroup>
-        </>
-      )}
-    </Sheet>
-  );
+  const [locale] = useLocale();
+  const options = locales.map(value => ({ value, label: nativeLanguageNames[value] }));
+  return <ChoiceSheet {...props} title={t('language.label')} options={options} value={locale} />;
 }

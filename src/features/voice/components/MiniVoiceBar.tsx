@@ -66,7 +66,15 @@ export function MiniVoiceBar(): ReactElement {
       )}
       <Touchable
         aria-label={t('voice.openPanel', { name: target?.title, activity })}
-        onPress={() => navigation.navigate('VoicePanel', undefined, { pop: true })}
+        onPress={() =>
+          target?.kind === 'match'
+            ? navigation.navigate(
+                'MatchRoom',
+                { matchId: target.channelId, isUserAction: true },
+                { pop: true },
+              )
+            : navigation.navigate('VoicePanel', undefined, { pop: true })
+        }
         className="flex-1 flex-row items-center gap-2.5 self-stretch pl-3.5"
       >
         <SpeakerAvatar

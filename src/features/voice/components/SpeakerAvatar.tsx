@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
-import { Avatar } from '@shared/components/Avatar';
+import { UserAvatar } from '@shared/components/UserAvatar';
 import { avatarRadiusRatio, colors, shadows } from '@shared/theme/tokens';
 
 const RING_GAP = 2;
@@ -17,7 +17,7 @@ export function SpeakerAvatar({ user, size, isSpeaking }: SpeakerAvatarProps): R
   const offset = RING_GAP + ringWidth;
   return (
     <View>
-      <Avatar id={user.id} name={user.username} size={size} />
+      <UserAvatar user={user} size={size} />
       {isSpeaking && (
         <View
           style={{

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { limits } from '@shared/api/limits';
 import type { Schemas } from '@shared/api/types';
-import { Avatar } from '@shared/components/Avatar';
 import { ChannelRow } from '@shared/components/ChannelRow';
 import { Icon } from '@shared/components/Icon';
 import { LevelMeter } from '@shared/components/LevelMeter';
 import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
 import { Touchable } from '@shared/components/Touchable';
+import { UserAvatar } from '@shared/components/UserAvatar';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useVoiceSession, useVoiceState } from '../hooks/useVoice';
 import { useRoomParticipants } from '../hooks/useVoiceRooms';
@@ -43,6 +43,7 @@ export function VoiceChannelRow({ server, channel }: VoiceChannelRowProps): Reac
       showToast(t('errors.voice_room_full', { limit: limits.voiceRoomSize }), 'error');
     } else {
       session.join({
+        kind: 'channel',
         channelId: channel.id,
         title: channel.name,
         subtitle: server.name,
@@ -85,7 +86,7 @@ export function VoiceChannelRow({ server, channel }: VoiceChannelRowProps): Reac
         {unlistedParticipants.length > 0 && (
           <View className="flex-row items-center gap-1">
             {unlistedParticipants.slice(0, LISTED_PARTICIPANT_COUNT).map(({ id, user }) => (
-              <Avatar key={id} id={user.id} name={user.username} size={20} />
+              <UserAvatar key={id} user={user} size={20} />
             ))}
             <Text variant="bodySmall" color="textTertiary" className="ml-1">
               {t('voice.moreCount', { count: unlistedParticipants.length })}

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
-import { Avatar } from '@shared/components/Avatar';
 import { ErrorText } from '@shared/components/ErrorText';
 import { Gradient } from '@shared/components/Gradient';
 import { Text } from '@shared/components/Text';
+import { UserAvatar } from '@shared/components/UserAvatar';
 import { useDevice } from '@shared/device/DeviceContext';
 import { colors, gradients } from '@shared/theme/tokens';
 import { useVoiceSession, useVoiceState } from '../hooks/useVoice';
@@ -44,7 +44,7 @@ export function VolumeCard({ user }: { user: Schemas['User'] }): ReactElement {
   return (
     <View className="gap-1 rounded-card bg-surface2 p-4">
       <View className="flex-row items-center gap-3">
-        <Avatar id={user.id} name={user.username} size={40} />
+        <UserAvatar user={user} size={40} />
         <View className="flex-1">
           <Text variant="titleSmall" numberOfLines={1}>
             {title}

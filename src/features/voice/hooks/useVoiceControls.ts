@@ -37,6 +37,8 @@ export function useMuteControl(): ToggleControl {
     device.triggerHaptic('selection');
     if (!canSpeak(state)) {
       showToast(t('voice.cannotSpeakDescription'), 'error');
+    } else if (state.microphone === 'closed') {
+      void session.openMicrophone();
     } else if (state.microphone === 'unavailable') {
       enableMicrophone();
     } else {

@@ -46,15 +46,19 @@ export class VoiceSession {
     });
   }
 
-  /** Call it only for a user's action in the foreground, because it opens the microphone. */
-  join(target: VoiceTarget): void {
+  /** Only a user's action in the foreground may open the microphone. */
+  join(target: VoiceTarget, { opensMicrophone = true } = {}): void {
     const state = this.store.getState();
     if (isInRoom(state) && state.target?.channelId === target.channelId) {
       return;
     }
     const { device, transport, getTimeMs } = this.options;
     this.closeRoom();
-    this.store.setState({ ...EMPTY_ROOM_STATE, target });
+    this.store.setState({
+      ...EMPTY_ROOM_STATE,
+      target,
+      microphone: opensMicrophone ? 'pending' : 'closed',
+    });
     this.room = new RoomConnection(target.channelId, {
       store: this.store,
       webRtc: device.webRtc,
@@ -64,7 +68,9 @@ export class VoiceSession {
       onError: error => device.crashReporter.reportError(error),
       onFailure: failure => this.failRoom(failure),
     });
-    this.reopenMicrophone();
+    if (opensMicrophone) {
+      this.reopenMicrophone();
+    }
   }
 
   leave(): void {
@@ -96,6 +102,7 @@ export class VoiceSession {
 
   /** Asks for the permission when needed. Resolves to whether the microphone is open. */
   async openMicrophone(): Promise<boolean> {
+    this.store.setState({ isMuted: false, isDeafened: false });
     this.reopenMicrophone();
     await this.lastMicrophoneChange;
     return this.microphone !== undefined;

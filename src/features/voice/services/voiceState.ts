@@ -9,6 +9,7 @@ export const DEFAULT_VOLUME = 100;
 export const MAX_VOLUME = 200;
 
 export interface VoiceTarget {
+  kind: 'channel' | 'match';
   channelId: string;
   title: string;
   subtitle: string;
@@ -33,8 +34,8 @@ export interface RoomState {
   peers: Readonly<Record<string, PeerState>>;
   speakingIds: readonly string[];
   roundTripMs?: number;
-  /** `unavailable` means that the permission is denied or that the device refused. */
-  microphone: 'pending' | 'open' | 'unavailable';
+  /** It is `closed` until the user asks for it, and `unavailable` when the device refuses it. */
+  microphone: 'pending' | 'closed' | 'open' | 'unavailable';
 }
 
 export interface VoiceState extends RoomState {
@@ -63,7 +64,7 @@ export function isInRoom({ target, status }: VoiceState): boolean {
 
 export function getFlags({ isMuted, isDeafened, microphone }: VoiceState): Schemas['VoiceFlags'] {
   return {
-    isMuted: isMuted || isDeafened || microphone === 'unavailable',
+    isMuted: isMuted || isDeafened || microphone === 'closed' || microphone === 'unavailable',
     isDeafened,
     isSharingScreen: false,
   };

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
-import { Avatar } from '@shared/components/Avatar';
-import { BannerArt } from '@shared/components/BannerArt';
+import { GradientName } from '@shared/components/GradientName';
 import { ListGroup } from '@shared/components/ListGroup';
 import { ListRow } from '@shared/components/ListRow';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { Screen } from '@shared/components/Screen';
 import { Text } from '@shared/components/Text';
-import { useToast } from '@shared/components/Toast';
+import { UserAvatar } from '@shared/components/UserAvatar';
+import { UserBanner } from '@shared/components/UserBanner';
+import { useErrorToast } from '@shared/hooks/useErrorToast';
 import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
-import { describeError } from '@shared/i18n/describeFailure';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { LanguageRow } from '../../components/LanguageRow';
 import { useUpdateAccount } from '../../hooks/useUpdateAccount';
@@ -22,32 +22,41 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const user = useCurrentUser();
-  const showToast = useToast();
   const paddingBottom = useFloatingBarInset();
   const accountUpdate = useMutation({
     mutationFn: useUpdateAccount(),
-    onError: error => showToast(describeError(t, error), 'error'),
+    onError: useErrorToast(),
   });
 
   return (
     <Screen>
       <OfflineBanner />
       <ScrollView contentContainerStyle={{ paddingBottom }}>
-        <View className="h-44 overflow-hidden rounded-t-cardLarge">
-          <BannerArt id={user.id} fadeColor="background" />
+        <View className="h-40">
+          <UserBanner user={user} />
         </View>
-        <View className="-mt-20 gap-5 px-4">
-          <View className="gap-1 px-1">
-            <View className="-ml-1 mb-1 self-start rounded-[32px] bg-background p-1">
-              <Avatar id={user.id} name={user.username} size={88} />
+        <View className="-mt-14 gap-5 px-4">
+          <View className="items-start gap-1 px-1">
+            <View className="mb-4 ml-1 rounded-[32px] bg-background p-1">
+              <UserAvatar user={user} size={88} />
             </View>
-            <Text role="heading" variant="headline">
-              {user.username}
-            </Text>
+            <View accessible role="heading" className="max-w-full">
+              <GradientName user={user} variant="headline" />
+            </View>
             <Text color="textSecondary">
               {t('profile.memberSince', { date: new Date(user.createdAt) })}
             </Text>
           </View>
+          <ListGroup>
+            <ListRow
+              icon="palette-outline"
+              label={t('profile.cosmetics')}
+              value={t('profile.equippedCount', {
+                count: Object.keys(user.appearance ?? {}).length,
+              })}
+              onPress={() => navigation.navigate('Shop')}
+            />
+          </ListGroup>
           <ListGroup title={t('profile.account')}>
             <ListRow icon="email-outline" label={t('profile.email')} value={user.email} />
             <ListRow

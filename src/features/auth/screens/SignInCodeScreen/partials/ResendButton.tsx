@@ -7,6 +7,7 @@ import { TextButton } from '@shared/components/TextButton';
 import { useToast } from '@shared/components/Toast';
 import { useCountdown } from '@shared/hooks/useCountdown';
 import { describeError } from '@shared/i18n/describeFailure';
+import { formatTimer } from '@shared/i18n/formatTimer';
 import { useSignIn } from '../../../hooks/useSignIn';
 
 const RESEND_DELAY_MS = 30_000;
@@ -42,7 +43,7 @@ export function ResendButton({ email, onResent }: ResendButtonProps): ReactEleme
     <View className="min-h-touch flex-row items-center gap-1.5">
       <Icon name="timer-outline" size={18} color="textTertiary" />
       <Text color="textTertiary" style={{ fontVariant: ['tabular-nums'] }}>
-        {t('signInCode.resendIn', { time: `0:${String(remainingSeconds).padStart(2, '0')}` })}
+        {t('signInCode.resendIn', { time: formatTimer(remainingSeconds * 1000) })}
       </Text>
     </View>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
-import { Avatar } from '@shared/components/Avatar';
 import { EmptySlot } from '@shared/components/EmptySlot';
 import { Icon } from '@shared/components/Icon';
+import { UserAvatar } from '@shared/components/UserAvatar';
 import { shadows } from '@shared/theme/tokens';
 
 /** The user between four empty team slots. */
@@ -30,7 +30,7 @@ export function SquadIllustration(): ReactElement {
         <EmptySlot size={58} rotation={-5} />
       </View>
       <View className="rounded-[26px]" style={{ boxShadow: shadows.primaryGlow }}>
-        <Avatar id={user.id} name={user.username} size={80} />
+        <UserAvatar user={user} size={80} />
       </View>
       <View className="mt-9">
         <EmptySlot size={58} rotation={5} />

@@ -1,0 +1,14 @@
+-- name: CreateDirectChannel :exec
+WITH channel AS (
+    INSERT INTO channels (id, type, name, position) VALUES (@id, @type, @name, 0) RETURNING channels.id
+)
+INSERT INTO channel_members (channel_id, user_id) SELECT channel.id, unnest(@user_ids::uuid[]) FROM channel;
+
+-- name: GetDirectChannel :one
+SELECT c.id, c.type, c.name
+FROM channels c
+JOIN channel_members m ON m.channel_id = c.id
+WHERE c.id = @channel_id AND m.user_id = @user_id;
+
+-- name: ListDirectChannelMembers :many
+SELECT user_id, channel_id FROM channel_members WHERE user_id = ANY(@user_ids::uuid[]);

@@ -1,0 +1,112 @@
+// Package push notifies users on all their devices: through the socket while the app runs, and
+// through a vendor's Sender otherwise.
+package push
+
+import (
+	"context"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"log/slog"
+
+	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
+	"github.com/jonboulle/clockwork"
+
+	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/database"
+	"fivestack/backend/internal/event"
+	"fivestack/backend/internal/task"
+)
+
+const (
+	taskSend      = "push:send"
+	maxRetryCount = 3
+)
+
+// Sender delivers a notification to one device. A failure repeats the delivery to all the user's
+// devices, so Send should pass the notification's id to the vendor as its collapse key.
+type Sender interface {
+	Send(ctx context.Context, token string, notification api.Notification) error
+}
+
+// Composer writes a notification in a language.
+type Composer func(locale api.Locale) api.Notification
+
+// Service registers devices and sends notifications.
+type Service struct {
+	DB     *database.DB
+	Clock  clockwork.Clock
+	Events *event.Bus
+	Tasks  *task.Queue
+	// Sender is nil when no vendor is connected.
+	Sender Sender
+	Logger *slog.Logger
+}
+
+type delivery struct {
+	UserID       uuid.UUID
+	Notification api.Notification
+}
+
+// RegisterTasks registers the package's tasks with queue.
+func (s *Service) RegisterTasks(queue *task.Queue) {
+	if s.Sender != nil {
+		queue.Handle(taskSend, s.sendToDevices)
+	}
+}
+
+// SetToken makes token address the caller's device and no other session.
+func (s *Service) SetToken(ctx context.Context, caller api.Caller, token string) error {
+	err := s.DB.Transact(ctx, func(tx *database.Queries) error {
+		if err := tx.DeletePushToken(ctx, database.DeletePushTokenParams{Token: token, SessionID: caller.SessionID}); err != nil {
+			return err
+		}
+		return tx.CreatePushToken(ctx, database.CreatePushTokenParams{SessionID: caller.SessionID, Token: token})
+	})
+	if err != nil {
+		return fmt.Errorf("set push token: %w", err)
+	}
+	return nil
+}
+
+// Notify sends each user the notification in their language. It only logs a failure, since the
+// change that it announces is already committed.
+func (s *Service) Notify(ctx context.Context, userIDs []uuid.UUID, compose Composer) {
+	users, err := s.DB.ListUserLocales(ctx, userIDs)
+	for _, user := range users {
+		notification := compose(api.Locale(user.Locale))
+		s.Events.Publish(ctx, event.UserTopic(user.ID), event.Notification, notification)
+		if s.Sender != nil {
+			err = errors.Join(err, s.enqueueDelivery(ctx, delivery{UserID: user.ID, Notification: notification}))
+		}
+	}
+	if err != nil {
+		s.Logger.ErrorContext(ctx, "notification not sent", "error", err)
+	}
+}
+
+func (s *Service) enqueueDelivery(ctx context.Context, delivery delivery) error {
+	payload, err := json.Marshal(delivery)
+	if err != nil {
+		return err
+	}
+	return s.Tasks.Enqueue(ctx, taskSend, payload, asynq.MaxRetry(maxRetryCount))
+}
+
+func (s *Service) sendToDevices(ctx context.Context, payload []byte) error {
+	var delivery delivery
+	if err := json.Unmarshal(payload, &delivery); err != nil {
+		return fmt.Errorf("decode delivery: %w", err)
+	}
+	tokens, err := s.DB.ListPushTokens(ctx, database.ListPushTokensParams{UserID: delivery.UserID, Now: s.Clock.Now()})
+	for _, token := range tokens {
+		err = errors.Join(err, s.Sender.Send(ctx, token, delivery.Notification))
+	}
+	// asynq would archive the text of a task that fails its last attempt.
+	if retryCount, _ := asynq.GetRetryCount(ctx); err != nil && retryCount >= maxRetryCount {
+		s.Logger.ErrorContext(ctx, "push abandoned", "error", err)
+		return nil
+	}
+	return err
+}

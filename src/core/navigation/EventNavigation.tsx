@@ -1,0 +1,24 @@
+import { useMatchEvents } from '@features/matchmaking';
+import { useNotifications } from '@features/notification';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+
+/** Opens the screens that events and notifications lead to. */
+export function EventNavigation(): null {
+  const navigation = useStackNavigation();
+  useMatchEvents();
+  useNotifications({
+    isRedundant: ({ data }) => data.type === 'match:found',
+    onOpen: ({ data }) => {
+      if (data.type === 'match:found' && data.matchId !== undefined) {
+        navigation.navigate(
+          'MatchRoom',
+          { matchId: data.matchId, isUserAction: true },
+          { pop: true },
+        );
+      } else if (data.type === 'match:expired') {
+        navigation.navigate('Tabs', { screen: 'TeamUp' }, { pop: true });
+      }
+    },
+  });
+  return null;
+}

@@ -1,0 +1,10 @@
+import type { Schemas } from '@shared/api/types';
+
+/** Describes a channel without a server, in which every member has the same permissions. */
+export function buildDirectChannel(
+  id: string,
+  type: Schemas['ChannelType'],
+  name: string,
+): Schemas['Channel'] {
+  return { id, type, name, isPrivate: true, permissions: ['viewChannel', 'sendMessages'] };
+}

@@ -1,0 +1,2 @@
+export { useQuestEvents } from './hooks/useQuests';
+export { QuestsScreen } from './screens/QuestsScreen/QuestsScreen';

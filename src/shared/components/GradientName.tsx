@@ -1,0 +1,65 @@
+import { type ReactElement, useId, useState } from 'react';
+import { type LayoutRectangle, PixelRatio, StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Stop, Text as SvgText } from 'react-native-svg';
+import type { Schemas } from '@shared/api/types';
+import { nameGradients } from '@shared/cosmetics/art';
+import { typography } from '@shared/theme/tokens';
+import { Text } from './Text';
+
+interface GradientNameProps {
+  user: Schemas['User'];
+  variant: 'headline' | 'title';
+}
+
+/** A username in its equipped gradient. Transparent text underneath sizes it and is read aloud. */
+export function GradientName({ user, variant }: GradientNameProps): ReactElement {
+  const gradientId = useId();
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  const stops = nameGradients[user.appearance?.nameColor ?? ''];
+  const { fontFamily, fontSize, letterSpacing } = typography[variant];
+  const scaledFontSize = fontSize * PixelRatio.getFontScale();
+
+  return (
+    <View className="max-w-full" onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
+      <Text
+        variant={variant}
+        numberOfLines={1}
+        style={stops && layout ? { color: 'transparent' } : undefined}
+      >
+        {user.username}
+      </Text>
+      {stops && layout && (
+        <Svg
+          aria-hidden
+          width={layout.width + 2}
+          height={layout.height}
+          style={StyleSheet.absoluteFill}
+        >
+          <Defs>
+            <LinearGradient
+              id={gradientId}
+              x1={0}
+              y1={0}
+              x2={layout.width}
+              y2={0}
+              gradientUnits="userSpaceOnUse"
+            >
+              {stops.map((color, index) => (
+                <Stop key={color} offset={index / (stops.length - 1)} stopColor={color} />
+              ))}
+            </LinearGradient>
+          </Defs>
+          <SvgText
+            y={layout.height / 2 + scaledFontSize * 0.36}
+            fill={`url(#${gradientId})`}
+            fontFamily={fontFamily}
+            fontSize={scaledFontSize}
+            letterSpacing={letterSpacing}
+          >
+            {user.username}
+          </SvgText>
+        </Svg>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { inputColorProps, inputTextStyle } from './TextField';
+
+interface SearchInputProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchInput({ label, value, onChange, autoFocus }: SearchInputProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="mx-4 mb-2 min-h-composer flex-row items-center gap-2.5 rounded-input bg-surface2 pl-3.5 pr-1">
+      <Icon name="magnify" color="textTertiary" />
+      <TextInput
+        {...inputColorProps}
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        className="min-w-0 flex-1 self-stretch p-0"
+        style={inputTextStyle}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="textTertiary"
+          label={t('common.clear')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Token from '@shared/assets/token.svg';
+import type { ColorToken } from '@shared/theme/tokens';
+import { Text } from './Text';
+
+export function TokenAmount({
+  amount,
+  color = 'currency',
+}: {
+  amount: number;
+  color?: ColorToken;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      aria-label={t('tokens.amount', { count: amount })}
+      className="flex-row items-center gap-1"
+    >
+      <Token width={16} height={16} />
+      <Text variant="buttonCompact" color={color}>
+        {t('common.number', { value: amount })}
+      </Text>
+    </View>
+  );
+}
