@@ -19,6 +19,7 @@ export default defineConfig({
   timeout: 60_000,
   expect: { timeout: 10_000 },
   use: {
+    actionTimeout: 20_000,
     baseURL: previewUrl,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',

@@ -1,3 +1,4 @@
+import { advanceClock } from '../support/advanceClock';
 import { ApiUser } from '../support/ApiUser';
 import { TONES_HZ, useToneMicrophone } from '../support/audio';
 import { expect, test } from '../support/fixtures';
@@ -39,4 +40,12 @@ test('team up', async ({ openPhone }) => {
   await phone.getButton('Minimize').click();
   await phone.openTab('Quests');
   await captureScreen(phone, 'quests');
+
+  await phone.getButton(/^Voice in/).click();
+  await phone.getButton('Leave').click();
+  await expect(phone.getButton('Join voice')).toBeVisible();
+  await phone.page.waitForTimeout(500);
+  await advanceClock('11m');
+  await expect(phone.getText('This room has closed')).toBeVisible();
+  await captureScreen(phone, 'match-closed');
 });
