@@ -149,6 +149,33 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Server' }
         default: { $ref: '#/components/responses/Failure' }
+    patch:
+      operationId: updateServer
+      tags: [server]
+      summary: Rename a server, or pause or resume its invites
+      description: |
+        Requires `manageServer`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ServerUpdate' }
+      responses:
+        '200':
+          description: The server.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Server' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteServer
+      tags: [server]
+      summary: Delete a server
+      description: |
+        Only the owner. Every member receives `server:leave`.
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
   /servers/{serverId}/audit-entries:
     parameters:
       - $ref: '#/components/parameters/ServerId'
@@ -156,8 +183,10 @@ paths:
       operationId: listAuditEntries
       tags: [audit]
       summary: List audit entries, newest first, 50 a page
-      description: Requires `viewAuditLog`.
+      description: Requires `viewAuditLog`. Entries about a channel that the caller cannot view are omitted.
       parameters:
+        - { name: actorId, in: query, schema: { type: string, format: uuid } }
+        - { name: action, in: query, schema: { $ref: '#/components/schemas/AuditAction' } }
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
@@ -169,6 +198,21 @@ paths:
   /servers/{serverId}/invites:
     parameters:
       - $ref: '#/components/parameters/ServerId'
+    get:
+      operationId: listInvites
+      tags: [server]
+      summary: List the usable invites, newest first, 50 a page
+      description: |
+        With `manageServer` every invite, otherwise the caller's own.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InvitePage' }
+        default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: createInvite
       tags: [server]
@@ -195,7 +239,8 @@ paths:
       summary: Preview the server of an invite
       description: |
         An unknown code gives `invite_not_found`. An expired or exhausted one gives `invite_expired`,
-        except to a member of the server.
+        except to a member of the server. A banned user gets `banned`, and other non-members get
+        `invites_paused` during a pause. Redeeming fails in the same ways.
       responses:
         '200':
           description: The preview.
@@ -310,6 +355,689 @@ paths:
       responses:
         '204': { description: The volume is stored. }
         default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/icon:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    put:
+      operationId: setServerIcon
+      tags: [server]
+      summary: Replace the icon
+      description: |
+        Requires `manageServer`. The body is the bytes of a JPEG, PNG, GIF or WebP image of at most 10 MiB
+        (`payload_too_large`) and 50 megapixels (`image_too_large`); anything else gives `invalid_image`.
+        It is cropped to a square. For a new server, call this after creating it.
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema: { type: string, format: binary }
+      responses:
+        '200':
+          description: The server.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Server' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteServerIcon
+      tags: [server]
+      summary: Remove the icon
+      description: |
+        Requires `manageServer`.
+      responses:
+        '200':
+          description: The server.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Server' }
+        default: { $ref: '#/components/responses/Failure' }
+  /icons/{iconId}:
+    parameters:
+      - { name: iconId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getIcon
+      tags: [server]
+      summary: Download the icon at an `iconUrl`
+      security: []
+      responses:
+        '200':
+          description: A 256 by 256 pixel image that never changes.
+          headers:
+            Cache-Control: { required: true, schema: { type: string } }
+          content:
+            image/png:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/owner:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    put:
+      operationId: transferServer
+      tags: [server]
+      summary: Make another member the owner
+      description: |
+        Only the owner.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ServerTransfer' }
+      responses:
+        '200':
+          description: The server.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Server' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/leave:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    post:
+      operationId: leaveServer
+      tags: [server]
+      summary: Leave a server
+      description: |
+        The owner gets `owner_cannot_leave`.
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/invites/{code}:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+      - $ref: '#/components/parameters/InviteCode'
+    delete:
+      operationId: revokeInvite
+      tags: [server]
+      summary: Revoke an invite
+      description: |
+        Another member's invite requires `manageServer`.
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/audit-actors:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    get:
+      operationId: listAuditActors
+      tags: [audit]
+      summary: List the users who have audit entries, by username
+      description: |
+        Requires `viewAuditLog`. At most 200.
+      responses:
+        '200':
+          description: The actors.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UserList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/categories:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    post:
+      operationId: createCategory
+      tags: [channel]
+      summary: Create a category, after the others
+      description: |
+        Requires `manageChannels`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CategoryInput' }
+      responses:
+        '201':
+          description: The category.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Category' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/categories/{categoryId}:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+      - $ref: '#/components/parameters/CategoryId'
+    patch:
+      operationId: updateCategory
+      tags: [channel]
+      summary: Rename a category
+      description: |
+        Requires `manageChannels`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CategoryInput' }
+      responses:
+        '200':
+          description: The category.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Category' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteCategory
+      tags: [channel]
+      summary: Delete a category
+      description: |
+        Requires `manageChannels`. Its channels remain, without a category.
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/channels:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    post:
+      operationId: createChannel
+      tags: [channel]
+      summary: Create a channel, last in its category
+      description: |
+        Requires `manageChannels`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChannelCreation' }
+      responses:
+        '201':
+          description: The channel.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Channel' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/channel-order:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    put:
+      operationId: reorderChannels
+      tags: [channel]
+      summary: Reorder the categories and channels in one transaction
+      description: |
+        Requires `manageChannels`. The body lists exactly the categories and the text and voice channels of
+        `Server`; any other set gives `order_outdated`. Hidden channels keep their category.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChannelOrder' }
+      responses:
+        '200':
+          description: The server.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Server' }
+        default: { $ref: '#/components/responses/Failure' }
+  /channels/{channelId}:
+    parameters:
+      - $ref: '#/components/parameters/ChannelId'
+    patch:
+      operationId: updateChannel
+      tags: [channel]
+      summary: Change the name, topic or slow mode of a text or voice channel
+      description: |
+        Requires `manageChannels` in the channel. `manageMessages` there suffices for `slowModeSec` alone.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChannelUpdate' }
+      responses:
+        '200':
+          description: The channel.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Channel' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteChannel
+      tags: [channel]
+      summary: Delete a text or voice channel and its messages
+      description: |
+        Requires `manageChannels` in the channel. Deleting the ticket panel channel turns tickets off.
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /channels/{channelId}/overrides:
+    parameters:
+      - $ref: '#/components/parameters/ChannelId'
+    get:
+      operationId: listOverrides
+      tags: [channel]
+      summary: List the overrides of a channel
+      description: |
+        Requires `manageRoles` in the channel.
+      responses:
+        '200':
+          description: The overrides.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OverrideList' }
+        default: { $ref: '#/components/responses/Failure' }
+    patch:
+      operationId: updateOverrides
+      tags: [channel]
+      summary: Replace the overrides of several targets in one transaction
+      description: |
+        Requires `manageRoles` in the channel. Each target must be @everyone or below the caller (`rank_too_low`),
+        and the caller must hold in the channel every permission that changes (`permission_not_held`).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OverridesUpdate' }
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/roles:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    post:
+      operationId: createRole
+      tags: [role]
+      summary: Create a role, directly above @everyone
+      description: |
+        Requires `manageRoles`, and every permission that it grants (`permission_not_held`).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RoleCreation' }
+      responses:
+        '201':
+          description: The role.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Role' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/roles/{roleId}:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+      - $ref: '#/components/parameters/RoleId'
+    patch:
+      operationId: updateRole
+      tags: [role]
+      summary: Change a role
+      description: |
+        Requires `manageRoles`, a role below the caller (`rank_too_low`), and every permission that changes
+        (`permission_not_held`). Only the permissions of @everyone can change.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RoleUpdate' }
+      responses:
+        '200':
+          description: The role.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Role' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteRole
+      tags: [role]
+      summary: Delete a role other than @everyone
+      description: |
+        Requires `manageRoles` and a role below the caller. Deleting the staff role turns tickets off.
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/role-order:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    put:
+      operationId: reorderRoles
+      tags: [role]
+      summary: Reorder the roles
+      description: |
+        Requires `manageRoles`. A role that is not `isManageable` must keep its index (`rank_too_low`).
+        A list that is not exactly the current roles gives `order_outdated`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RoleOrder' }
+      responses:
+        '200':
+          description: The server.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Server' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/members:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    get:
+      operationId: listMembers
+      tags: [member]
+      summary: List or search the members by join time, 50 a page
+      description: |
+        Open to every member. `search` matches part of a username or a nickname.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - { name: sort, in: query, schema: { $ref: '#/components/schemas/MemberSort' } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberPage' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/members/{userId}:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+      - $ref: '#/components/parameters/UserId'
+    get:
+      operationId: getMember
+      tags: [member]
+      summary: Get a member and what the caller may do to them
+      description: |
+        A user who has left gives `member_not_found`, as on every route of a member.
+      responses:
+        '200':
+          description: The member.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberDetail' }
+        default: { $ref: '#/components/responses/Failure' }
+    patch:
+      operationId: updateMember
+      tags: [member]
+      summary: Set or clear a nickname
+      description: |
+        Requires the `setNickname` action.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemberUpdate' }
+      responses:
+        '200':
+          description: The member.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberDetail' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/members/{userId}/roles/{roleId}:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+      - $ref: '#/components/parameters/UserId'
+      - $ref: '#/components/parameters/RoleId'
+    put:
+      operationId: assignRole
+      tags: [role]
+      summary: Give a role to a member
+      description: |
+        Requires the `manageRoles` action and a role that `isAssignable`.
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: unassignRole
+      tags: [role]
+      summary: Take a role from a member
+      description: |
+        Requires the `manageRoles` action and a role that `isAssignable`.
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/members/{userId}/warnings:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+      - $ref: '#/components/parameters/UserId'
+    get:
+      operationId: listWarnings
+      tags: [moderation]
+      summary: List a user's warnings, newest first, 50 a page
+      description: |
+        Requires `moderateMembers`, except for the caller's own, which omit the moderator.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/WarningPage' }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: warnMember
+      tags: [moderation]
+      summary: Warn a member
+      description: |
+        Requires the `warn` action. The reason must not be empty (`invalid_reason`).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ModerationRequest' }
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/members/{userId}/mute:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+      - $ref: '#/components/parameters/UserId'
+    put:
+      operationId: muteMember
+      tags: [moderation]
+      summary: Mute a member, or change the end of their mute
+      description: |
+        Requires the `mute` action. An administrator gives `administrator_not_mutable`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MuteRequest' }
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: unmuteMember
+      tags: [moderation]
+      summary: End a mute
+      description: |
+        Requires the `unmute` action.
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/members/{userId}/kick:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+      - $ref: '#/components/parameters/UserId'
+    post:
+      operationId: kickMember
+      tags: [moderation]
+      summary: Remove a member, who can rejoin by invite
+      description: |
+        Requires the `kick` action.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ModerationRequest' }
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/bans:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    get:
+      operationId: listBans
+      tags: [moderation]
+      summary: List or search the bans, newest first, 50 a page
+      description: |
+        Requires `banMembers`.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BanPage' }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: banUsers
+      tags: [moderation]
+      summary: Ban one or more users in one transaction
+      description: |
+        Requires `banMembers`. If one is not below the caller, nobody is banned (`rank_too_low`). A user who
+        has already left can be banned; one who is already banned keeps the first ban.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BanRequest' }
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BanResult' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/bans/{userId}:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+      - $ref: '#/components/parameters/UserId'
+    delete:
+      operationId: unbanUser
+      tags: [moderation]
+      summary: Lift a ban
+      description: |
+        Requires `banMembers`. Repeating it succeeds.
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/notices:
+    get:
+      operationId: listNotices
+      tags: [moderation]
+      summary: List the caller's unacknowledged moderation notices
+      description: |
+        The oldest 50, oldest first. Fetch it after each `connect`; `notice:new` delivers later ones.
+      responses:
+        '200':
+          description: The notices.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NoticeList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/notices/{noticeId}:
+    parameters:
+      - $ref: '#/components/parameters/NoticeId'
+    delete:
+      operationId: acknowledgeNotice
+      tags: [moderation]
+      summary: Acknowledge a notice
+      description: |
+        Repeating it succeeds.
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/ticket-config:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    put:
+      operationId: setTicketConfig
+      tags: [ticket]
+      summary: Turn tickets on, or change their settings
+      description: |
+        Requires `manageServer`. The panel is a text channel and the staff role is not @everyone. Open tickets
+        move to a new staff role.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TicketConfig' }
+      responses:
+        '200':
+          description: The server.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Server' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteTicketConfig
+      tags: [ticket]
+      summary: Turn tickets off
+      description: |
+        Requires `manageServer`. Open tickets stay open.
+      responses:
+        '200':
+          description: The server.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Server' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/tickets:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    post:
+      operationId: openTicket
+      tags: [ticket]
+      summary: Open a ticket, or return the caller's open one
+      description: |
+        The caller must be able to view the panel channel (`tickets_disabled`). A muted member gets `muted`.
+        The new channel appears in `Server.channels` of the opener, the staff role and administrators.
+      responses:
+        '200':
+          description: The ticket.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Ticket' }
+        default: { $ref: '#/components/responses/Failure' }
+  /channels/{channelId}/ticket:
+    parameters:
+      - $ref: '#/components/parameters/ChannelId'
+    delete:
+      operationId: closeTicket
+      tags: [ticket]
+      summary: Close a ticket, deleting its channel and messages
+      description: |
+        Open to everyone who can view the channel. They receive `ticket:closed`.
+      responses:
+        '204': { description: The change is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /server-imports/preview:
+    post:
+      operationId: previewImport
+      tags: [serverimport]
+      summary: Describe what importing a template link would create
+      description: |
+        Fails with `template_link_invalid`, `template_link_is_invite`, `template_not_found`,
+        `template_rate_limited` (with `retryAfterMs`), `template_timeout`, `template_unreachable`,
+        `template_malformed` (the reply is not a template) or `template_too_large` (with `limit`).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ImportPreviewRequest' }
+      responses:
+        '200':
+          description: The preview.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportSummary' }
+        default: { $ref: '#/components/responses/Failure' }
+  /server-imports:
+    post:
+      operationId: importServer
+      tags: [serverimport]
+      summary: Create a server from a template link in one transaction
+      description: |
+        Fails like the preview and like creating a server. A failure leaves nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ImportRequest' }
+      responses:
+        '201':
+          description: The server and what was imported.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ImportResult' }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   securitySchemes:
     accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -317,6 +1045,15 @@ components:
     ServerId: { name: serverId, in: path, required: true, schema: { type: string, format: uuid } }
     ChannelId: { name: channelId, in: path, required: true, schema: { type: string, format: uuid } }
     MessageId: { name: messageId, in: path, required: true, schema: { type: string, format: uuid } }
+    CategoryId: { name: categoryId, in: path, required: true, schema: { type: string, format: uuid } }
+    RoleId: { name: roleId, in: path, required: true, schema: { type: string, format: uuid } }
+    UserId: { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
+    NoticeId: { name: noticeId, in: path, required: true, schema: { type: string, format: uuid } }
+    Search:
+      name: search
+      in: query
+      description: Compared ignoring case, surrounding white space and a leading `@`.
+      schema: { type: string, maxLength: 100 }
     InviteCode:
       name: code
       in: path
@@ -342,7 +1079,7 @@ components:
         code: { $ref: '#/components/schemas/ErrorCode' }
         message: { type: string, description: 'Technical English. Clients translate `code`.' }
         limit: { type: integer, description: The limit that the request exceeded. }
-        retryAfterMs: { type: integer, description: Present with `rate_limited`. }
+        retryAfterMs: { type: integer, description: 'Present with `rate_limited`, `slow_mode` and `template_rate_limited`.' }
     ErrorCode:
       type: string
       enum:
@@ -366,6 +1103,35 @@ components:
         - server_full
         - invite_not_found
         - invite_expired
+        - invites_paused
+        - banned
+        - muted
+        - slow_mode
+        - rank_too_low
+        - permission_not_held
+        - administrator_not_mutable
+        - owner_cannot_leave
+        - member_not_found
+        - order_outdated
+        - invalid_name
+        - invalid_topic
+        - invalid_reason
+        - invalid_mute_end
+        - invalid_image
+        - image_too_large
+        - channel_limit_reached
+        - category_limit_reached
+        - role_limit_reached
+        - override_limit_reached
+        - tickets_disabled
+        - template_link_invalid
+        - template_link_is_invite
+        - template_not_found
+        - template_rate_limited
+        - template_timeout
+        - template_unreachable
+        - template_malformed
+        - template_too_large
         - voice_room_full
         - voice_expired
         - voice_replaced
@@ -398,6 +1164,13 @@ components:
         - manageMessages
         - connect
         - speak
+        - kickMembers
+        - banMembers
+        - moderateMembers
+        - changeNickname
+        - manageNicknames
+        - attachFiles
+        - addReactions
 
     SignInCodeRequest:
       type: object
@@ -474,6 +1247,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
+        iconUrl: { type: string, description: A path to append to the API URL. It needs no token. }
     ServerList:
       type: object
       required: [items]
@@ -481,7 +1255,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/ServerSummary' } }
     Server:
       type: object
-      required: [id, name, ownerId, memberCount, permissions, categories, channels, roles, createdAt]
+      required: [id, name, ownerId, memberCount, permissions, categories, channels, roles, createdAt, areInvitesPaused]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -504,6 +1278,14 @@ components:
           description: Highest first. The last one is @everyone.
           items: { $ref: '#/components/schemas/Role' }
         createdAt: { type: string, format: date-time }
+        iconUrl: { type: string, description: A path to append to the API URL. It needs no token. }
+        areInvitesPaused: { type: boolean }
+        mutedUntil:
+          type: string
+          format: date-time
+          description: 'While the caller is muted. Their channels lack `sendMessages`, `addReactions` and `speak` until then; no event marks the end, so refetch.'
+        ticketConfig: { $ref: '#/components/schemas/TicketConfig' }
+        activeInviteCount: { type: integer, description: Present with `manageServer`. }
     Category:
       type: object
       required: [id, name]
@@ -512,10 +1294,11 @@ components:
         name: { type: string }
     ChannelType:
       type: string
-      enum: [text, voice]
+      description: A ticket channel holds messages like a text channel, has no category, and comes first.
+      enum: [text, voice, ticket]
     Channel:
       type: object
-      required: [id, type, name, isPrivate, permissions]
+      required: [id, type, name, isPrivate, permissions, slowModeSec]
       properties:
         id: { type: string, format: uuid }
         categoryId: { type: string, format: uuid }
@@ -524,16 +1307,33 @@ components:
         isPrivate: { type: boolean, description: The @everyone override denies `viewChannel`. }
         permissions:
           type: array
-          description: The caller's effective permissions, limited to those that apply to a channel.
+          description: |
+            The caller's effective permissions, limited to those that apply to a channel: `manageChannels`,
+            `manageRoles`, `viewChannel`, `sendMessages`, `manageMessages`, `connect`, `speak`, `attachFiles`
+            and `addReactions`.
           items: { $ref: '#/components/schemas/Permission' }
+        topic: { type: string }
+        slowModeSec:
+          type: integer
+          description: 0 means off. `manageMessages` in the channel exempts a member.
+        nextSendAt:
+          type: string
+          format: date-time
+          description: 'Present while slow mode makes the caller wait. After a send, add `slowModeSec` to its time.'
     Role:
       type: object
-      required: [id, name, permissions]
+      required: [id, name, permissions, isManageable, isAssignable]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
         color: { type: string, pattern: '^#[0-9A-F]{6}$' }
         permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        isManageable:
+          type: boolean
+          description: 'The caller can edit, move and delete it. @everyone has the id of the server; only its permissions change.'
+        isAssignable:
+          type: boolean
+          description: 'It is manageable, is not @everyone, and grants nothing that the caller lacks.'
 
     InviteCreation:
       type: object
@@ -543,7 +1343,7 @@ components:
         maxUses: { type: integer, minimum: 1, maximum: 1000, description: Absent means no limit. }
     Invite:
       type: object
-      required: [code, url, serverId, uses]
+      required: [code, url, serverId, uses, creator]
       properties:
         code: { type: string }
         url: { type: string, description: 'The link to share: `PUBLIC_URL/invite/CODE`.' }
@@ -551,6 +1351,7 @@ components:
         uses: { type: integer }
         maxUses: { type: integer }
         expiresAt: { type: string, format: date-time }
+        creator: { $ref: '#/components/schemas/User' }
     InvitePreview:
       type: object
       required: [server, memberCount, inviter, isMember]
@@ -562,8 +1363,57 @@ components:
 
     AuditAction:
       type: string
-      description: The target is the server, the server, and the message's author respectively.
-      enum: [server_create, invite_create, message_delete]
+      description: |
+        The `AuditDetail` fields of each action; `?` marks an optional one. An entry with `targetUser` is marked `*`.
+        - `server_create`, `server_import`: serverName. `server_rename`: serverName, previousName. `server_transfer`*.
+        - `invite_create`: maxUses?, expiresAt?. `invite_revoke`* (its creator).
+        - `category_create`, `category_delete`: categoryName. `category_rename`: categoryName, previousName.
+        - `channel_create`, `channel_delete`, `channel_topic_update`: channelName. `channel_rename`: channelName,
+          previousName. `slow_mode_update`: channelName, slowModeSec.
+        - `override_update`: channelName, roleName or *, and the new override as allowed and denied.
+        - `role_create`, `role_delete`: roleName. `role_update`: roleName, previousName?, and the permissions
+          added as allowed and removed as denied. `role_assign`*, `role_unassign`*: roleName.
+        - `nickname_update`*. `member_warn`*, `member_kick`*, `member_ban`*: reason?. `member_mute`*: reason?,
+          expiresAt. `member_unmute`*. `member_unban`*. `message_delete`*: channelName.
+        - `ticket_open`*, `ticket_close`* (the opener): channelName. The other actions have no fields.
+      enum:
+        - server_create
+        - invite_create
+        - message_delete
+        - server_import
+        - server_rename
+        - server_icon_update
+        - server_transfer
+        - invite_revoke
+        - invites_pause
+        - invites_resume
+        - category_create
+        - category_rename
+        - category_delete
+        - channel_create
+        - channel_rename
+        - channel_topic_update
+        - channel_delete
+        - channel_reorder
+        - slow_mode_update
+        - override_update
+        - role_create
+        - role_update
+        - role_delete
+        - role_reorder
+        - role_assign
+        - role_unassign
+        - nickname_update
+        - member_warn
+        - member_mute
+        - member_unmute
+        - member_kick
+        - member_ban
+        - member_unban
+        - ticket_config_update
+        - ticket_config_delete
+        - ticket_open
+        - ticket_close
     AuditDetail:
       type: object
       properties:
@@ -571,6 +1421,13 @@ components:
         channelName: { type: string }
         maxUses: { type: integer }
         expiresAt: { type: string, format: date-time }
+        categoryName: { type: string }
+        roleName: { type: string }
+        previousName: { type: string }
+        reason: { type: string }
+        slowModeSec: { type: integer }
+        allowed: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        denied: { type: array, items: { $ref: '#/components/schemas/Permission' } }
     AuditEntry:
       type: object
       required: [id, action, actor, targetId, detail, createdAt]
@@ -609,6 +1466,10 @@ components:
           type: string
           format: date-time
           description: Only in the reply to a repeated send of a deleted message; `content` is then empty.
+        authorNickname: { type: string, description: The author's nickname in the server. }
+        authorColor:
+          type: string
+          description: The colour of the author's highest role that has one.
     MessagePage:
       type: object
       required: [items]
@@ -632,6 +1493,392 @@ components:
       required: [content]
       properties:
         content: { $ref: '#/components/schemas/MessageContent' }
+
+    CommunityLimits:
+      type: object
+      description: Like `Limits`, for server administration.
+      required:
+        - nameLength
+        - topicLength
+        - nicknameLength
+        - reasonLength
+        - buttonLabelLength
+        - muteDays
+        - iconBytes
+        - banBatchSize
+      properties:
+        nameLength: { type: integer, enum: [100], x-enum-varnames: [Max] }
+        topicLength: { type: integer, enum: [1024], x-enum-varnames: [Max] }
+        nicknameLength: { type: integer, enum: [32], x-enum-varnames: [Max] }
+        reasonLength: { type: integer, enum: [500], x-enum-varnames: [Max] }
+        buttonLabelLength: { type: integer, enum: [40], x-enum-varnames: [Max] }
+        muteDays: { type: integer, enum: [365], x-enum-varnames: [Max] }
+        iconBytes: { type: integer, enum: [10485760], x-enum-varnames: [Max] }
+        banBatchSize: { type: integer, enum: [100], x-enum-varnames: [Max] }
+    UserList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/User' } }
+    ServerUpdate:
+      type: object
+      properties:
+        name: { type: string, description: As in `ServerCreation`. }
+        areInvitesPaused: { type: boolean }
+    ServerTransfer:
+      type: object
+      required: [userId]
+      properties:
+        userId: { type: string, format: uuid }
+    ServerReference:
+      type: object
+      required: [serverId]
+      properties:
+        serverId: { type: string, format: uuid }
+    InvitePage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Invite' } }
+        nextCursor: { type: string, description: Absent on the last page. }
+    CategoryInput:
+      type: object
+      required: [name]
+      properties:
+        name:
+          type: string
+          description: '1 to 100 code points after white space is trimmed and collapsed, or `invalid_name`.'
+    ChannelCreation:
+      type: object
+      required: [type, name]
+      properties:
+        type: { $ref: '#/components/schemas/ChannelType' }
+        name:
+          type: string
+          description: '1 to 100 code points after white space is trimmed and collapsed, or `invalid_name`. A text channel''s name is lowercased, loses a leading `#`, and gets hyphens for spaces.'
+        categoryId: { type: string, format: uuid }
+        topic:
+          type: string
+          description: 'At most 1,024 code points, or `invalid_topic`. Empty means none.'
+        isPrivate:
+          type: boolean
+          description: Denies `viewChannel` to @everyone and allows it to the caller. Requires `manageRoles`.
+    ChannelUpdate:
+      type: object
+      properties:
+        name: { type: string, description: As in `ChannelCreation`. }
+        topic:
+          type: string
+          description: 'At most 1,024 code points, or `invalid_topic`. Empty means none.'
+        slowModeSec: { type: integer, minimum: 0, maximum: 21600 }
+    ChannelPlacement:
+      type: object
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+        categoryId: { type: string, format: uuid, description: Absent means no category. }
+    ChannelOrder:
+      type: object
+      description: Both lists are in display order.
+      required: [categoryIds, channels]
+      properties:
+        categoryIds: { type: array, items: { type: string, format: uuid }, maxItems: 500 }
+        channels: { type: array, items: { $ref: '#/components/schemas/ChannelPlacement' }, maxItems: 500 }
+    OverrideTargetType:
+      type: string
+      enum: [role, member]
+    Override:
+      type: object
+      required: [targetType, targetId, allow, deny, inherited, isManageable]
+      properties:
+        targetType: { $ref: '#/components/schemas/OverrideTargetType' }
+        targetId: { type: string, format: uuid }
+        user: { $ref: '#/components/schemas/User' }
+        allow: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        deny: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        inherited:
+          type: array
+          items: { $ref: '#/components/schemas/Permission' }
+          description: What the target has in the channel without this override.
+        isManageable: { type: boolean, description: The caller can change it. }
+    OverrideList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Override' }
+          description: '@everyone, even when empty, then roles from the highest, then members with `user`.'
+    OverrideInput:
+      type: object
+      description: Channel permissions only, none in both lists. Two empty lists delete the override.
+      required: [targetType, targetId, allow, deny]
+      properties:
+        targetType: { $ref: '#/components/schemas/OverrideTargetType' }
+        targetId: { type: string, format: uuid }
+        allow: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        deny: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+    OverridesUpdate:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/OverrideInput' }
+          minItems: 1
+          maxItems: 100
+          description: Targets that are not listed keep their overrides.
+    RoleCreation:
+      type: object
+      required: [name]
+      properties:
+        name:
+          type: string
+          description: '1 to 100 code points after white space is trimmed and collapsed, or `invalid_name`.'
+        color: { type: string, pattern: '^(#[0-9A-Fa-f]{6})?$', description: Empty means no colour. }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+    RoleUpdate:
+      type: object
+      properties:
+        name: { type: string, description: As in `RoleCreation`. }
+        color: { type: string, pattern: '^(#[0-9A-Fa-f]{6})?$', description: Empty means no colour. }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+    RoleOrder:
+      type: object
+      required: [roleIds]
+      properties:
+        roleIds:
+          type: array
+          items: { type: string, format: uuid }
+          maxItems: 250
+          description: 'Every role except @everyone, highest first.'
+    MemberSort:
+      type: string
+      description: By join time. The default is `newest`.
+      enum: [newest, oldest]
+    MemberAction:
+      type: string
+      description: What the caller may do to a member, by permission and rank.
+      enum: [warn, mute, unmute, kick, ban, setNickname, manageRoles, transferOwnership]
+    Member:
+      type: object
+      required: [user, roleIds, joinedAt, actions]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        nickname: { type: string }
+        roleIds:
+          type: array
+          items: { type: string, format: uuid }
+          description: 'Highest first, without @everyone.'
+        joinedAt: { type: string, format: date-time }
+        mutedUntil:
+          type: string
+          format: date-time
+          description: 'Present while muted, for the member and for `moderateMembers`.'
+        actions: { type: array, items: { $ref: '#/components/schemas/MemberAction' } }
+    MemberPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Member' } }
+        nextCursor: { type: string, description: Absent on the last page. }
+    MemberDetail:
+      type: object
+      required: [member]
+      properties:
+        member: { $ref: '#/components/schemas/Member' }
+        warningCount: { type: integer, description: Present when the caller can list the warnings. }
+    MemberUpdate:
+      type: object
+      required: [nickname]
+      properties:
+        nickname:
+          type: string
+          description: 'At most 32 code points, or `invalid_name`. Empty clears it.'
+    MemberReference:
+      type: object
+      required: [serverId, userId]
+      properties:
+        serverId: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+    ModerationRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          description: 'At most 500 code points, or `invalid_reason`. The member sees it.'
+    MuteRequest:
+      type: object
+      description: Exactly one of `until` and `durationSec`, ending within 365 days from now, or `invalid_mute_end`.
+      properties:
+        until: { type: string, format: date-time }
+        durationSec: { type: integer }
+        reason:
+          type: string
+          description: 'At most 500 code points, or `invalid_reason`. The member sees it.'
+    Warning:
+      type: object
+      required: [id, reason, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        moderator: { $ref: '#/components/schemas/User' }
+        reason: { type: string }
+        createdAt: { type: string, format: date-time }
+    WarningPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Warning' } }
+        nextCursor: { type: string, description: Absent on the last page. }
+    BanRequest:
+      type: object
+      required: [userIds]
+      properties:
+        userIds: { type: array, items: { type: string, format: uuid }, minItems: 1, maxItems: 100 }
+        reason:
+          type: string
+          description: 'At most 500 code points, or `invalid_reason`. The member sees it.'
+        deleteMessageSeconds:
+          type: integer
+          minimum: 0
+          maximum: 604800
+          description: Deletes their messages in the server that are at most this old.
+    BanResult:
+      type: object
+      required: [bannedCount, deletedMessageCount]
+      properties:
+        bannedCount: { type: integer }
+        deletedMessageCount: { type: integer }
+    Ban:
+      type: object
+      required: [user, moderator, createdAt]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        moderator: { $ref: '#/components/schemas/User' }
+        reason: { type: string }
+        createdAt: { type: string, format: date-time }
+    BanPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Ban' } }
+        nextCursor: { type: string, description: Absent on the last page. }
+    NoticeKind:
+      type: string
+      enum: [warn, mute, unmute, kick, ban]
+    Notice:
+      type: object
+      description: Tells a user about a moderation action against them.
+      required: [id, kind, serverId, serverName, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/NoticeKind' }
+        serverId: { type: string, format: uuid }
+        serverName: { type: string }
+        reason: { type: string }
+        mutedUntil: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+    NoticeList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Notice' } }
+    NoticeReference:
+      type: object
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+    MessageBulkDeletion:
+      type: object
+      required: [channelId, ids]
+      properties:
+        channelId: { type: string, format: uuid }
+        ids: { type: array, items: { type: string, format: uuid } }
+    TicketConfig:
+      type: object
+      description: In `Server`, present when tickets are on and the caller can view the panel channel.
+      required: [panelChannelId, buttonLabel, staffRoleId]
+      properties:
+        panelChannelId:
+          type: string
+          format: uuid
+          description: The app shows the button in this channel.
+        buttonLabel: { type: string, description: '1 to 40 code points, or `invalid_name`.' }
+        staffRoleId: { type: string, format: uuid }
+    Ticket:
+      type: object
+      required: [id, serverId, channelId, number]
+      properties:
+        id: { type: string, format: uuid }
+        serverId: { type: string, format: uuid }
+        channelId: { type: string, format: uuid, description: The channel `ticket-NNNN`. }
+        number: { type: integer }
+    ImportPreviewRequest:
+      type: object
+      required: [link]
+      properties:
+        link:
+          type: string
+          maxLength: 2000
+          description: 'A template link as pasted, with or without a scheme or surrounding text, or a bare code.'
+    ImportRequest:
+      type: object
+      required: [clientId, link]
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: Chosen by the client. Repeating it returns the server that it created.
+        link: { type: string, maxLength: 2000 }
+    ImportCategory:
+      type: object
+      required: [textCount, voiceCount, isPrivate]
+      properties:
+        name: { type: string, description: Absent for the channels without a category. }
+        textCount: { type: integer }
+        voiceCount: { type: integer }
+        isPrivate: { type: boolean, description: It has channels and @everyone can view none. }
+    DroppedPermission:
+      type: object
+      required: [name, roleCount]
+      properties:
+        name:
+          type: string
+          description: 'The source''s name, such as `PRIORITY_SPEAKER`, or `BIT_n` for an unknown one.'
+        roleCount: { type: integer, description: Roles that have it or have an override of it. }
+    SourceChannelType:
+      type: string
+      enum: [announcement, stage, forum, media, directory, unknown]
+    ConvertedChannel:
+      type: object
+      required: [name, from, to]
+      properties:
+        name: { type: string }
+        from: { $ref: '#/components/schemas/SourceChannelType' }
+        to: { $ref: '#/components/schemas/ChannelType' }
+    ImportSummary:
+      type: object
+      required: [name, channelCount, categoryCount, roleCount, categories, droppedPermissions, convertedChannels, droppedOverrideCount]
+      properties:
+        name: { type: string }
+        channelCount: { type: integer, description: Text and voice channels. }
+        categoryCount: { type: integer }
+        roleCount: { type: integer, description: Includes @everyone. }
+        categories: { type: array, items: { $ref: '#/components/schemas/ImportCategory' } }
+        droppedPermissions:
+          type: array
+          items: { $ref: '#/components/schemas/DroppedPermission' }
+          description: Most used first.
+        convertedChannels: { type: array, items: { $ref: '#/components/schemas/ConvertedChannel' } }
+        droppedOverrideCount:
+          type: integer
+          description: Overrides of individual members and of missing roles.
+    ImportResult:
+      type: object
+      required: [server, summary]
+      properties:
+        server: { $ref: '#/components/schemas/Server' }
+        summary: { $ref: '#/components/schemas/ImportSummary' }
 
     VoiceFlags:
       type: object
@@ -757,7 +2004,13 @@ components:
         'message:send': { $ref: '#/components/schemas/Message' }
     BackendEvents:
       type: object
-      description: Events that the backend emits. Concurrent events can arrive in any order.
+      description: |
+        Events that the backend emits. Concurrent events can arrive in any order.
+        - `server:update`: refetch the server and its summary; a channel may have appeared or disappeared.
+        - `server:leave`: the user left, was kicked or was banned, or the server was deleted.
+        - `member:update`: a member's nickname, roles or mute changed. That member also gets `server:update`.
+        - `notice:delete`: one of the user's devices acknowledged the notice.
+        - `ticket:closed`: the channel is gone. No `server:update` follows.
       required:
         - 'voice:state'
         - 'voice:signal'
@@ -768,6 +2021,14 @@ components:
         - typing
         - 'server:join'
         - 'member:join'
+        - 'server:update'
+        - 'server:leave'
+        - 'member:update'
+        - 'member:leave'
+        - 'message:delete-bulk'
+        - 'notice:new'
+        - 'notice:delete'
+        - 'ticket:closed'
       properties:
         'voice:state': { $ref: '#/components/schemas/VoiceRoom' }
         'voice:signal': { $ref: '#/components/schemas/VoiceSignal' }
@@ -778,6 +2039,14 @@ components:
         typing: { $ref: '#/components/schemas/Typing' }
         'server:join': { $ref: '#/components/schemas/ServerSummary' }
         'member:join': { $ref: '#/components/schemas/MemberJoin' }
+        'server:update': { $ref: '#/components/schemas/ServerReference' }
+        'server:leave': { $ref: '#/components/schemas/ServerReference' }
+        'member:update': { $ref: '#/components/schemas/MemberReference' }
+        'member:leave': { $ref: '#/components/schemas/MemberLeave' }
+        'message:delete-bulk': { $ref: '#/components/schemas/MessageBulkDeletion' }
+        'notice:new': { $ref: '#/components/schemas/Notice' }
+        'notice:delete': { $ref: '#/components/schemas/NoticeReference' }
+        'ticket:closed': { $ref: '#/components/schemas/Ticket' }
     MessageSendRequest:
       type: object
       required: [channelId, clientId, content]
@@ -802,6 +2071,13 @@ components:
       properties:
         channelId: { type: string, format: uuid }
         user: { $ref: '#/components/schemas/User' }
+    MemberLeave:
+      type: object
+      required: [serverId, userIds, memberCount]
+      properties:
+        serverId: { type: string, format: uuid }
+        userIds: { type: array, items: { type: string, format: uuid } }
+        memberCount: { type: integer }
     MemberJoin:
       type: object
       required: [serverId, user, memberCount]
