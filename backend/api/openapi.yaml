@@ -370,7 +370,7 @@ paths:
         required: true
         content:
           application/octet-stream:
-            schema: { type: string, format: binary }
+            schema: { type: string, format: binary, maxLength: 10485760 }
       responses:
         '200':
           description: The server.
@@ -943,7 +943,7 @@ paths:
       summary: Turn tickets on, or change their settings
       description: |
         Requires `manageServer`. The panel is a text channel and the staff role is not @everyone. Open tickets
-        move to a new staff role.
+        that the caller can view move to a new staff role.
       requestBody:
         required: true
         content:

@@ -1,5 +1,5 @@
 // Command dev runs the backend for development: it creates, migrates and seeds a database on the
-// local PostgreSQL, receives email and relays voice itself.
+// local PostgreSQL, and runs a stand-in for each other service.
 package main
 
 import (
@@ -21,9 +21,11 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"fivestack/backend/dev/mailbox"
+	"fivestack/backend/dev/objectstore"
 	"fivestack/backend/dev/relay"
 	"fivestack/backend/dev/sandbox"
 	"fivestack/backend/dev/seed"
+	"fivestack/backend/dev/templates"
 	"fivestack/backend/internal/app"
 	"fivestack/backend/internal/config"
 	"fivestack/backend/internal/database"
@@ -88,13 +90,22 @@ func runBackend(ctx context.Context, address string, isEphemeral bool) (err erro
 		defer turnServer.Close()
 		environment["TURN_URLS"] = strings.Join(turnServer.URLs, ",")
 	}
+	objects, err := objectstore.Start(storage.ObjectDirectory)
+	if err != nil {
+		return err
+	}
+	defer objects.Close()
+	maps.Copy(environment, objects.GetEnvironment())
+	templateSource := templates.Start()
+	defer templateSource.Close()
+	environment["TEMPLATE_API_URL"] = templateSource.URL
 	settings, err := loadSettings(environment, isEphemeral)
 	if err != nil {
 		return err
 	}
 
-	fmt.Printf("Backend:       %s\nSign-in codes: %s/dev/mail\nTest logins:   %s\n",
-		baseURL, baseURL, strings.Join(seed.ListEmails(), ", "))
+	fmt.Printf("Backend:       %s\nSign-in codes: %s/dev/mail\nTemplate link: %s\nTest logins:   %s\n",
+		baseURL, baseURL, templates.SampleLink, strings.Join(seed.ListEmails(), ", "))
 	for {
 		if err := runNode(ctx, listener, settings, inbox); err != nil || ctx.Err() != nil {
 			return err

@@ -10,6 +10,7 @@ import (
 	"fmt"
 	"net/url"
 	"os"
+	"path/filepath"
 	"strconv"
 	"strings"
 
@@ -25,12 +26,14 @@ const duplicateDatabaseCode = "42P04"
 // TURNSecret is the TURN_SECRET setting of a sandbox.
 const TURNSecret = "turn-secret-for-development-and-tests"
 
-// Sandbox is a database and a Redis key prefix that share one name.
+// Sandbox is a database, a Redis key prefix and an upload directory that share one name.
 type Sandbox struct {
 	Name        string
 	DatabaseURL string
 	RedisURL    string
 	KeyPrefix   string
+	// ObjectDirectory is where the S3 stand-in keeps the uploads.
+	ObjectDirectory string
 }
 
 // GenerateName returns a unique sandbox name that shows its purpose.
@@ -47,6 +50,10 @@ func Open(ctx context.Context, name, template string) (Sandbox, error) {
 	}
 	defer client.Close()
 
+	cacheDirectory, err := os.UserCacheDir()
+	if err != nil {
+		return Sandbox{}, err
+	}
 	databaseURL, err := url.Parse(getServerURL())
 	if err != nil || databaseURL.Scheme == "" {
 		return Sandbox{}, errors.New("DATABASE_URL must be a postgres:// URL")
@@ -58,10 +65,11 @@ func Open(ctx context.Context, name, template string) (Sandbox, error) {
 		err = nil
 	}
 	return Sandbox{
-		Name:        name,
-		DatabaseURL: databaseURL.String(),
-		RedisURL:    redisURL,
-		KeyPrefix:   name + ":",
+		Name:            name,
+		DatabaseURL:     databaseURL.String(),
+		RedisURL:        redisURL,
+		KeyPrefix:       name + ":",
+		ObjectDirectory: filepath.Join(cacheDirectory, "fivestack", name),
 	}, err
 }
 
@@ -83,7 +91,7 @@ func (s Sandbox) GetEnvironment(publicURL string, smtpPort int) map[string]strin
 	}
 }
 
-// Drop deletes the database and the Redis keys.
+// Drop deletes the database, the Redis keys and the uploads.
 func (s Sandbox) Drop(ctx context.Context) error {
 	if err := executeOnServer(ctx, fmt.Sprintf("DROP DATABASE %s WITH (FORCE)", quote(s.Name))); err != nil {
 		return err
@@ -107,7 +115,7 @@ func (s Sandbox) Drop(ctx context.Context) error {
 	if _, err := pipeline.Exec(ctx); err != nil {
 		return fmt.Errorf("delete Redis keys: %w", err)
 	}
-	return nil
+	return os.RemoveAll(s.ObjectDirectory)
 }
 
 // getServerURL returns the URL of an existing database on the server. Without a host and a user,

@@ -64,12 +64,19 @@ var servers = []server{
 		members: []string{
 			"kestrel", "toastie", "mikaflick", "frostbyte", "nyx.exe", "juno_aim", "pixelmoth", "oldmanrook",
 		},
-		roles: []role{{
-			name:        moderator,
-			color:       "#8FE0FF",
-			permissions: permission.NewSet(api.PermissionManageMessages, api.PermissionViewAuditLog),
-			members:     []string{"mikaflick"},
-		}},
+		roles: []role{
+			{name: "EU West", color: "#FFC07A", members: []string{"frostbyte", "nyx.exe", "pixelmoth"}},
+			{name: "Ranked", color: "#B9A0FF", members: []string{"frostbyte", "juno_aim", "mikaflick"}},
+			{
+				name:  moderator,
+				color: "#8FE0FF",
+				permissions: permission.NewSet(
+					api.PermissionManageMessages, api.PermissionViewAuditLog, api.PermissionModerateMembers,
+					api.PermissionKickMembers, api.PermissionBanMembers, api.PermissionManageNicknames,
+				),
+				members: []string{"mikaflick"},
+			},
+		},
 		channels: []channel{
 			{
 				category: "Info", name: "announcements", channelType: api.ChannelTypeText,
@@ -96,6 +103,12 @@ var servers = []server{
 				transcript: `-26h
 					kestrel: can you run the bracket on Saturday? I'm playing
 					mikaflick: yep. I'll balance the teams by rank so it isn't a stomp again`,
+			},
+			{
+				category: "Help", name: "support", channelType: api.ChannelTypeText,
+				overrides: restrictToModerators(api.PermissionSendMessages),
+				transcript: `-72h
+					kestrel: Need a moderator? Open a ticket. Only you and the staff can read it.`,
 			},
 			{category: "Voice", name: "Ranked A", channelType: api.ChannelTypeVoice},
 			{category: "Voice", name: "Chill zone", channelType: api.ChannelTypeVoice},

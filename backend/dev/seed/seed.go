@@ -36,6 +36,7 @@ func Apply(ctx context.Context, db *database.DB, now time.Time) error {
 			return err
 		}
 	}
+	batch.addModerationHistory()
 	batch.Queue("UPDATE servers SET member_count = (SELECT count(*) FROM memberships WHERE server_id = servers.id)")
 	batch.Queue(`UPDATE channels
 		SET last_sequence = (SELECT coalesce(max(sequence), 0) FROM messages WHERE channel_id = channels.id)`)
@@ -68,8 +69,9 @@ func (b *seedBatch) addServer(server server) error {
 		serverID, ownerID, api.AuditActionServerCreate, api.AuditDetail{ServerName: &server.name}, createdAt)
 	b.insert("roles (id, server_id, name, position, permissions) VALUES ($1, $1, '@everyone', 0, $2)",
 		serverID, permission.Default)
-	for _, username := range server.members {
-		b.insert("memberships (server_id, user_id, joined_at) VALUES ($1, $2, $3)", serverID, deriveID(username), createdAt)
+	for index, username := range server.members {
+		b.insert("memberships (server_id, user_id, joined_at) VALUES ($1, $2, $3)",
+			serverID, deriveID(username), createdAt.AddDate(0, 0, 3*index))
 	}
 
 	roleIDs := map[string]uuid.UUID{everyone: serverID}

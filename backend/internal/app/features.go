@@ -1,6 +1,7 @@
 package app
 
 import (
+	"fivestack/backend/internal/admin"
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/audit"
 	"fivestack/backend/internal/auth"
@@ -11,6 +12,7 @@ import (
 	"fivestack/backend/internal/ratelimit"
 	"fivestack/backend/internal/realtime"
 	"fivestack/backend/internal/server"
+	"fivestack/backend/internal/storage"
 	"fivestack/backend/internal/task"
 	"fivestack/backend/internal/user"
 	"fivestack/backend/internal/voice"
@@ -34,6 +36,7 @@ type handlers struct {
 	serverHandler
 	userHandler
 	voiceHandler
+	communityHandlers
 }
 
 type features struct {
@@ -49,7 +52,7 @@ func (n *node) wireFeatures() (features, error) {
 	events := event.NewBus(n.redis, keyPrefix, n.Logger)
 	tasks := task.NewQueue(n.redis, keyPrefix, n.Logger)
 	limits := ratelimit.NewStore(n.redis, keyPrefix, n.Clock)
-	permissions := permission.NewService(n.db)
+	permissions := permission.NewService(n.db, n.Clock)
 	mailer, err := mail.NewSender(n.Config.SMTP)
 	if err != nil {
 		return features{}, err
@@ -57,6 +60,18 @@ func (n *node) wireFeatures() (features, error) {
 	keys, err := auth.DeriveKeys(n.Config.TokenSecret)
 	if err != nil {
 		return features{}, err
+	}
+
+	bucket, err := storage.NewBucket(n.Config.S3, tasks)
+	if err != nil {
+		return features{}, err
+	}
+	changes := &admin.Runner{
+		DB:          n.db,
+		Clock:       n.Clock,
+		Events:      events,
+		Permissions: permissions,
+		Limiter:     limits.NewLimiter("server-change", rates.ServerChange),
 	}
 
 	var routes handlers
@@ -103,7 +118,11 @@ func (n *node) wireFeatures() (features, error) {
 		CreateLimiter:       limits.NewLimiter("server-create", rates.ServerCreate),
 		InviteCreateLimiter: limits.NewLimiter("invite-create", rates.InviteCreate),
 		InviteLookupLimiter: limits.NewLimiter("invite-lookup", rates.InviteLookup),
+		IconUploadLimiter:   limits.NewLimiter("icon-upload", rates.IconUpload),
+		Changes:             changes,
+		Bucket:              bucket,
 	}
+	routes.communityHandlers = n.wireCommunity(changes, routes.serverHandler.Service, limits)
 
 	routes.messageHandler.Service = &message.Service{
 		DB:            n.db,

@@ -24,7 +24,8 @@ const accountPath = "/me"
 func (n *node) newRequestChecker(sessions *auth.Service) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			body, err := bufferBody(w, r)
+			route := n.getRoute(r)
+			body, err := bufferBody(w, r, sessions, route)
 			if err != nil {
 				n.writeError(w, r, err)
 				return
@@ -32,7 +33,6 @@ func (n *node) newRequestChecker(sessions *auth.Service) func(http.Handler) http
 			ctx, cancel := api.NewOperationContext(r.Context())
 			defer cancel()
 
-			route := n.getRoute(r)
 			ctx, err = authenticateRequest(ctx, sessions, route, r.Header.Get("Authorization"))
 			if err != nil {
 				n.writeError(w, r, err)
@@ -57,10 +57,14 @@ func (n *node) getRoute(r *http.Request) *routers.Route {
 }
 
 // bufferBody reads the body within the size limit, and leaves it readable for the handler.
-func bufferBody(w http.ResponseWriter, r *http.Request) ([]byte, error) {
-	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, api.MaxPayloadBytes))
+func bufferBody(w http.ResponseWriter, r *http.Request, sessions *auth.Service, route *routers.Route) ([]byte, error) {
+	maxBytes, err := admitBody(w, r, sessions, route)
+	if err != nil {
+		return nil, err
+	}
+	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, int64(maxBytes)))
 	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return nil, api.NewLimitError(api.ErrorCodePayloadTooLarge, "request body exceeds %d bytes", api.MaxPayloadBytes)
+		return nil, api.NewLimitError(api.ErrorCodePayloadTooLarge, "request body exceeds %d bytes", maxBytes)
 	}
 	if err != nil {
 		return nil, api.NewError(api.ErrorCodeInvalidRequest, "request body is incomplete")
@@ -112,8 +116,8 @@ func validateRequest(r *http.Request, route *routers.Route, body []byte) error {
 	if err != nil {
 		return api.NewValidationError(err)
 	}
-	if declared := route.Operation.RequestBody; declared != nil {
-		return api.ValidateJSON(declared.Value.GetMediaType("application/json").Schema.Value, body)
+	if schema := getBodySchema(route, "application/json"); schema != nil {
+		return api.ValidateJSON(schema, body)
 	}
 	return nil
 }

@@ -15,6 +15,14 @@ type Handler struct {
 func (h Handler) ListAuditEntries(
 	ctx context.Context, request api.ListAuditEntriesRequestObject,
 ) (api.ListAuditEntriesResponseObject, error) {
-	page, err := h.Service.List(ctx, api.GetCaller(ctx), request.ServerID, request.Params.Cursor)
+	page, err := h.Service.List(ctx, api.GetCaller(ctx), request.ServerID, request.Params)
 	return api.ListAuditEntries200JSONResponse(page), err
+}
+
+// ListAuditActors handles GET /servers/{serverId}/audit-actors.
+func (h Handler) ListAuditActors(
+	ctx context.Context, request api.ListAuditActorsRequestObject,
+) (api.ListAuditActorsResponseObject, error) {
+	actors, err := h.Service.ListActors(ctx, api.GetCaller(ctx), request.ServerID)
+	return api.ListAuditActors200JSONResponse(actors), err
 }

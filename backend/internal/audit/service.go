@@ -14,9 +14,12 @@ import (
 	"fivestack/backend/internal/database"
 )
 
-// Authorizer checks a server-wide permission.
+const maxActors = 200
+
+// Authorizer decides who reads the log, and which channels it hides from them.
 type Authorizer interface {
 	RequireInServer(ctx context.Context, userID, serverID uuid.UUID, name api.Permission) error
+	ListHiddenChannelIDs(ctx context.Context, userID, serverID uuid.UUID) ([]uuid.UUID, error)
 }
 
 // Service lists and purges audit entries.
@@ -34,6 +37,8 @@ type Entry struct {
 	TargetID  uuid.UUID
 	Detail    api.AuditDetail
 	CreatedAt time.Time
+	// ChannelID hides the entry from those who cannot view that channel, while it exists.
+	ChannelID *uuid.UUID
 }
 
 // Record stores entry in tx, the transaction of the action that it describes.
@@ -47,6 +52,7 @@ func Record(ctx context.Context, tx *database.Queries, entry Entry) error {
 		ActorID:   entry.ActorID,
 		Action:    string(entry.Action),
 		TargetID:  entry.TargetID,
+		ChannelID: entry.ChannelID,
 		Detail:    detail,
 		CreatedAt: entry.CreatedAt,
 	})
@@ -58,17 +64,19 @@ func Record(ctx context.Context, tx *database.Queries, entry Entry) error {
 
 // List returns one page of a server's entries, newest first.
 func (s *Service) List(
-	ctx context.Context, caller api.Caller, serverID uuid.UUID, cursor *string,
+	ctx context.Context, caller api.Caller, serverID uuid.UUID, query api.ListAuditEntriesParams,
 ) (api.AuditEntryPage, error) {
-	if err := s.Permissions.RequireInServer(ctx, caller.UserID, serverID, api.PermissionViewAuditLog); err != nil {
+	hiddenChannelIDs, err := s.authorizeReader(ctx, caller, serverID)
+	if err != nil {
 		return api.AuditEntryPage{}, err
 	}
-	beforeSequence, err := api.ParseCursor(cursor)
+	beforeSequence, err := api.ParseCursor(query.Cursor)
 	if err != nil {
 		return api.AuditEntryPage{}, err
 	}
 	rows, err := s.DB.ListAuditEntries(ctx, database.ListAuditEntriesParams{
 		ServerID: serverID, BeforeSequence: beforeSequence, RowLimit: api.PageRowLimit,
+		ActorID: query.ActorID, Action: (*string)(query.Action), HiddenChannelIDs: hiddenChannelIDs,
 	})
 	if err != nil {
 		return api.AuditEntryPage{}, fmt.Errorf("list audit entries: %w", err)
@@ -84,6 +92,31 @@ func (s *Service) List(
 		}
 	}
 	return api.AuditEntryPage{Items: items, NextCursor: nextCursor}, nil
+}
+
+// ListActors returns the most recent actors of a server's entries, by username.
+func (s *Service) ListActors(ctx context.Context, caller api.Caller, serverID uuid.UUID) (api.UserList, error) {
+	hiddenChannelIDs, err := s.authorizeReader(ctx, caller, serverID)
+	if err != nil {
+		return api.UserList{}, err
+	}
+	rows, err := s.DB.ListAuditActors(ctx, database.ListAuditActorsParams{
+		ServerID: serverID, HiddenChannelIDs: hiddenChannelIDs, RowLimit: maxActors,
+	})
+	if err != nil {
+		return api.UserList{}, fmt.Errorf("list audit actors: %w", err)
+	}
+	return api.UserList{Items: api.ConvertAll(rows, func(row database.ListAuditActorsRow) api.User {
+		return api.User{ID: row.ID, Username: row.Username}
+	})}, nil
+}
+
+// authorizeReader returns the channels whose entries the caller must not see.
+func (s *Service) authorizeReader(ctx context.Context, caller api.Caller, serverID uuid.UUID) ([]uuid.UUID, error) {
+	if err := s.Permissions.RequireInServer(ctx, caller.UserID, serverID, api.PermissionViewAuditLog); err != nil {
+		return nil, err
+	}
+	return s.Permissions.ListHiddenChannelIDs(ctx, caller.UserID, serverID)
 }
 
 func convertEntry(row database.ListAuditEntriesRow) (api.AuditEntry, error) {

@@ -29,6 +29,8 @@ type Config struct {
 	LogLevel       slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 	SMTP           SMTP           `envPrefix:"SMTP_"`
 	TURN           TURN           `envPrefix:"TURN_"`
+	S3             S3             `envPrefix:"S3_"`
+	Templates      Templates      `envPrefix:"TEMPLATE_"`
 	Socket         Socket         `envPrefix:"SOCKET_"`
 	RateLimits     RateLimits     `envPrefix:"RATE_LIMIT_"`
 	AppLinks       AppLinks
@@ -55,6 +57,21 @@ type TURN struct {
 	Secret string   `env:"SECRET,notEmpty"`
 }
 
+// S3 describes the S3-compatible bucket that holds uploads.
+type S3 struct {
+	Endpoint  url.URL `env:"ENDPOINT,notEmpty"`
+	Bucket    string  `env:"BUCKET,notEmpty"`
+	AccessKey string  `env:"ACCESS_KEY,notEmpty"`
+	SecretKey string  `env:"SECRET_KEY,notEmpty"`
+	Region    string  `env:"REGION" envDefault:"us-east-1"`
+}
+
+// Templates describes the API from which server templates are imported.
+type Templates struct {
+	APIURL  url.URL       `env:"API_URL" envDefault:"https://discord.com/api/v10"`
+	Timeout time.Duration `env:"TIMEOUT" envDefault:"5s"`
+}
+
 // Socket holds the timeouts of a realtime connection.
 type Socket struct {
 	PingInterval   time.Duration `env:"PING_INTERVAL" envDefault:"25s"`
@@ -78,6 +95,11 @@ type RateLimits struct {
 	MessageSend  Rate `env:"MESSAGE_SEND" envDefault:"10/5s"`
 	MessageEdit  Rate `env:"MESSAGE_EDIT" envDefault:"10/5s"`
 	Typing       Rate `env:"TYPING" envDefault:"5/5s"`
+
+	ServerChange  Rate `env:"SERVER_CHANGE" envDefault:"120/1m"`
+	IconUpload    Rate `env:"ICON_UPLOAD" envDefault:"10/1m"`
+	TicketOpen    Rate `env:"TICKET_OPEN" envDefault:"5/10m"`
+	TemplateFetch Rate `env:"TEMPLATE_FETCH" envDefault:"10/1m"`
 }
 
 // AppLinks identifies the signed app builds that may open this backend's links.
@@ -131,13 +153,25 @@ func findSettingName(group reflect.Type, fieldName string) string {
 	return ""
 }
 
+func checkHTTPURL(name string, value url.URL) error {
+	if (value.Scheme != "http" && value.Scheme != "https") || value.Host == "" {
+		return fmt.Errorf("%s must be an absolute http or https URL", name)
+	}
+	return nil
+}
+
 func (c Config) validate() error {
 	var errs []error
 	if len(c.TokenSecret) < minTokenSecretLength {
 		errs = append(errs, fmt.Errorf("TOKEN_SECRET must have at least %d bytes", minTokenSecretLength))
 	}
-	if scheme := c.PublicURL.Scheme; (scheme != "http" && scheme != "https") || c.PublicURL.Host == "" {
-		errs = append(errs, errors.New("PUBLIC_URL must be an absolute http or https URL"))
+	errs = append(errs,
+		checkHTTPURL("PUBLIC_URL", c.PublicURL),
+		checkHTTPURL("S3_ENDPOINT", c.S3.Endpoint),
+		checkHTTPURL("TEMPLATE_API_URL", c.Templates.APIURL),
+	)
+	if c.Templates.Timeout <= 0 {
+		errs = append(errs, errors.New("TEMPLATE_TIMEOUT must be positive"))
 	}
 	for _, turnURL := range c.TURN.URLs {
 		if !strings.HasPrefix(turnURL, "turn:") && !strings.HasPrefix(turnURL, "turns:") {

@@ -14,6 +14,9 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 		"TOKEN_SECRET":            "short",
 		"PUBLIC_URL":              "fivestack.example",
 		"SOCKET_PING_INTERVAL":    "0s",
+		"S3_ENDPOINT":             "s3.example",
+		"TEMPLATE_API_URL":        "templates.example",
+		"TEMPLATE_TIMEOUT":        "0s",
 		"SMTP_PORT":               "submission",
 		"TRUSTED_PROXIES":         "10.0.0.1",
 		"RATE_LIMIT_MESSAGE_SEND": "10",
@@ -28,6 +31,11 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 			"TURN_SECRET":  "secret",
 			"SMTP_HOST":    "127.0.0.1",
 			"SMTP_FROM":    "no-reply@fivestack.example",
+
+			"S3_ENDPOINT":   "http://127.0.0.1:9000",
+			"S3_BUCKET":     "fivestack",
+			"S3_ACCESS_KEY": "access",
+			"S3_SECRET_KEY": "secret",
 		}
 		environment[name] = value
 

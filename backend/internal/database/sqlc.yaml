@@ -12,11 +12,17 @@ sql:
         omit_unused_structs: true
         output_db_file_name: db.gen.go
         output_models_file_name: models.gen.go
+        output_copyfrom_file_name: copyfrom.gen.go
         output_files_suffix: .gen.go
         rename:
           override_target_ids: OverrideTargetIDs
           role_ids: RoleIDs
           session_ids: SessionIDs
+          user_ids: UserIDs
+          ids: IDs
+          channel_ids: ChannelIDs
+          category_ids: CategoryIDs
+          hidden_channel_ids: HiddenChannelIDs
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - db_type: uuid

@@ -22,6 +22,15 @@ const (
 	Typing        Name = "typing"
 	ServerJoin    Name = "server:join"
 	MemberJoin    Name = "member:join"
+
+	ServerUpdate      Name = "server:update"
+	ServerLeave       Name = "server:leave"
+	MemberUpdate      Name = "member:update"
+	MemberLeave       Name = "member:leave"
+	MessageDeleteBulk Name = "message:delete-bulk"
+	NoticeNew         Name = "notice:new"
+	NoticeDelete      Name = "notice:delete"
+	TicketClosed      Name = "ticket:closed"
 )
 
 // Topic addresses a set of connections.

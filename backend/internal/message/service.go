@@ -34,7 +34,8 @@ type Service struct {
 func (s *Service) List(
 	ctx context.Context, caller api.Caller, channelID uuid.UUID, cursor *string,
 ) (api.MessagePage, error) {
-	if _, err := s.getTextChannel(ctx, caller, channelID); err != nil {
+	channel, err := s.getTextChannel(ctx, caller, channelID)
+	if err != nil {
 		return api.MessagePage{}, err
 	}
 	beforeSequence, err := api.ParseCursor(cursor)
@@ -53,7 +54,7 @@ func (s *Service) List(
 	for index, row := range rows {
 		items[index] = convertMessage(row.Message, row.AuthorUsername)
 	}
-	return api.MessagePage{Items: items, NextCursor: nextCursor}, nil
+	return api.MessagePage{Items: items, NextCursor: nextCursor}, s.addAuthorStyles(ctx, channel.ServerID, items)
 }
 
 // Send stores and publishes a message. A repeated client id returns the original message without
@@ -64,9 +65,9 @@ func (s *Service) Send(ctx context.Context, caller api.Caller, request api.Messa
 		return api.Message{}, err
 	}
 	if original, err := s.getOriginal(ctx, caller, request.ClientID); !database.IsNoRows(err) {
-		return original, err
+		return withAuthorStyle(original, channel.Viewer.MemberAccess), err
 	}
-	if err := channel.Permissions.Require(api.PermissionSendMessages); err != nil {
+	if err := channel.Require(api.PermissionSendMessages); err != nil {
 		return api.Message{}, err
 	}
 	content, err := normalizeContent(request.Content)
@@ -77,7 +78,7 @@ func (s *Service) Send(ctx context.Context, caller api.Caller, request api.Messa
 		return api.Message{}, err
 	}
 
-	stored, err := s.DB.CreateMessage(ctx, database.CreateMessageParams{
+	stored, err := s.storeMessage(ctx, channel, database.CreateMessageParams{
 		ChannelID: channel.ID, AuthorID: caller.UserID, ClientID: request.ClientID, Content: content, Now: s.Clock.Now(),
 	})
 	if database.IsViolation(err, "messages_client_id_key") {
@@ -86,7 +87,7 @@ func (s *Service) Send(ctx context.Context, caller api.Caller, request api.Messa
 	if err != nil {
 		return api.Message{}, fmt.Errorf("create message: %w", err)
 	}
-	message := convertMessage(stored, caller.Username)
+	message := withAuthorStyle(convertMessage(stored, caller.Username), channel.Viewer.MemberAccess)
 	s.Events.Publish(ctx, event.ChannelTopic(channel.ID), event.MessageNew, message)
 	return message, nil
 }
@@ -96,19 +97,22 @@ func (s *Service) Send(ctx context.Context, caller api.Caller, request api.Messa
 func (s *Service) Edit(
 	ctx context.Context, caller api.Caller, channelID, messageID uuid.UUID, update api.MessageUpdate,
 ) (api.Message, error) {
-	_, stored, err := s.getMessage(ctx, caller, channelID, messageID)
+	channel, stored, err := s.getMessage(ctx, caller, channelID, messageID)
 	if err != nil {
 		return api.Message{}, err
 	}
 	if stored.AuthorID != caller.UserID {
 		return api.Message{}, api.NewError(api.ErrorCodeForbidden, "only the author can edit a message")
 	}
+	if err := channel.Viewer.RequireUnmuted(); err != nil {
+		return api.Message{}, err
+	}
 	content, err := normalizeContent(update.Content)
 	if err != nil {
 		return api.Message{}, err
 	}
 	if content == stored.Content {
-		return convertMessage(stored, caller.Username), nil
+		return withAuthorStyle(convertMessage(stored, caller.Username), channel.Viewer.MemberAccess), nil
 	}
 	if err := s.EditLimiter.Admit(ctx, caller.UserID.String()); err != nil {
 		return api.Message{}, err
@@ -121,7 +125,7 @@ func (s *Service) Edit(
 	if err != nil {
 		return api.Message{}, fmt.Errorf("edit message: %w", err)
 	}
-	message := convertMessage(stored, caller.Username)
+	message := withAuthorStyle(convertMessage(stored, caller.Username), channel.Viewer.MemberAccess)
 	s.Events.Publish(ctx, event.ChannelTopic(channelID), event.MessageEdit, message)
 	return message, nil
 }
@@ -151,6 +155,7 @@ func (s *Service) Delete(ctx context.Context, caller api.Caller, channelID, mess
 			ActorID:   caller.UserID,
 			Action:    api.AuditActionMessageDelete,
 			TargetID:  stored.AuthorID,
+			ChannelID: &channel.ID,
 			Detail:    api.AuditDetail{ChannelName: &channel.Name},
 			CreatedAt: now,
 		})
@@ -174,7 +179,7 @@ func (s *Service) NotifyTyping(ctx context.Context, caller api.Caller, request a
 	if err != nil {
 		return err
 	}
-	if err := channel.Permissions.Require(api.PermissionSendMessages); err != nil {
+	if err := channel.Require(api.PermissionSendMessages); err != nil {
 		return err
 	}
 	typing := api.Typing{ChannelID: channel.ID, User: caller.ToUser()}
@@ -184,7 +189,7 @@ func (s *Service) NotifyTyping(ctx context.Context, caller api.Caller, request a
 
 func (s *Service) getTextChannel(ctx context.Context, caller api.Caller, channelID uuid.UUID) (permission.Channel, error) {
 	channel, err := s.Permissions.GetChannel(ctx, caller.UserID, channelID)
-	if err == nil && api.ChannelType(channel.Type) != api.ChannelTypeText {
+	if err == nil && api.ChannelType(channel.Type) == api.ChannelTypeVoice {
 		return channel, api.NewError(api.ErrorCodeInvalidRequest, "a %s channel has no messages", channel.Type)
 	}
 	return channel, err

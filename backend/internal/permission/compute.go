@@ -2,6 +2,7 @@ package permission
 
 import (
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -21,7 +22,8 @@ type Override struct {
 // server when overrides is empty. The owner and administrators have every permission. Others have
 // the union of their roles, changed by the @everyone override, then by their roles' overrides
 // combined, then by their own. Each step removes the denied bits, then adds the allowed ones.
-func Compute(member database.MemberAccess, overrides []Override) Set {
+// Last, a mute that ends after now withdraws sending, reacting and speaking.
+func Compute(member database.MemberAccess, overrides []Override, now time.Time) Set {
 	var granted Set
 	for _, rolePermissions := range member.RolePermissions {
 		granted |= Set(rolePermissions)
@@ -45,5 +47,12 @@ func Compute(member database.MemberAccess, overrides []Override) Set {
 	for _, step := range []Override{everyone, roles, own} {
 		granted = granted&^step.Deny | step.Allow
 	}
+	if isMuted(member, now) {
+		granted &^= withdrawnByMute
+	}
 	return granted
+}
+
+func isMuted(member database.MemberAccess, now time.Time) bool {
+	return member.MutedUntil != nil && member.MutedUntil.After(now)
 }

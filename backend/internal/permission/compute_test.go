@@ -4,6 +4,7 @@ import (
 	"math/rand/v2"
 	"slices"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -14,6 +15,8 @@ import (
 	"fivestack/backend/internal/permission"
 )
 
+var now = time.Date(2030, 1, 1, 0, 0, 0, 0, time.UTC)
+
 // isGrantedByRule decides one permission by reading the documented rule from the last step to the
 // first, without bit arithmetic.
 func isGrantedByRule(member database.MemberAccess, overrides []permission.Override, name api.Permission) bool {
@@ -22,6 +25,10 @@ func isGrantedByRule(member database.MemberAccess, overrides []permission.Overri
 	}
 	if member.IsOwner || hasRoleWith(api.PermissionAdministrator) {
 		return true
+	}
+	mutable := []api.Permission{api.PermissionSendMessages, api.PermissionAddReactions, api.PermissionSpeak}
+	if member.MutedUntil != nil && now.Before(*member.MutedUntil) && slices.Contains(mutable, name) {
+		return false
 	}
 	for _, targetIDs := range [][]uuid.UUID{{member.UserID}, member.RoleIDs, {member.ServerID}} {
 		isDenied := false
@@ -51,6 +58,9 @@ func generateCase(random *rand.Rand) (database.MemberAccess, []permission.Overri
 		IsOwner:         random.IntN(20) == 0,
 		RolePermissions: []int64{int64(generateSet())},
 	}
+	if random.IntN(2) == 0 {
+		member.MutedUntil = new(now.Add(time.Duration(random.IntN(3)-1) * time.Second))
+	}
 	for index := range random.IntN(4) {
 		member.RoleIDs = append(member.RoleIDs, uuid.UUID{byte(3 + index)})
 		member.RolePermissions = append(member.RolePermissions, int64(generateSet()))
@@ -70,7 +80,7 @@ func TestComputeMatchesRule(t *testing.T) {
 	for range 5000 {
 		member, overrides := generateCase(random)
 
-		granted := permission.Compute(member, overrides)
+		granted := permission.Compute(member, overrides, now)
 
 		for _, name := range permission.All.ToNames() {
 			require.Equal(t, isGrantedByRule(member, overrides, name), granted.Has(name),

@@ -5,8 +5,10 @@ import (
 	"fmt"
 	"maps"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
+	"github.com/jonboulle/clockwork"
 
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/database"
@@ -25,16 +27,19 @@ type Channel struct {
 	IsPrivate bool
 	// Permissions are the member's effective permissions in the channel.
 	Permissions Set
+	// Viewer is that member.
+	Viewer Member
 }
 
 // Service loads the inputs of Compute from PostgreSQL.
 type Service struct {
-	db *database.DB
+	db    *database.Queries
+	clock clockwork.Clock
 }
 
 // NewService returns a Service.
-func NewService(db *database.DB) *Service {
-	return &Service{db: db}
+func NewService(db *database.DB, clock clockwork.Clock) *Service {
+	return &Service{db: db.Queries, clock: clock}
 }
 
 // GetMember returns the roles of a member, or not_found for a non-member.
@@ -55,7 +60,7 @@ func (s *Service) RequireInServer(ctx context.Context, userID, serverID uuid.UUI
 	if err != nil {
 		return err
 	}
-	return Compute(member, nil).Require(name)
+	return Compute(member, nil, s.clock.Now()).Require(name)
 }
 
 // GetChannel returns a channel, or not_found when the user cannot view it.
@@ -67,7 +72,8 @@ func (s *Service) GetChannel(ctx context.Context, userID, channelID uuid.UUID) (
 	if err != nil {
 		return Channel{}, fmt.Errorf("get channel access: %w", err)
 	}
-	channel, isVisible := newChannelRules(row.ChannelAccess).evaluate(row.MemberAccess)
+	now := s.clock.Now()
+	channel, isVisible := newChannelRules(row.ChannelAccess).evaluate(Evaluate(row.MemberAccess, now), now)
 	if !isVisible {
 		return Channel{}, errChannelNotFound
 	}
@@ -81,8 +87,10 @@ func (s *Service) ListChannels(ctx context.Context, member database.MemberAccess
 		return nil, err
 	}
 	var channels []Channel
+	now := s.clock.Now()
+	viewer := Evaluate(member, now)
 	for _, rules := range rulesByServer[member.ServerID] {
-		if channel, isVisible := rules.evaluate(member); isVisible {
+		if channel, isVisible := rules.evaluate(viewer, now); isVisible {
 			channels = append(channels, channel)
 		}
 	}
@@ -105,10 +113,12 @@ func (s *Service) ResolveTopics(ctx context.Context, userIDs []uuid.UUID) (map[u
 	}
 
 	topicsByUser := map[uuid.UUID][]event.Topic{}
+	now := s.clock.Now()
 	for _, member := range members {
+		viewer := Evaluate(member, now)
 		topics := append(topicsByUser[member.UserID], event.ServerTopic(member.ServerID))
 		for _, rules := range rulesByServer[member.ServerID] {
-			if channel, isVisible := rules.evaluate(member); isVisible {
+			if channel, isVisible := rules.evaluate(viewer, now); isVisible {
 				topics = append(topics, event.ChannelTopic(channel.ID))
 			}
 		}
@@ -148,8 +158,8 @@ func newChannelRules(row database.ChannelAccess) channelRules {
 	return rules
 }
 
-func (r channelRules) evaluate(member database.MemberAccess) (channel Channel, isVisible bool) {
-	granted := Compute(member, r.overrides) & ChannelScoped
-	channel = Channel{ChannelAccess: r.row, IsPrivate: r.isPrivate, Permissions: granted}
+func (r channelRules) evaluate(viewer Member, now time.Time) (channel Channel, isVisible bool) {
+	granted := Compute(viewer.MemberAccess, r.overrides, now) & ChannelScoped
+	channel = Channel{ChannelAccess: r.row, IsPrivate: r.isPrivate, Permissions: granted, Viewer: viewer}
 	return channel, granted.Has(api.PermissionViewChannel)
 }

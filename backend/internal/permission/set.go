@@ -7,6 +7,9 @@ import (
 	"fivestack/backend/internal/api"
 )
 
+// EveryoneName is the name of the role that every member has.
+const EveryoneName = "@everyone"
+
 // Set is a bitset of permissions, as stored in PostgreSQL.
 type Set int64
 
@@ -23,6 +26,13 @@ var namesByBit = []api.Permission{
 	api.PermissionManageMessages,
 	api.PermissionConnect,
 	api.PermissionSpeak,
+	api.PermissionKickMembers,
+	api.PermissionBanMembers,
+	api.PermissionModerateMembers,
+	api.PermissionChangeNickname,
+	api.PermissionManageNicknames,
+	api.PermissionAttachFiles,
+	api.PermissionAddReactions,
 }
 
 var (
@@ -35,6 +45,9 @@ var (
 		api.PermissionSendMessages,
 		api.PermissionConnect,
 		api.PermissionSpeak,
+		api.PermissionChangeNickname,
+		api.PermissionAttachFiles,
+		api.PermissionAddReactions,
 	)
 	// ChannelScoped holds the permissions that apply to a channel.
 	ChannelScoped = NewSet(
@@ -45,7 +58,10 @@ var (
 		api.PermissionManageMessages,
 		api.PermissionConnect,
 		api.PermissionSpeak,
+		api.PermissionAttachFiles,
+		api.PermissionAddReactions,
 	)
+	withdrawnByMute = NewSet(api.PermissionSendMessages, api.PermissionAddReactions, api.PermissionSpeak)
 )
 
 // NewSet returns the set of names, which must be values of the Permission schema.

@@ -58,3 +58,77 @@ func (h Handler) RedeemInvite(
 	server, err := h.Service.RedeemInvite(ctx, api.GetCaller(ctx), request.Code)
 	return api.RedeemInvite200JSONResponse(server), err
 }
+
+// UpdateServer handles PATCH /servers/{serverId}.
+func (h Handler) UpdateServer(
+	ctx context.Context, request api.UpdateServerRequestObject,
+) (api.UpdateServerResponseObject, error) {
+	server, err := h.Service.Update(ctx, api.GetCaller(ctx), request.ServerID, *request.Body)
+	return api.UpdateServer200JSONResponse(server), err
+}
+
+// DeleteServer handles DELETE /servers/{serverId}.
+func (h Handler) DeleteServer(
+	ctx context.Context, request api.DeleteServerRequestObject,
+) (api.DeleteServerResponseObject, error) {
+	err := h.Service.Delete(ctx, api.GetCaller(ctx), request.ServerID)
+	return api.DeleteServer204Response{}, err
+}
+
+// TransferServer handles PUT /servers/{serverId}/owner.
+func (h Handler) TransferServer(
+	ctx context.Context, request api.TransferServerRequestObject,
+) (api.TransferServerResponseObject, error) {
+	server, err := h.Service.Transfer(ctx, api.GetCaller(ctx), request.ServerID, *request.Body)
+	return api.TransferServer200JSONResponse(server), err
+}
+
+// LeaveServer handles POST /servers/{serverId}/leave.
+func (h Handler) LeaveServer(
+	ctx context.Context, request api.LeaveServerRequestObject,
+) (api.LeaveServerResponseObject, error) {
+	err := h.Service.Leave(ctx, api.GetCaller(ctx), request.ServerID)
+	return api.LeaveServer204Response{}, err
+}
+
+// ListInvites handles GET /servers/{serverId}/invites.
+func (h Handler) ListInvites(
+	ctx context.Context, request api.ListInvitesRequestObject,
+) (api.ListInvitesResponseObject, error) {
+	page, err := h.Service.ListInvites(ctx, api.GetCaller(ctx), request.ServerID, request.Params.Cursor)
+	return api.ListInvites200JSONResponse(page), err
+}
+
+// RevokeInvite handles DELETE /servers/{serverId}/invites/{code}.
+func (h Handler) RevokeInvite(
+	ctx context.Context, request api.RevokeInviteRequestObject,
+) (api.RevokeInviteResponseObject, error) {
+	err := h.Service.RevokeInvite(ctx, api.GetCaller(ctx), request.ServerID, request.Code)
+	return api.RevokeInvite204Response{}, err
+}
+
+// SetServerIcon handles PUT /servers/{serverId}/icon.
+func (h Handler) SetServerIcon(
+	ctx context.Context, request api.SetServerIconRequestObject,
+) (api.SetServerIconResponseObject, error) {
+	server, err := h.Service.SetIcon(ctx, api.GetCaller(ctx), request.ServerID, request.Body)
+	return api.SetServerIcon200JSONResponse(server), err
+}
+
+// DeleteServerIcon handles DELETE /servers/{serverId}/icon.
+func (h Handler) DeleteServerIcon(
+	ctx context.Context, request api.DeleteServerIconRequestObject,
+) (api.DeleteServerIconResponseObject, error) {
+	server, err := h.Service.DeleteIcon(ctx, api.GetCaller(ctx), request.ServerID)
+	return api.DeleteServerIcon200JSONResponse(server), err
+}
+
+// GetIcon handles GET /icons/{iconId}. The generated response closes the object.
+func (h Handler) GetIcon(ctx context.Context, request api.GetIconRequestObject) (api.GetIconResponseObject, error) {
+	object, err := h.Service.OpenIcon(ctx, request.IconID)
+	return api.GetIcon200ImagePngResponse{
+		Body:          object,
+		ContentLength: object.Size,
+		Headers:       api.GetIcon200ResponseHeaders{CacheControl: "public, max-age=31536000, immutable"},
+	}, err
+}

@@ -4,7 +4,6 @@ import (
 	"context"
 	"crypto/rand"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -21,7 +20,10 @@ const (
 	inviteAlphabet = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
 )
 
-var errInviteExpired = api.NewError(api.ErrorCodeInviteExpired, "invite is expired or has no use left")
+var (
+	errInviteExpired  = api.NewError(api.ErrorCodeInviteExpired, "invite is expired or has no use left")
+	errInviteNotFound = api.NewError(api.ErrorCodeInviteNotFound, "no invite has this code")
+)
 
 // CreateInvite creates an invite to a server.
 func (s *Service) CreateInvite(
@@ -35,7 +37,7 @@ func (s *Service) CreateInvite(
 	}
 
 	now := s.Clock.Now()
-	invite := api.Invite{ServerID: serverID, MaxUses: creation.MaxUses}
+	invite := api.Invite{ServerID: serverID, Creator: caller.ToUser(), MaxUses: creation.MaxUses}
 	if creation.ExpiresInSeconds != nil {
 		invite.ExpiresAt = new(now.Add(time.Duration(*creation.ExpiresInSeconds) * time.Second))
 	}
@@ -58,7 +60,7 @@ func (s *Service) CreateInvite(
 	if err != nil {
 		return api.Invite{}, err
 	}
-	invite.URL = s.PublicURL.JoinPath("invite", invite.Code).String()
+	invite.URL = s.getInviteURL(invite.Code)
 	return invite, nil
 }
 
@@ -72,7 +74,7 @@ func (s *Service) PreviewInvite(ctx context.Context, caller api.Caller, code str
 		return api.InvitePreview{}, err
 	}
 	return api.InvitePreview{
-		Server:      api.ServerSummary{ID: row.Invite.ServerID, Name: row.ServerName},
+		Server:      api.ServerSummary{ID: row.Invite.ServerID, Name: row.ServerName, IconURL: getIconURL(row.IconID)},
 		MemberCount: row.MemberCount,
 		Inviter:     api.User{ID: row.Invite.CreatorID, Username: row.CreatorUsername},
 		IsMember:    row.IsMember,
@@ -90,6 +92,10 @@ func (s *Service) RedeemInvite(ctx context.Context, caller api.Caller, code stri
 		if err := tx.LockUser(ctx, caller.UserID); err != nil {
 			return fmt.Errorf("lock user: %w", err)
 		}
+		// The lock orders this join before or after a concurrent ban, pause or revocation.
+		if err := tx.LockServerOfInvite(ctx, normalizeInviteCode(code)); err != nil {
+			return fmt.Errorf("lock server: %w", err)
+		}
 		row, err = s.findInvite(ctx, tx, caller, code)
 		if err != nil || row.IsMember {
 			return err
@@ -99,7 +105,7 @@ func (s *Service) RedeemInvite(ctx context.Context, caller api.Caller, code stri
 			return fmt.Errorf("consume invite use: %w", err)
 		}
 		if rowCount == 0 {
-			return errInviteExpired // A concurrent redemption took the last use.
+			return errInviteExpired
 		}
 		return addMember(ctx, tx, row.Invite.ServerID, caller.UserID, s.Clock.Now())
 	})
@@ -107,7 +113,7 @@ func (s *Service) RedeemInvite(ctx context.Context, caller api.Caller, code stri
 		return api.Server{}, err
 	}
 
-	server, err := s.completeJoin(ctx, caller, row.Invite.ServerID)
+	server, err := s.CompleteJoin(ctx, caller, row.Invite.ServerID)
 	if err != nil {
 		return api.Server{}, err
 	}
@@ -124,10 +130,10 @@ func (s *Service) findInvite(
 	ctx context.Context, queries *database.Queries, caller api.Caller, code string,
 ) (database.GetInviteRow, error) {
 	row, err := queries.GetInvite(ctx, database.GetInviteParams{
-		Code: strings.ToUpper(api.TrimInvisible(code)), UserID: caller.UserID,
+		Code: normalizeInviteCode(code), UserID: caller.UserID,
 	})
 	if database.IsNoRows(err) {
-		return row, api.NewError(api.ErrorCodeInviteNotFound, "no invite has this code")
+		return row, errInviteNotFound
 	}
 	if err != nil {
 		return row, fmt.Errorf("get invite: %w", err)
@@ -136,10 +142,18 @@ func (s *Service) findInvite(
 	invite := row.Invite
 	isExpired := invite.ExpiresAt != nil && !s.Clock.Now().Before(*invite.ExpiresAt)
 	isExhausted := invite.MaxUses != nil && invite.Uses >= *invite.MaxUses
-	if (isExpired || isExhausted) && !row.IsMember {
+	switch {
+	case row.IsMember:
+		return row, nil
+	case row.IsBanned:
+		return row, api.NewError(api.ErrorCodeBanned, "caller is banned from this server")
+	case isExpired || isExhausted:
 		return row, errInviteExpired
+	case row.AreInvitesPaused:
+		return row, api.NewError(api.ErrorCodeInvitesPaused, "server has paused its invites")
+	default:
+		return row, nil
 	}
-	return row, nil
 }
 
 // insertInvite stores an invite under an unused random code and returns the code.

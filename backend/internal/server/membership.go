@@ -40,9 +40,9 @@ func addMember(ctx context.Context, tx *database.Queries, serverID, userID uuid.
 	return nil
 }
 
-// completeJoin subscribes the caller's connections to a server after the membership has been
+// CompleteJoin subscribes the caller's connections to a server after the membership has been
 // committed, tells them about it, and returns it. A retried request repeats it harmlessly.
-func (s *Service) completeJoin(ctx context.Context, caller api.Caller, serverID uuid.UUID) (api.Server, error) {
+func (s *Service) CompleteJoin(ctx context.Context, caller api.Caller, serverID uuid.UUID) (api.Server, error) {
 	userTopic := event.UserTopic(caller.UserID)
 	if err := s.Events.PublishAccessChange(ctx, userTopic); err != nil {
 		return api.Server{}, err
@@ -51,6 +51,6 @@ func (s *Service) completeJoin(ctx context.Context, caller api.Caller, serverID 
 	if err != nil {
 		return api.Server{}, err
 	}
-	s.Events.Publish(ctx, userTopic, event.ServerJoin, api.ServerSummary{ID: server.ID, Name: server.Name})
+	s.Events.Publish(ctx, userTopic, event.ServerJoin, api.ServerSummary{ID: server.ID, Name: server.Name, IconURL: server.IconURL})
 	return server, nil
 }

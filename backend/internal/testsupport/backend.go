@@ -16,7 +16,9 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"fivestack/backend/dev/mailbox"
+	"fivestack/backend/dev/objectstore"
 	"fivestack/backend/dev/sandbox"
+	"fivestack/backend/dev/templates"
 	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/event"
 	"fivestack/backend/internal/task"
@@ -66,12 +68,14 @@ func runWithTemplate(ctx context.Context, m *testing.M) (err error) {
 // Backend is one deployment. It embeds its first node.
 type Backend struct {
 	*Node
-	Clock   *clockwork.FakeClock
-	DB      *database.DB
-	Redis   *redis.Client
-	Events  *event.Bus
-	Mailbox *mailbox.Mailbox
-	Sandbox sandbox.Sandbox
+	Clock     *clockwork.FakeClock
+	DB        *database.DB
+	Redis     *redis.Client
+	Events    *event.Bus
+	Mailbox   *mailbox.Mailbox
+	Sandbox   sandbox.Sandbox
+	Objects   *objectstore.Store
+	Templates *templates.Source
 
 	t *testing.T
 }
@@ -99,6 +103,11 @@ func Start(t *testing.T, settings ...string) *Backend {
 	b.Mailbox, err = mailbox.Start(func(mailbox.Email) {})
 	require.NoError(t, err)
 	t.Cleanup(b.Mailbox.Close)
+	b.Objects, err = objectstore.Start(storage.ObjectDirectory)
+	require.NoError(t, err)
+	t.Cleanup(b.Objects.Close)
+	b.Templates = templates.Start()
+	t.Cleanup(b.Templates.Close)
 
 	b.Node = b.StartNode(settings...)
 	return b

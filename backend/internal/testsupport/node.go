@@ -92,6 +92,8 @@ func (b *Backend) loadConfig(settings []string) config.Config {
 
 	environment := b.Sandbox.GetEnvironment(PublicURL, b.Mailbox.Port)
 	environment["DATABASE_URL"] = databaseURL.String()
+	environment["TEMPLATE_API_URL"] = b.Templates.URL
+	maps.Copy(environment, b.Objects.GetEnvironment())
 	maps.Copy(environment, env.ToMap(settings))
 	loaded, err := config.Load(environment)
 	require.NoError(b.t, err)

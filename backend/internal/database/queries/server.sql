@@ -10,15 +10,15 @@ SELECT * FROM servers WHERE id = @id;
 SELECT id FROM servers WHERE owner_id = @owner_id AND client_id = @client_id;
 
 -- name: ListServersOfUser :many
-SELECT s.id, s.name
+SELECT s.id, s.name, s.icon_id
 FROM memberships m
 JOIN servers s ON s.id = m.server_id
 WHERE m.user_id = @user_id
 ORDER BY m.sequence;
 
 -- name: CreateChannel :one
-INSERT INTO channels (server_id, category_id, type, name, position)
-VALUES (@server_id, @category_id, @type, @name, @position)
+INSERT INTO channels (server_id, category_id, type, name, topic, position)
+VALUES (@server_id, @category_id, @type, @name, @topic, @position)
 RETURNING id;
 
 -- name: ListCategories :many
@@ -57,11 +57,14 @@ ON CONFLICT (code) DO NOTHING;
 SELECT
     sqlc.embed(i),
     s.name AS server_name,
+    s.icon_id,
     s.member_count,
+    s.are_invites_paused,
     creator.username AS creator_username,
     EXISTS (
         SELECT FROM memberships m WHERE m.server_id = i.server_id AND m.user_id = @user_id
-    ) AS is_member
+    ) AS is_member,
+    EXISTS (SELECT FROM bans b WHERE b.server_id = i.server_id AND b.user_id = @user_id) AS is_banned
 FROM invites i
 JOIN servers s ON s.id = i.server_id
 JOIN users creator ON creator.id = i.creator_id
@@ -70,3 +73,68 @@ WHERE i.code = @code;
 -- name: ConsumeInviteUse :execrows
 -- Updates no row when the invite has no use left.
 UPDATE invites SET uses = uses + 1 WHERE code = @code AND (max_uses IS NULL OR uses < max_uses);
+
+-- name: LockServer :one
+SELECT * FROM servers WHERE id = @id FOR NO KEY UPDATE;
+
+-- name: LockServerOfInvite :exec
+SELECT FROM servers WHERE id = (SELECT server_id FROM invites WHERE code = @code) FOR NO KEY UPDATE;
+
+-- name: RenameServer :exec
+UPDATE servers SET name = @name WHERE id = @id;
+
+-- name: SetInvitesPaused :exec
+UPDATE servers SET are_invites_paused = @are_invites_paused WHERE id = @id;
+
+-- name: SetServerIcon :exec
+UPDATE servers SET icon_id = @icon_id WHERE id = @id;
+
+-- name: IsIconInUse :one
+SELECT EXISTS (SELECT FROM servers WHERE icon_id = @icon_id::uuid);
+
+-- name: TransferServer :exec
+-- The client id is unique per owner, and the new owner may have used the same one.
+UPDATE servers SET owner_id = @owner_id, client_id = gen_random_uuid() WHERE id = @id;
+
+-- name: DeleteServer :exec
+DELETE FROM servers WHERE id = @id;
+
+-- name: DeleteMemberships :one
+-- Returns the number of members that remain.
+WITH deleted AS (
+    DELETE FROM memberships WHERE server_id = @server_id AND user_id = ANY(@user_ids::uuid[]) RETURNING user_id
+)
+UPDATE servers SET member_count = member_count - (SELECT count(*) FROM deleted)
+WHERE id = @server_id
+RETURNING member_count;
+
+-- name: ClearMemberAllows :exec
+-- Denials stay, so that rejoining lifts none. An open ticket stays visible to its opener.
+WITH own AS (
+    SELECT id FROM channels WHERE server_id = @server_id AND type <> 'ticket'
+), deleted AS (
+    DELETE FROM permission_overrides
+    WHERE channel_id IN (SELECT id FROM own) AND user_id = ANY(@user_ids::uuid[]) AND deny = 0
+)
+UPDATE permission_overrides SET allow = 0
+WHERE channel_id IN (SELECT id FROM own) AND user_id = ANY(@user_ids::uuid[]) AND deny <> 0;
+
+-- name: ListUsableInvites :many
+SELECT sqlc.embed(i), creator.username AS creator_username
+FROM invites i
+JOIN users creator ON creator.id = i.creator_id
+WHERE i.server_id = @server_id AND i.sequence < @before_sequence
+    AND (sqlc.narg(creator_id)::uuid IS NULL OR i.creator_id = sqlc.narg(creator_id))
+    AND (i.expires_at <= @now::timestamptz OR i.uses >= i.max_uses) IS NOT TRUE
+ORDER BY i.sequence DESC
+LIMIT @row_limit;
+
+-- name: CountUsableInvites :one
+SELECT count(*)::integer FROM invites
+WHERE server_id = @server_id AND (expires_at <= @now::timestamptz OR uses >= max_uses) IS NOT TRUE;
+
+-- name: DeleteInvite :one
+DELETE FROM invites WHERE server_id = @server_id AND code = @code RETURNING creator_id;
+
+-- name: DeleteInvitesOfUsers :exec
+DELETE FROM invites WHERE server_id = @server_id AND creator_id = ANY(@user_ids::uuid[]);
