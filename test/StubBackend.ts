@@ -41,11 +41,13 @@ export class StubBackend {
 
   private async handleRequest(incoming: IncomingMessage, response: ServerResponse) {
     const url = new URL(incoming.url ?? '', this.sockets.url);
+    const content = await text(incoming);
+    const isUpload = incoming.headers['content-type'] === 'application/octet-stream';
     const request = {
       route: `${incoming.method} ${url.pathname}`,
       query: url.searchParams,
       authorization: incoming.headers.authorization,
-      body: JSON.parse((await text(incoming)) || 'null'),
+      body: isUpload ? content : JSON.parse(content || 'null'),
     };
     this.requests.push(request);
 

@@ -4,10 +4,12 @@ import { FakeCallService } from '@test/fakes/FakeCallService';
 import { createDevPushGateway } from '../createDevPushGateway';
 import { clipboard } from './standIns/clipboard';
 import { crashReporter } from './standIns/crashReporter';
+import { DateTimePicker } from './standIns/DateTimePicker';
 import { LinearGradient } from './standIns/LinearGradient';
 import { links } from './standIns/links';
 import { network } from './standIns/network';
 import { permissions } from './standIns/permissions';
+import { pickImages } from './standIns/pickImages';
 import { secureStorage } from './standIns/secureStorage';
 import { storage } from './standIns/storage';
 import { webRtc } from './standIns/webRtc';
@@ -31,5 +33,7 @@ export function createBrowserDevice(): Device {
     getDeviceName: () => Promise.resolve('Browser preview'),
     getLanguageTags: () => navigator.languages,
     LinearGradient,
+    pickImages,
+    DateTimePicker,
   };
 }

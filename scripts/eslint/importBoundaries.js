@@ -7,10 +7,12 @@ const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const NATIVE_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-clipboard/clipboard',
+  '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@sentry/react-native',
   'react-native-device-info',
   'react-native-haptic-feedback',
+  'react-native-image-picker',
   'react-native-incall-manager',
   'react-native-keychain',
   'react-native-linear-gradient',

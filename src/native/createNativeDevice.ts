@@ -3,12 +3,14 @@ import type { Device } from '@shared/device/Device';
 import { createAudioRouter } from './audioRouter/createAudioRouter';
 import { createCallService } from './callService/createCallService';
 import { clipboard } from './clipboard';
+import { DateTimePicker } from './DateTimePicker';
 import { getDeviceName } from './getDeviceName';
 import { getLanguageTags } from './getLanguageTags';
 import { LinearGradient } from './LinearGradient';
 import { links } from './links';
 import { network } from './network';
 import { permissions } from './permissions';
+import { pickImages } from './pickImages';
 import { secureStorage } from './secureStorage';
 import { createCrashReporter } from './sentry/createCrashReporter';
 import { shareText } from './shareText';
@@ -34,5 +36,7 @@ export function createNativeDevice(settings: Settings): Device {
     getDeviceName,
     getLanguageTags,
     LinearGradient,
+    pickImages,
+    DateTimePicker,
   };
 }

@@ -1,3 +1,4 @@
+import type { DateTimePickerProps, PickedImage } from '@shared/device/Pickers';
 import { Listeners } from '@shared/utils/Listeners';
 import { createFakeWebRtc } from './createFakeWebRtc';
 import { FakeAudioRouter } from './FakeAudioRouter';
@@ -63,5 +64,7 @@ export function createFakeDevice() {
     getDeviceName: async () => 'Test phone',
     getLanguageTags: jest.fn(() => ['en-US']),
     LinearGradient: jest.fn(() => null),
+    pickImages: jest.fn(async (): Promise<PickedImage[]> => []),
+    DateTimePicker: jest.fn((_props: DateTimePickerProps) => null),
   };
 }

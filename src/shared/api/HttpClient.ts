@@ -1,8 +1,17 @@
 import axios, { isAxiosError } from 'axios';
+import type { LocalFile } from '@shared/device/Pickers';
 import { isErrorBody, RequestError } from './RequestError';
 import type { paths } from './schema';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 300_000;
+
+/** The input of a route whose request body is the bytes of a file. */
+interface Upload {
+  file: LocalFile;
+  /** Receives the sent fraction, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
@@ -14,7 +23,9 @@ type Body<Operation> = Operation extends {
   requestBody: { content: { 'application/json': infer B } };
 }
   ? { body: B }
-  : { body?: never };
+  : Operation extends { requestBody: { content: object } }
+    ? Upload
+    : { body?: never };
 
 type Input<Operation> = Operation extends { parameters: infer Parameters }
   ? Omit<Parameters, 'header' | 'cookie'> & Body<Operation>
@@ -35,24 +46,37 @@ export type HttpClient = <M extends Method, P extends PathWith<M>>(
   input: Input<paths[P][M]>,
 ) => Promise<Output<paths[P][M]>>;
 
-interface UntypedInput {
+interface UntypedInput extends Partial<Upload> {
   path?: Record<string, string>;
   query?: unknown;
   body?: unknown;
+}
+
+export function getRequestTimeoutMs(input: unknown): number {
+  return (input as UntypedInput).file ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
 }
 
 export function createHttpClient(apiUrl: string, getAccessToken?: () => string): HttpClient {
   const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
 
   return async (method, path, input) => {
-    const { path: pathParameters = {}, query, body } = input as UntypedInput;
+    const { path: pathParameters = {}, query, body, file, onProgress } = input as UntypedInput;
     try {
       const response = await client.request<never>({
         method,
         url: expandPath(path, pathParameters),
         params: query,
         data: body,
-        headers: getAccessToken && { Authorization: `Bearer ${getAccessToken()}` },
+        headers: {
+          ...(getAccessToken && { Authorization: `Bearer ${getAccessToken()}` }),
+          ...(file && { 'Content-Type': 'application/octet-stream' }),
+        },
+        ...(file && {
+          // The default transform would serialize a phone's `file.body` as JSON.
+          transformRequest: () => file.body,
+          timeout: UPLOAD_TIMEOUT_MS,
+          onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+        }),
       });
       return response.data;
     } catch (error) {

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { DateTimePickerProps, PickImages } from './Pickers';
 import type { PushGateway } from './PushGateway';
 import type { AudioRouter, CallService } from './Telephony';
 import type { WebRtc } from './WebRtc';
@@ -83,4 +84,6 @@ export interface Device {
   /** Returns the user's BCP 47 language tags, most preferred first. */
   getLanguageTags(): readonly string[];
   LinearGradient: ComponentType<LinearGradientProps>;
+  pickImages: PickImages;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { createHttpClient, type HttpClient, REQUEST_TIMEOUT_MS } from '@shared/api/HttpClient';
+import { createHttpClient, getRequestTimeoutMs, type HttpClient } from '@shared/api/HttpClient';
 import { hasFailureCode, RequestError } from '@shared/api/RequestError';
 import type { Schemas } from '@shared/api/types';
 import type { Device } from '@shared/device/Device';
@@ -28,7 +28,7 @@ export class Session {
   private pendingRefresh: Promise<void> | null = null;
 
   constructor(
-    apiUrl: string,
+    readonly apiUrl: string,
     private readonly device: Pick<Device, 'secureStorage' | 'crashReporter'>,
   ) {
     this.anonymousHttp = createHttpClient(apiUrl);
@@ -39,7 +39,7 @@ export class Session {
   readonly http: HttpClient = (method, path, input) =>
     withTimeout(
       this.runWithRefresh(() => this.bearerHttp(method, path, input)),
-      REQUEST_TIMEOUT_MS,
+      getRequestTimeoutMs(input),
       () => new RequestError({ code: 'timeout', message: `${method} ${path} timed out` }),
     );
 

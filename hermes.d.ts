@@ -1,0 +1,2 @@
+// Hermes has the ES2023 array methods, except toSorted, which ESLint forbids.
+/// <reference lib="es2023.array" />

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { TextButton } from '@shared/components/TextButton';
+
+interface ArrangeButtonProps {
+  isArranging: boolean;
+  onChange: (isArranging: boolean) => void;
+}
+
+/** The header action that shows and hides the `MoveControls` of a list. */
+export function ArrangeButton({ isArranging, onChange }: ArrangeButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="pr-3">
+      <TextButton
+        label={t(isArranging ? 'common.done' : 'reorder.start')}
+        onPress={() => onChange(!isArranging)}
+      />
+    </View>
+  );
+}
