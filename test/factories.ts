@@ -23,21 +23,45 @@ export function buildChannel(overrides = {}): Schemas['Channel'] {
     type: 'text',
     name: 'general',
     isPrivate: false,
+    slowModeSec: 0,
     permissions: ['viewChannel', 'sendMessages'],
     ...overrides,
   };
 }
 
-export function buildServer(overrides = {}): Schemas['Server'] {
+export function buildRole(overrides = {}): Schemas['Role'] {
   return {
     id: randomUUID(),
+    name: 'Mods',
+    permissions: [],
+    isManageable: true,
+    isAssignable: true,
+    ...overrides,
+  };
+}
+
+export function buildMember(overrides = {}): Schemas['Member'] {
+  return {
+    user: otherUser,
+    roleIds: [],
+    joinedAt: '2027-01-01T12:00:00Z',
+    actions: [],
+    ...overrides,
+  };
+}
+
+export function buildServer(overrides = {}): Schemas['Server'] {
+  const id = randomUUID();
+  return {
+    id,
+    areInvitesPaused: false,
     name: 'Night Shift',
     ownerId: otherUser.id,
     memberCount: 2,
     permissions: ['createInvite'],
     categories: [],
     channels: [buildChannel()],
-    roles: [{ id: randomUUID(), name: '@everyone', permissions: [] }],
+    roles: [buildRole({ id, name: '@everyone', isAssignable: false })],
     createdAt: '2027-01-01T12:00:00Z',
     ...overrides,
   };

@@ -16,6 +16,8 @@ export const Stack = createNativeStackNavigator<StackRoutes>();
 interface NavigationRootProps {
   navigationRef: NavigationContainerRefWithCurrent<StackRoutes>;
   onReady?: () => void;
+  /** Mounted beside the stack, for dialogs that belong to no screen. */
+  overlay?: ReactNode;
   /** The `Stack.Screen` elements. */
   children: ReactNode;
 }
@@ -24,6 +26,7 @@ interface NavigationRootProps {
 export function NavigationRoot({
   navigationRef,
   onReady,
+  overlay,
   children,
 }: NavigationRootProps): ReactElement {
   const { crashReporter } = useDevice();
@@ -44,6 +47,7 @@ export function NavigationRoot({
         <Portal.Host>
           <BottomSheetModalProvider>
             <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+            {overlay}
           </BottomSheetModalProvider>
         </Portal.Host>
       </ToastProvider>

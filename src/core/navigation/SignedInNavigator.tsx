@@ -2,16 +2,18 @@ import { useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { AuditLogScreen } from '@features/audit';
 import { ChannelScreen } from '@features/message';
+import { NoticeDialog } from '@features/moderation';
 import {
   CreateServerScreen,
   InvitePeopleScreen,
   InvitePreviewScreen,
   JoinServerScreen,
-  ServerSettingsScreen,
+  useLostServerCleanup,
 } from '@features/server';
 import { EditUsernameScreen } from '@features/user';
 import { ScreenShareScreen, VoicePanelScreen } from '@features/voice';
 import type { StackRoutes } from '@shared/navigation/routes';
+import { communityScreens } from './communityScreens';
 import { NavigationRoot, Stack } from './NavigationRoot';
 import { TabNavigator } from './TabNavigator';
 import type { PendingInvite } from './usePendingInvite';
@@ -23,6 +25,7 @@ export function SignedInNavigator({
 }): ReactElement {
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   const [isReady, setIsReady] = useState(false);
+  useLostServerCleanup(navigationRef);
 
   useEffect(() => {
     if (isReady && pendingInvite) {
@@ -32,7 +35,11 @@ export function SignedInNavigator({
   }, [isReady, pendingInvite, navigationRef]);
 
   return (
-    <NavigationRoot navigationRef={navigationRef} onReady={() => setIsReady(true)}>
+    <NavigationRoot
+      navigationRef={navigationRef}
+      onReady={() => setIsReady(true)}
+      overlay={<NoticeDialog />}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Channel" component={ChannelScreen} />
       <Stack.Screen name="CreateServer" component={CreateServerScreen} />
@@ -43,7 +50,7 @@ export function SignedInNavigator({
         getId={({ params }) => params.code}
       />
       <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
-      <Stack.Screen name="ServerSettings" component={ServerSettingsScreen} />
+      {communityScreens}
       <Stack.Screen name="AuditLog" component={AuditLogScreen} />
       <Stack.Screen
         name="VoicePanel"

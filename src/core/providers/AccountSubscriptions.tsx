@@ -1,3 +1,4 @@
+import { useMemberEvents } from '@features/member';
 import { useServerEvents } from '@features/server';
 import { useAccountSync } from '@features/user';
 
@@ -5,5 +6,6 @@ import { useAccountSync } from '@features/user';
 export function AccountSubscriptions(): null {
   useAccountSync();
   useServerEvents();
+  useMemberEvents();
   return null;
 }

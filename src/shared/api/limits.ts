@@ -8,3 +8,14 @@ export const limits: Schemas['Limits'] = {
   usernameMinLength: 3,
   usernameMaxLength: 32,
 };
+
+export const communityLimits: Schemas['CommunityLimits'] = {
+  nameLength: 100,
+  topicLength: 1024,
+  nicknameLength: 32,
+  reasonLength: 500,
+  buttonLabelLength: 40,
+  muteDays: 365,
+  iconBytes: 10485760,
+  banBatchSize: 100,
+};

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { getIdentityColor } from '@shared/theme/identity';
 import { avatarRadiusRatio, type IdentityColor } from '@shared/theme/tokens';
 import { getInitials } from '@shared/utils/text';
+import { BackendImage } from './BackendImage';
 import { Gradient } from './Gradient';
 import { Text } from './Text';
 import { Tile } from './Tile';
@@ -16,6 +17,8 @@ interface AvatarProps {
   name: string;
   size: number;
   color?: IdentityColor;
+  /** A backend path. The initials show until the image has loaded. */
+  imageUrl?: string;
 }
 
 export function Avatar({
@@ -23,6 +26,7 @@ export function Avatar({
   name,
   size,
   color = getIdentityColor(id),
+  imageUrl,
 }: AvatarProps): ReactElement {
   const initials = getInitials(name);
   const hasTwoInitials = size >= TWO_INITIALS_MIN_SIZE;
@@ -43,6 +47,7 @@ export function Avatar({
       >
         {hasTwoInitials ? initials : Array.from(initials)[0]}
       </Text>
+      {imageUrl !== undefined && <BackendImage path={imageUrl} radius={size * avatarRadiusRatio} />}
     </Tile>
   );
 }

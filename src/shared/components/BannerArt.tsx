@@ -24,20 +24,29 @@ interface BannerArtProps {
   fadeColor: ColorToken;
   /** The direction of the fade, as in `LinearGradientProps`. */
   fadeAngle?: number;
+  /** Set it to false when no text lies over the picture. */
+  isFaded?: boolean;
 }
 
 /** Fills its parent with a landscape that fades out, so that text over the faded end is legible. */
-export function BannerArt({ id, fadeColor, fadeAngle = 180 }: BannerArtProps): ReactElement {
+export function BannerArt({
+  id,
+  fadeColor,
+  fadeAngle = 180,
+  isFaded = true,
+}: BannerArtProps): ReactElement {
   const { Artwork } = selectByHash(id, ARTWORKS);
   const color = colors[fadeColor];
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
       <Artwork width="100%" height="100%" />
-      <Gradient
-        colors={[`${color}00`, `${color}D1`, color]}
-        locations={[0.15, 0.66, 1]}
-        angle={fadeAngle}
-      />
+      {isFaded && (
+        <Gradient
+          colors={[`${color}00`, `${color}D1`, color]}
+          locations={[0.15, 0.66, 1]}
+          angle={fadeAngle}
+        />
+      )}
     </View>
   );
 }

@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+export const channelIcons: Record<Schemas['ChannelType'], IconName> = {
+  text: 'pound',
+  voice: 'volume-high',
+  ticket: 'ticket-confirmation-outline',
+};
 
 interface ChannelRowProps {
   channel: Schemas['Channel'];
@@ -18,7 +24,7 @@ export function ChannelRow({ channel, onPress }: ChannelRowProps): ReactElement 
       onPress={onPress}
       className="mx-2 min-h-touch flex-row items-center gap-2.5 rounded-control px-2.5 active:bg-surface3"
     >
-      <Icon name={channel.type === 'voice' ? 'volume-high' : 'pound'} color="textTertiary" />
+      <Icon name={channelIcons[channel.type]} color="textTertiary" />
       <Text variant="labelLarge" color="textSecondary" numberOfLines={1} className="flex-1">
         {channel.name}
       </Text>

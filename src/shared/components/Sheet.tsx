@@ -16,10 +16,12 @@ interface SheetProps {
   onClose: () => void;
   /** `close` slides the sheet away. */
   children: (close: () => void) => ReactNode;
+  /** The content starts with a picture, so the handle lies over it. */
+  hasCover?: boolean;
 }
 
 /** A bottom sheet that opens when it is mounted and is as tall as its content. */
-export function Sheet({ onClose, children }: SheetProps): ReactElement {
+export function Sheet({ onClose, children, hasCover }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
@@ -35,6 +37,9 @@ export function Sheet({ onClose, children }: SheetProps): ReactElement {
       // As one accessibility element, the sheet would hide its controls from VoiceOver.
       accessible={false}
       topInset={insets.top + sizes.header}
+      // A sheet that opens while another closes must not restore that one later.
+      stackBehavior="push"
+      handleStyle={hasCover && { position: 'absolute', left: 0, right: 0 }}
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.surface1, borderRadius: radii.sheet }}
       handleIndicatorStyle={{ backgroundColor: colors.textTertiary, width: 40, opacity: 0.6 }}

@@ -10,10 +10,16 @@ interface SubmitButtonProps {
   form: Omit<SubmitForm<FieldValues>, 'control' | 'setValue'>;
   label: string;
   isDisabled?: boolean;
+  isDestructive?: boolean;
 }
 
 /** Submits `form`. After a transient failure it shows the reason and becomes Retry. */
-export function SubmitButton({ form, label, isDisabled }: SubmitButtonProps): ReactElement {
+export function SubmitButton({
+  form,
+  label,
+  isDisabled,
+  isDestructive,
+}: SubmitButtonProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-2.5">
@@ -21,6 +27,7 @@ export function SubmitButton({ form, label, isDisabled }: SubmitButtonProps): Re
       <Button
         label={form.canRetry ? t('common.retry') : label}
         icon={form.canRetry ? 'refresh' : undefined}
+        variant={isDestructive ? 'destructive' : 'primary'}
         isLoading={form.isSubmitting}
         isDisabled={isDisabled}
         onPress={form.submit}

@@ -80,7 +80,11 @@ export function TextField<Values extends FieldValues, Output>({
             setIsFocused(false);
             onBlur();
           }}
-          className="min-w-0 flex-1 self-stretch p-0"
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          className={clsx(
+            'min-w-0 flex-1 self-stretch p-0',
+            inputProps.multiline && 'my-3 min-h-[72px]',
+          )}
           style={inputTextStyle}
         />
         {trailing}

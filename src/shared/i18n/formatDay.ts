@@ -16,3 +16,9 @@ export function formatDay(t: TFunction, date: Date, now = new Date()): string {
   const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
   return isSameDay(date, yesterday) ? t('time.yesterday') : t('time.date', { date });
 }
+
+/** Returns, for example, "Today at 9:05 PM". */
+export function formatDayAndTime(t: TFunction, timestamp: string): string {
+  const date = new Date(timestamp);
+  return t('time.dayAndTime', { dayLabel: formatDay(t, date), date });
+}

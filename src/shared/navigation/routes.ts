@@ -1,5 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Schemas } from '@shared/api/types';
+
+type MemberParams = { serverId: string; user: Schemas['User'] };
 
 export type TabRoutes = {
   Home: undefined;
@@ -17,6 +20,32 @@ export type StackRoutes = {
   InvitePeople: { serverId: string };
   ServerSettings: { serverId: string };
   AuditLog: { serverId: string };
+  EditServer: { serverId: string };
+  Invites: { serverId: string };
+  TransferServer: { serverId: string };
+  Channels: { serverId: string };
+  CreateChannel: { serverId: string };
+  EditChannel: { serverId: string; channelId: string };
+  /** Without `categoryId` it creates a category. */
+  EditCategory: { serverId: string; categoryId?: string };
+  OverrideChannels: { serverId: string };
+  Overrides: { serverId: string; channelId: string };
+  Roles: { serverId: string };
+  /** Without `roleId` it creates a role. */
+  EditRole: { serverId: string; roleId?: string };
+  Members: { serverId: string; isSelecting?: boolean };
+  MemberRoles: MemberParams;
+  Nickname: MemberParams & { nickname?: string };
+  Moderation: { serverId: string };
+  WarnMember: MemberParams;
+  Warnings: MemberParams;
+  MuteMember: MemberParams;
+  KickMember: MemberParams;
+  BanMembers: { serverId: string; users: Schemas['User'][]; isFromSelection?: boolean };
+  Bans: { serverId: string };
+  TicketSettings: { serverId: string };
+  ImportServer: undefined;
+  ImportPreview: { link: string; summary: Schemas['ImportSummary'] };
   Channel: { serverId: string; channelId: string };
   VoicePanel: undefined;
   ScreenShare: { participantId: string };

@@ -12,6 +12,7 @@ import { Composer } from './Composer';
 import { MessageActionsSheet } from './MessageActionsSheet';
 import { MessageEditor } from './MessageEditor';
 import { MessageList } from './MessageList';
+import { SlowModeLabel } from './SlowMode';
 import { TypingIndicator } from './TypingIndicator';
 
 interface EditedMessage {
@@ -19,8 +20,13 @@ interface EditedMessage {
   content: string;
 }
 
+interface ConversationProps {
+  channel: Schemas['Channel'];
+  mutedUntil?: string;
+}
+
 /** The messages of a channel with their composer and actions. */
-export function Conversation({ channel }: { channel: Schemas['Channel'] }): ReactElement {
+export function Conversation({ channel, mutedUntil }: ConversationProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { outbox } = useMessaging();
@@ -56,7 +62,7 @@ export function Conversation({ channel }: { channel: Schemas['Channel'] }): Reac
     >
       <MessageList ref={listRef} channel={channel} onSelectRow={setSelectedRow} />
       <View className="px-3" style={{ paddingBottom: bottom + 10 }}>
-        <TypingIndicator channelId={channel.id} />
+        <TypingIndicator channelId={channel.id} trailing={<SlowModeLabel channel={channel} />} />
         {editedMessage ? (
           <MessageEditor
             key={editedMessage.messageId}
@@ -65,7 +71,7 @@ export function Conversation({ channel }: { channel: Schemas['Channel'] }): Reac
             onCancel={() => setEditedMessage(null)}
           />
         ) : (
-          <Composer channel={channel} onSend={sendMessage} />
+          <Composer channel={channel} mutedUntil={mutedUntil} onSend={sendMessage} />
         )}
       </View>
       {selectedRow && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useOpenMemberSheet } from '@features/member';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import type { IconName } from '@shared/components/Icon';
@@ -36,6 +37,7 @@ export function MessageActionsSheet({
   const { t } = useTranslation();
   const { outbox } = useMessaging();
   const copyText = useCopyText();
+  const openMemberSheet = useOpenMemberSheet();
   const isOwn = row.author.id === useCurrentUser().id;
   const { message, entry } = row;
 
@@ -61,6 +63,13 @@ export function MessageActionsSheet({
     label: t('message.copy'),
     run: () => copyText(row.content),
   });
+  if (openMemberSheet && !isOwn) {
+    actions.push({
+      icon: 'account-outline',
+      label: t('member.viewMember'),
+      run: () => openMemberSheet(row.author),
+    });
+  }
   if (message && (isOwn || permissions.includes('manageMessages'))) {
     destructiveActions.push({
       icon: 'trash-can-outline',

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MemberLink } from '@features/member';
 import { Avatar } from '@shared/components/Avatar';
 import { Text } from '@shared/components/Text';
-import { getIdentityColor } from '@shared/theme/identity';
-import { identityColors } from '@shared/theme/tokens';
+import { getNameColor } from '@shared/theme/nameColor';
 import type { MessageRowModel } from '../messageRows';
 
 const AVATAR_SIZE = 40;
@@ -20,22 +20,29 @@ interface MessageBodyProps {
 export function MessageBody({ row, numberOfLines, children }: MessageBodyProps): ReactElement {
   const { t } = useTranslation();
   const { author, isGroupStart } = row;
+  const authorName = row.message?.authorNickname ?? author.username;
   return (
     <View className="flex-row gap-3">
       <View className={isGroupStart ? 'pt-0.5' : undefined} style={{ width: AVATAR_SIZE }}>
-        {isGroupStart && <Avatar id={author.id} name={author.username} size={AVATAR_SIZE} />}
+        {isGroupStart && (
+          <MemberLink user={author}>
+            <Avatar id={author.id} name={authorName} size={AVATAR_SIZE} />
+          </MemberLink>
+        )}
       </View>
       <View className="flex-1">
         {isGroupStart && (
           <View className="flex-row items-baseline gap-1.5">
-            <Text
-              variant="titleSmall"
-              numberOfLines={1}
-              className="shrink"
-              style={{ color: identityColors[getIdentityColor(author.id)].name }}
-            >
-              {author.username}
-            </Text>
+            <MemberLink user={author}>
+              <Text
+                variant="titleSmall"
+                numberOfLines={1}
+                className="shrink"
+                style={{ color: getNameColor(author.id, row.message?.authorColor) }}
+              >
+                {authorName}
+              </Text>
+            </MemberLink>
             <Text variant="caption" color="textTertiary">
               {t('time.time', { date: new Date(row.createdAt) })}
             </Text>

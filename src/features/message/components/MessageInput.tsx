@@ -23,6 +23,8 @@ interface MessageInputProps {
   /** Receives normalized content of a valid length. */
   onSubmit: (content: string) => void;
   autoFocus?: boolean;
+  /** Shown instead of the submit button while submitting is blocked. */
+  submitReplacement?: ReactElement;
 }
 
 export function MessageInput({
@@ -33,6 +35,7 @@ export function MessageInput({
   submitLabel,
   onSubmit,
   autoFocus,
+  submitReplacement,
 }: MessageInputProps): ReactElement {
   const { t } = useTranslation();
   const content = normalizeContent(value);
@@ -63,15 +66,17 @@ export function MessageInput({
           className="max-h-36 min-h-composer min-w-0 flex-1 rounded-cardLarge bg-surface2 px-4 py-3.5"
           style={inputTextStyle}
         />
-        <Touchable
-          aria-label={submitLabel}
-          disabled={!canSubmit}
-          onPress={() => onSubmit(content)}
-          className="h-composer w-composer items-center justify-center rounded-pill bg-surface2"
-        >
-          {canSubmit && <Gradient colors={gradients.primary} angle={120} radius={radii.pill} />}
-          <Icon name={submitIcon} color={canSubmit ? 'onPrimary' : 'textTertiary'} />
-        </Touchable>
+        {submitReplacement ?? (
+          <Touchable
+            aria-label={submitLabel}
+            disabled={!canSubmit}
+            onPress={() => onSubmit(content)}
+            className="h-composer w-composer items-center justify-center rounded-pill bg-surface2"
+          >
+            {canSubmit && <Gradient colors={gradients.primary} angle={120} radius={radii.pill} />}
+            <Icon name={submitIcon} color={canSubmit ? 'onPrimary' : 'textTertiary'} />
+          </Touchable>
+        )}
       </View>
     </View>
   );

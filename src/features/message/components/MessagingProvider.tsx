@@ -4,6 +4,7 @@ import { useAccountScope, useCurrentUser } from '@shared/account/AccountContext'
 import { useDevice } from '@shared/device/DeviceContext';
 import { useRealtimeEvent } from '@shared/realtime/useRealtimeEvent';
 import { type Messaging, MessagingContext } from '../hooks/useMessaging';
+import { useModerationEvents } from '../hooks/useModerationEvents';
 import { createOutbox } from '../services/createOutbox';
 import { HistoryCache } from '../services/HistoryCache';
 import { TypingTracker } from '../services/TypingTracker';
@@ -24,6 +25,7 @@ export function MessagingProvider({ children }: { children: ReactNode }): ReactE
   useEffect(() => scope.realtime.onConnect(() => outbox.drain()), [scope, outbox]);
   useEffect(() => () => typingTracker.clear(), [typingTracker]);
 
+  useModerationEvents(historyCache);
   useRealtimeEvent('message:new', message => {
     historyCache.addMessage(message);
     typingTracker.remove({ channelId: message.channelId, user: message.author });

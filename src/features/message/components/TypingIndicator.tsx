@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@shared/components/Icon';
@@ -6,7 +6,13 @@ import { Text } from '@shared/components/Text';
 import { useTypingUsernames } from '../hooks/useTyping';
 
 /** Keeps its height while empty, so that the list does not move when someone starts typing. */
-export function TypingIndicator({ channelId }: { channelId: string }): ReactElement {
+export function TypingIndicator({
+  channelId,
+  trailing,
+}: {
+  channelId: string;
+  trailing?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const [first, second, third] = useTypingUsernames(channelId);
 
@@ -27,6 +33,7 @@ export function TypingIndicator({ channelId }: { channelId: string }): ReactElem
           </Text>
         </>
       )}
+      {trailing}
     </View>
   );
 }

@@ -180,3 +180,25 @@ test('delivers or fails every entry, in order, under any sequence of errors', as
     }),
   );
 });
+
+test('waits out a short slow mode delay', async () => {
+  const { send, deliver, listAttempts } = createTestOutbox();
+  deliver.mockRejectedValueOnce(buildError('slow_mode', { retryAfterMs: 4000 }));
+
+  send('gg');
+  await waitUntilIdle();
+
+  expect(listAttempts()).toEqual(['gg', 'gg']);
+});
+
+test('keeps a message as failed after a long slow mode delay', async () => {
+  const { outbox, send, deliver } = createTestOutbox();
+  deliver.mockRejectedValueOnce(buildError('slow_mode', { retryAfterMs: 3_600_000 }));
+
+  send('gg');
+  await waitUntilIdle();
+
+  expect(outbox.store.getState()).toMatchObject([
+    { operation: { content: 'gg' }, failure: { code: 'slow_mode' } },
+  ]);
+});

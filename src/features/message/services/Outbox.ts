@@ -3,6 +3,8 @@ import { type Failure, getFailure, isTransientFailure } from '@shared/api/Reques
 
 const MAX_ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 1000;
+/** A longer slow mode delay fails the entry, so that it does not hold up edits and deletions. */
+const MAX_SLOW_MODE_WAIT_MS = 30_000;
 
 export type Operation =
   | { type: 'send'; content: string }
@@ -105,7 +107,9 @@ export class Outbox {
     } catch (error) {
       const failure = getFailure(error);
       const attemptCount = entry.attemptCount + 1;
-      if (failure.code === 'rate_limited') {
+      const isShortSlowMode =
+        failure.code === 'slow_mode' && (failure.retryAfterMs ?? 0) <= MAX_SLOW_MODE_WAIT_MS;
+      if (failure.code === 'rate_limited' || isShortSlowMode) {
         await this.dependencies.sleep(failure.retryAfterMs ?? RETRY_DELAY_MS);
       } else if (isTransientFailure(failure) && attemptCount < MAX_ATTEMPT_COUNT) {
         this.updateEntry(entry.id, { attemptCount });

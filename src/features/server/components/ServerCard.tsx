@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
@@ -6,15 +6,20 @@ import { Avatar } from '@shared/components/Avatar';
 import { BannerArt } from '@shared/components/BannerArt';
 import { Text } from '@shared/components/Text';
 
-export function ServerCard({ server }: { server: Schemas['Server'] }): ReactElement {
+interface ServerCardProps {
+  server: Schemas['Server'];
+  action?: ReactNode;
+}
+
+export function ServerCard({ server, action }: ServerCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-3.5 overflow-hidden rounded-cardLarge bg-surface2 p-4">
       <View className="absolute inset-y-0 left-[45%] right-0">
         <BannerArt id={server.id} fadeColor="surface2" fadeAngle={270} />
       </View>
-      <Avatar id={server.id} name={server.name} size={60} />
-      <View className="mr-12 flex-1">
+      <Avatar id={server.id} name={server.name} imageUrl={server.iconUrl} size={60} />
+      <View className="flex-1">
         <Text variant="titleLarge" numberOfLines={2}>
           {server.name}
         </Text>
@@ -22,6 +27,7 @@ export function ServerCard({ server }: { server: Schemas['Server'] }): ReactElem
           {t('server.memberCount', { count: server.memberCount })}
         </Text>
       </View>
+      <View className="w-touch">{action}</View>
     </View>
   );
 }

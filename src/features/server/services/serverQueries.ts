@@ -17,23 +17,50 @@ export const persistedServerQueries: PersistedQuery[] = [
 
 export function addServerToList(
   queryClient: QueryClient,
-  { id, name }: Schemas['ServerSummary'],
+  { id, name, iconUrl }: Schemas['ServerSummary'],
 ): void {
   updateCachedQuery<Schemas['ServerList']>(queryClient, serverQueryKeys.list, list =>
-    list.items.some(server => server.id === id) ? list : { items: [...list.items, { id, name }] },
+    list.items.some(server => server.id === id)
+      ? list
+      : { items: [...list.items, { id, name, iconUrl }] },
   );
 }
 
-export function updateMemberCount(
+export function removeServerFromList(queryClient: QueryClient, serverId: string): void {
+  updateCachedQuery<Schemas['ServerList']>(queryClient, serverQueryKeys.list, list => ({
+    items: list.items.filter(({ id }) => id !== serverId),
+  }));
+}
+
+export function listCachedServers(queryClient: QueryClient): Schemas['Server'][] {
+  return queryClient
+    .getQueriesData<Schemas['Server']>({ queryKey: serverQueryKeys.details })
+    .flatMap(([, server]) => server ?? []);
+}
+
+export function updateServer(
   queryClient: QueryClient,
-  { serverId, memberCount }: Schemas['MemberJoin'],
+  serverId: string,
+  getChange: (server: Schemas['Server']) => Partial<Schemas['Server']>,
 ): void {
   updateCachedQuery<Schemas['Server']>(
     queryClient,
     serverQueryKeys.getDetail(serverId),
     server => ({
       ...server,
-      memberCount,
+      ...getChange(server),
     }),
   );
+}
+
+export function updateMemberCount(
+  queryClient: QueryClient,
+  { serverId, memberCount }: Pick<Schemas['MemberJoin'], 'serverId' | 'memberCount'>,
+): void {
+  updateServer(queryClient, serverId, () => ({ memberCount }));
+}
+
+/** Refetches the server if it is in use, and marks it stale otherwise. */
+export function refreshServer(queryClient: QueryClient, serverId: string): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: serverQueryKeys.getDetail(serverId) });
 }

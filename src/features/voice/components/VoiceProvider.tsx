@@ -30,7 +30,10 @@ export function VoiceProvider({ children }: { children: ReactNode }): ReactEleme
   );
   const hasTarget = useStore(session.store, state => state.target !== null);
   // Call mode and the service depend on the permissions, so they wait for the prompt.
-  const isActive = useStore(session.store, state => isInRoom(state) && state.microphone !== 'pending');
+  const isActive = useStore(
+    session.store,
+    state => isInRoom(state) && state.microphone !== 'pending',
+  );
 
   useVoiceRoomEvents();
   useEffect(() => () => session.leave(), [session]);

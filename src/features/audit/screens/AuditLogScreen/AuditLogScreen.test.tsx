@@ -40,7 +40,7 @@ test('shows the date and time of an entry', async () => {
 
 test('is not offered without the permission', async () => {
   await openSettings([]);
-  await screen.findByText('@everyone');
+  await screen.findByText('Leave server');
 
   expect(screen.queryByRole('button', { name: /Audit log/ })).toBeNull();
 });

@@ -1,49 +1,54 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fetchNextPage } from '@shared/api/fetchNextPage';
-import { OfflineBanner } from '@shared/components/OfflineBanner';
-import { PageStatus } from '@shared/components/PageStatus';
-import { QueryView } from '@shared/components/QueryView';
-import { Screen } from '@shared/components/Screen';
-import { ScreenHeader } from '@shared/components/ScreenHeader';
-import { StateView } from '@shared/components/StateView';
-import { IconTile } from '@shared/components/Tile';
+import { ServerScreen } from '@features/server';
+import { Button } from '@shared/components/Button';
+import { EmptyState } from '@shared/components/EmptyState';
+import { PagedList } from '@shared/components/PagedList';
 import type { ScreenProps } from '@shared/navigation/routes';
-import { useAuditEntries } from '../../hooks/useAuditEntries';
+import { type AuditFilter, useAuditEntries } from '../../hooks/useAuditEntries';
 import { AuditEntryRow } from './partials/AuditEntryRow';
+import { AuditFilters } from './partials/AuditFilters';
 
 export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>): ReactElement {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
-  const query = useAuditEntries(route.params.serverId);
+  const { serverId } = route.params;
+  const [filter, setFilter] = useState<AuditFilter>({});
+  const query = useAuditEntries(serverId, filter);
+  const isFiltered = (filter.actorId ?? filter.action) !== undefined;
 
   return (
-    <Screen>
-      <ScreenHeader title={t('auditLog.title')} subtitle={t('auditLog.retention')} />
-      <OfflineBanner />
-      <QueryView query={query}>
-        {entries => (
-          <FlashList
-            data={entries}
-            keyExtractor={entry => entry.id}
-            renderItem={({ item }) => <AuditEntryRow entry={item} />}
-            onEndReached={() => fetchNextPage(query)}
-            onRefresh={() => void query.refetch()}
-            refreshing={query.isRefetching}
-            contentContainerStyle={{ paddingBottom: bottom }}
-            ListFooterComponent={<PageStatus query={query} />}
-            ListEmptyComponent={
-              <StateView
-                illustration={<IconTile icon="clipboard-text-clock" color="amber" size={56} />}
+    <ServerScreen
+      serverId={serverId}
+      title={t('auditLog.title')}
+      subtitle={t('auditLog.retention')}
+    >
+      {() => (
+        <>
+          <AuditFilters serverId={serverId} filter={filter} onChange={setFilter} />
+          <PagedList
+            query={query}
+            getKey={entry => entry.id}
+            renderRow={entry => <AuditEntryRow entry={entry} />}
+            emptyState={
+              <EmptyState
+                icon="clipboard-text-clock"
                 title={t('auditLog.emptyTitle')}
-                description={t('auditLog.emptyDescription')}
+                description={t(isFiltered ? 'auditLog.noMatches' : 'auditLog.emptyDescription')}
+                action={
+                  isFiltered && (
+                    <Button
+                      isCompact
+                      variant="secondary"
+                      label={t('auditLog.clearFilters')}
+                      onPress={() => setFilter({})}
+                    />
+                  )
+                }
               />
             }
           />
-        )}
-      </QueryView>
-    </Screen>
+        </>
+      )}
+    </ServerScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MemberSheetProvider } from '@features/member';
 import { useServer } from '@features/server';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
@@ -8,6 +9,8 @@ import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { DangerTile, StateView } from '@shared/components/StateView';
 import type { ScreenProps } from '@shared/navigation/routes';
+import { ChannelHeaderActions } from '../../components/ChannelHeaderActions';
+import { ChannelIntro } from '../../components/ChannelIntro';
 import { Conversation } from '../../components/Conversation';
 
 export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
@@ -18,13 +21,25 @@ export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
 
   return (
     <Screen surface="surface1">
-      <ScreenHeader title={channel?.name} titleIcon="pound" subtitle={server.data?.name} />
+      <ScreenHeader
+        title={channel?.name}
+        titleIcon="pound"
+        subtitle={server.data?.name}
+        actions={channel && <ChannelHeaderActions serverId={serverId} channel={channel} />}
+      />
       <OfflineBanner description={t('offline.savedMessages')} />
       <View className="flex-1 bg-background">
         <QueryView query={server}>
-          {() =>
+          {loadedServer =>
             channel ? (
-              <Conversation key={channel.id} channel={channel} />
+              <MemberSheetProvider serverId={serverId}>
+                <ChannelIntro server={loadedServer} channel={channel} />
+                <Conversation
+                  key={channel.id}
+                  channel={channel}
+                  mutedUntil={loadedServer.mutedUntil}
+                />
+              </MemberSheetProvider>
             ) : (
               <StateView
                 illustration={<DangerTile icon="lock" />}

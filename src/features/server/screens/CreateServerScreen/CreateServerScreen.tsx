@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
 import { Avatar } from '@shared/components/Avatar';
+import { FormDiscardGuard } from '@shared/components/DiscardGuard';
 import { Introduction } from '@shared/components/Introduction';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { Screen } from '@shared/components/Screen';
@@ -10,18 +12,24 @@ import { ScrollContent } from '@shared/components/ScrollContent';
 import { SubmitButton } from '@shared/components/SubmitButton';
 import { TextField } from '@shared/components/TextField';
 import { IconTile } from '@shared/components/Tile';
+import type { PickedImage } from '@shared/device/Pickers';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { avatarRadiusRatio } from '@shared/theme/tokens';
+import { ServerIconPicker } from '../../components/ServerIconPicker';
 import { useCreateServer } from '../../hooks/useCreateServer';
 import { createServerSchema } from '../../input';
+
+const ICON_SIZE = 72;
 
 export function CreateServerScreen(): ReactElement {
   const { t } = useTranslation();
   const createServer = useCreateServer();
+  const [icon, setIcon] = useState<PickedImage>();
   const form = useSubmitForm({
     schema: createServerSchema(t),
     defaultValues: { name: '' },
     errorFields: { invalid_server_name: 'name', invalid_text: 'name' },
-    onSubmit: ({ name }) => createServer(name),
+    onSubmit: ({ name }) => createServer(name, icon),
   });
   const name = useWatch({ control: form.control, name: 'name' }).trim();
 
@@ -32,11 +40,19 @@ export function CreateServerScreen(): ReactElement {
       <ScrollContent>
         <Introduction
           illustration={
-            name === '' ? (
-              <IconTile icon="account-group" color="blue" size={60} />
-            ) : (
-              <Avatar id={name} name={name} color="blue" size={60} />
-            )
+            <ServerIconPicker onPick={setIcon}>
+              {name === '' ? (
+                <IconTile icon="account-group" color="blue" size={ICON_SIZE} />
+              ) : (
+                <Avatar id={name} name={name} color="blue" size={ICON_SIZE} />
+              )}
+              {icon && (
+                <Image
+                  source={{ uri: icon.uri }}
+                  style={[StyleSheet.absoluteFill, { borderRadius: ICON_SIZE * avatarRadiusRatio }]}
+                />
+              )}
+            </ServerIconPicker>
           }
           title={t('createServer.heading')}
         >
@@ -54,6 +70,7 @@ export function CreateServerScreen(): ReactElement {
         />
         <SubmitButton form={form} label={t('createServer.submit')} />
       </ScrollContent>
+      <FormDiscardGuard control={form.control} />
     </Screen>
   );
 }

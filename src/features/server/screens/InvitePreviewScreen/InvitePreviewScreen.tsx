@@ -22,7 +22,7 @@ export function InvitePreviewScreen({
   const preview = useInvitePreview(route.params.code);
   const redemption = useRedeemInvite(route.params.code);
   const inviteError = [redemption.error, preview.error].find(error =>
-    hasFailureCode(error, 'invite_expired', 'invite_not_found'),
+    hasFailureCode(error, 'invite_expired', 'invite_not_found', 'invites_paused', 'banned'),
   );
 
   return (
@@ -34,7 +34,11 @@ export function InvitePreviewScreen({
           <StateView
             illustration={<DangerTile icon="link-variant-off" />}
             title={describeError(t, inviteError)}
-            description={t('invitePreview.askAgain')}
+            description={t(
+              hasFailureCode(inviteError, 'invites_paused', 'banned')
+                ? 'invitePreview.askModerator'
+                : 'invitePreview.askAgain',
+            )}
             action={
               <Button
                 isCompact

@@ -1,48 +1,50 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { describeSlowMode } from '@features/server';
 import type { Schemas } from '@shared/api/types';
-import { Avatar } from '@shared/components/Avatar';
-import { Icon, type IconName } from '@shared/components/Icon';
-import { Text } from '@shared/components/Text';
+import { Icon } from '@shared/components/Icon';
+import { UserCard } from '@shared/components/UserCard';
 import { describeInviteLimits } from '@shared/i18n/describeInviteLimits';
-import { formatDay } from '@shared/i18n/formatDay';
-
-const actionIcons: Record<Schemas['AuditAction'], IconName> = {
-  server_create: 'flag-variant-outline',
-  invite_create: 'link-variant',
-  message_delete: 'trash-can-outline',
-};
+import { formatDayAndTime } from '@shared/i18n/formatDay';
+import { actionIcons } from '../../../actionIcons';
 
 export function AuditEntryRow({ entry }: { entry: Schemas['AuditEntry'] }): ReactElement {
   const { t } = useTranslation();
   const { action, actor, targetUser, detail } = entry;
-  const date = new Date(entry.createdAt);
-
   return (
-    <View
-      accessible
-      className="mx-4 mb-2 flex-row items-center gap-3 rounded-card bg-surface1 p-3.5"
-    >
-      <Avatar id={actor.id} name={actor.username} size={40} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="label">
-          {t(`auditLog.actions.${action}`, {
-            ...detail,
-            actor: actor.username,
-            target: targetUser?.username,
-          })}
-        </Text>
-        {action === 'invite_create' && (
-          <Text variant="bodySmall" color="textSecondary">
-            {describeInviteLimits(t, detail)}
-          </Text>
-        )}
-        <Text variant="caption" color="textTertiary">
-          {t('time.dayAndTime', { dayLabel: formatDay(t, date), date })}
-        </Text>
-      </View>
-      <Icon name={actionIcons[action]} size={20} color="textTertiary" />
-    </View>
+    <UserCard
+      user={actor}
+      title={t(`auditLog.actions.${action}`, {
+        ...detail,
+        actor: actor.username,
+        target: targetUser?.username ?? detail.roleName,
+      })}
+      description={describeDetail(t, entry)}
+      caption={formatDayAndTime(t, entry.createdAt)}
+      trailing={<Icon name={actionIcons[action]} size={20} color="textTertiary" />}
+    />
   );
+}
+
+function describeDetail(
+  t: TFunction,
+  { action, detail }: Schemas['AuditEntry'],
+): string | undefined {
+  const { reason, expiresAt, previousName, allowed = [], denied = [] } = detail;
+  const isRoleUpdate = action === 'role_update';
+  const joinNames = (permissions: Schemas['Permission'][]): string =>
+    permissions.map(permission => t(`permissions.${permission}`)).join(', ');
+  const lines = [
+    action === 'invite_create' && describeInviteLimits(t, detail),
+    action === 'slow_mode_update' && describeSlowMode(t, detail.slowModeSec ?? 0),
+    action === 'member_mute' && expiresAt && t('mute.mutedUntil', { date: new Date(expiresAt) }),
+    isRoleUpdate && previousName && t('auditLog.previousName', { name: previousName }),
+    allowed.length > 0 &&
+      t(isRoleUpdate ? 'auditLog.added' : 'auditLog.allowed', { names: joinNames(allowed) }),
+    denied.length > 0 &&
+      t(isRoleUpdate ? 'auditLog.removed' : 'auditLog.denied', { names: joinNames(denied) }),
+    reason && t('auditLog.reason', { reason }),
+  ].filter(Boolean);
+  return lines.length > 0 ? lines.join('\n') : undefined;
 }

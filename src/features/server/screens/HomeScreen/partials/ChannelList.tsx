@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
@@ -8,9 +7,11 @@ import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
 import { Touchable } from '@shared/components/Touchable';
 import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
+import { ReorderableList } from '@shared/reorder/ReorderableList';
 import type { StoredFormat } from '@shared/storage/StoredFormat';
 import { useStoredValue } from '@shared/storage/useStoredValue';
 import { buildChannelListItems } from '../../../channelListItems';
+import { useMoveChannel } from '../../../hooks/useMoveChannel';
 import { ChannelListRow } from './ChannelListRow';
 import { InviteCard } from './InviteCard';
 
@@ -23,6 +24,8 @@ export function ChannelList({ server }: { server: Schemas['Server'] }): ReactEle
   const { t } = useTranslation();
   const paddingBottom = useFloatingBarInset();
   const [collapsedIds = [], setCollapsedIds] = useStoredValue(collapsedCategoriesFormat, server.id);
+  const items = buildChannelListItems(server, collapsedIds);
+  const moveChannel = useMoveChannel(server, items);
 
   function toggleCategory(categoryId: string): void {
     setCollapsedIds(
@@ -33,12 +36,14 @@ export function ChannelList({ server }: { server: Schemas['Server'] }): ReactEle
   }
 
   return (
-    <FlashList
-      data={buildChannelListItems(server, collapsedIds)}
-      keyExtractor={item => item.id}
+    <ReorderableList
+      items={items}
+      isEnabled={server.permissions.includes('manageChannels')}
+      canDrag={item => item.type === 'category' || item.channel.type !== 'ticket'}
+      onDrop={moveChannel}
       getItemType={item => item.type}
-      contentContainerStyle={{ paddingBottom }}
-      renderItem={({ item }) =>
+      bottomInset={paddingBottom}
+      renderRow={item =>
         item.type === 'channel' ? (
           <ChannelListRow server={server} channel={item.channel} />
         ) : (

@@ -42,6 +42,13 @@ export function EmptyHome(): ReactElement {
             description={t('home.joinDescription')}
             onPress={() => navigation.navigate('JoinServer')}
           />
+          <ActionCard
+            icon="tray-arrow-down"
+            tileColor="amber"
+            title={t('home.import')}
+            description={t('home.importDescription')}
+            onPress={() => navigation.navigate('ImportServer')}
+          />
         </View>
       </View>
     </ScrollView>

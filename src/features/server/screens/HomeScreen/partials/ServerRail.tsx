@@ -40,7 +40,7 @@ export function ServerRail({ servers, selectedId, onSelect }: ServerRailProps): 
             {server.id === selectedId && (
               <View className="absolute left-0 h-9 w-1 rounded-r-tag bg-text" />
             )}
-            <Avatar id={server.id} name={server.name} size={48} />
+            <Avatar id={server.id} name={server.name} imageUrl={server.iconUrl} size={48} />
             <ServerVoiceBadge serverId={server.id} />
           </Touchable>
         )}
@@ -55,6 +55,11 @@ export function ServerRail({ servers, selectedId, onSelect }: ServerRailProps): 
               icon="link-variant"
               label={t('joinServer.title')}
               onPress={() => navigation.navigate('JoinServer')}
+            />
+            <RailAction
+              icon="tray-arrow-down"
+              label={t('serverImport.title')}
+              onPress={() => navigation.navigate('ImportServer')}
             />
           </>
         }

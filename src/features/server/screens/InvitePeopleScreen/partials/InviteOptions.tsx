@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { ChipGroup } from '@shared/components/ChipGroup';
+import { DAY_SECONDS, HOUR_SECONDS } from '@shared/i18n/formatDuration';
 
-const HOUR_SECONDS = 3600;
-const DAY_SECONDS = 24 * HOUR_SECONDS;
 const MAX_USES_OPTIONS = [1, 5, 25, 100];
 
 export const DEFAULT_INVITE_OPTIONS: Schemas['InviteCreation'] = {

@@ -23,7 +23,7 @@ export function InvitationCard({
       <View className="absolute inset-x-0 top-0 h-52">
         <BannerArt id={server.id} fadeColor="surface1" />
       </View>
-      <Avatar id={server.id} name={server.name} size={88} />
+      <Avatar id={server.id} name={server.name} imageUrl={server.iconUrl} size={88} />
       <View className="items-center gap-1">
         <Text color="textSecondary" className="text-center">
           {isMember

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '@shared/api/types';
+import { Button } from '@shared/components/Button';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+
+interface MemberEditButtonsProps {
+  serverId: string;
+  member: Schemas['Member'];
+  /** Called before another screen opens. */
+  onLeave: () => void;
+}
+
+export function MemberEditButtons({
+  serverId,
+  member: { user, nickname, actions },
+  onLeave,
+}: MemberEditButtonsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const canManageRoles = actions.includes('manageRoles');
+  const canSetNickname = actions.includes('setNickname');
+  if (!canManageRoles && !canSetNickname) {
+    return null;
+  }
+  return (
+    <View className="flex-row gap-2">
+      {canManageRoles && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="tag-multiple-outline"
+          label={t('member.editRoles')}
+          onPress={() => {
+            onLeave();
+            navigation.navigate('MemberRoles', { serverId, user });
+          }}
+          className="flex-1"
+        />
+      )}
+      {canSetNickname && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="pencil-outline"
+          label={t('member.nickname')}
+          onPress={() => {
+            onLeave();
+            navigation.navigate('Nickname', { serverId, user, nickname });
+          }}
+          className="flex-1"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RoleDot } from '@features/server';
+import type { Schemas } from '@shared/api/types';
+import { Avatar } from '@shared/components/Avatar';
+import { Icon } from '@shared/components/Icon';
+import { Text } from '@shared/components/Text';
+import { Touchable } from '@shared/components/Touchable';
+import { formatDayAndTime } from '@shared/i18n/formatDay';
+
+interface MemberRowProps {
+  server: Schemas['Server'];
+  member: Schemas['Member'];
+  isDisabled: boolean;
+  /** Without it the row is a button instead of a checkbox. */
+  isChecked?: boolean;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+export function MemberRow({
+  server,
+  member,
+  isDisabled,
+  isChecked,
+  onPress,
+  onLongPress,
+}: MemberRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { user, nickname, roleIds } = member;
+  const topRole = server.roles.find(({ id }) => id === roleIds[0]);
+  const isOwner = user.id === server.ownerId;
+  const isMuted = member.mutedUntil !== undefined;
+  const joinTime = formatDayAndTime(t, member.joinedAt);
+  const labelParts = [
+    nickname,
+    user.username,
+    isOwner && t('members.owner'),
+    isMuted && t('members.muted'),
+    topRole?.name,
+    t('members.joined', { time: joinTime }),
+  ];
+
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      className={clsx(
+        'mx-2 my-px min-h-[60px] flex-row items-center gap-3 rounded-input px-2.5 py-1.5',
+        isChecked && 'bg-primaryContainer',
+        isDisabled && 'opacity-50',
+      )}
+    >
+      <Avatar id={user.id} name={nickname ?? user.username} size={40} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="titleSmall" numberOfLines={1} className="shrink">
+            {nickname ?? user.username}
+          </Text>
+          {isOwner && <Icon name="crown" size={16} color="currency" />}
+          {isMuted && <Icon name="microphone-off" size={16} color="warning" />}
+        </View>
+        <Text
+          variant="bodySmall"
+          color={isChecked ? 'textSecondary' : 'textTertiary'}
+          numberOfLines={1}
+        >
+          {nickname === undefined ? joinTime : `${user.username} · ${joinTime}`}
+        </Text>
+      </View>
+      {topRole && (
+        <View className="max-w-[34%] flex-row items-center gap-1.5 rounded-tag bg-surface2 px-2 py-1">
+          <RoleDot color={topRole.color} />
+          <Text variant="caption" color="textSecondary" numberOfLines={1} className="shrink">
+            {roleIds.length > 1 ? `${topRole.name} +${roleIds.length - 1}` : topRole.name}
+          </Text>
+        </View>
+      )}
+      {isChecked !== undefined && !isDisabled && (
+        <Icon
+          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={24}
+          color={isChecked ? 'primary' : 'textTertiary'}
+        />
+      )}
+    </Touchable>
+  );
+}

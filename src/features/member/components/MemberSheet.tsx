@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RoleTags, useServer } from '@features/server';
+import { hasFailureCode } from '@shared/api/RequestError';
+import type { Schemas } from '@shared/api/types';
+import { Avatar } from '@shared/components/Avatar';
+import { BannerArt } from '@shared/components/BannerArt';
+import { Hint } from '@shared/components/Hint';
+import { QueryView } from '@shared/components/QueryView';
+import { Sheet } from '@shared/components/Sheet';
+import { Skeleton, SkeletonLine } from '@shared/components/Skeleton';
+import { Text } from '@shared/components/Text';
+import { useMember } from '../hooks/useMembers';
+import { MemberEditButtons } from './MemberEditButtons';
+import { ModerationActions } from './ModerationActions';
+
+interface MemberSheetProps {
+  serverId: string;
+  user: Schemas['User'];
+  onClose: () => void;
+}
+
+export function MemberSheet({ serverId, user, onClose }: MemberSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const server = useServer(serverId).data;
+  const query = useMember(serverId, user.id);
+  const hasLeft = hasFailureCode(query.error, 'member_not_found');
+  const nickname = query.data?.member.nickname;
+
+  return (
+    <Sheet hasCover onClose={onClose}>
+      {close => (
+        <>
+          <View className="-mx-4 -mt-1 h-36 overflow-hidden rounded-t-sheet">
+            <BannerArt id={user.id} fadeColor="surface1" isFaded={false} />
+          </View>
+          <View className="-mt-16 self-start rounded-[31px] bg-surface1 p-[5px]">
+            <Avatar id={user.id} name={nickname ?? user.username} size={80} />
+          </View>
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text role="heading" variant="titleLarge" className="shrink">
+              {nickname ?? user.username}
+            </Text>
+            {nickname !== undefined && <Text color="textTertiary">{user.username}</Text>}
+          </View>
+          {hasLeft ? (
+            <>
+              <Hint icon="account-off-outline">{t('errors.member_not_found')}</Hint>
+              <ModerationActions
+                serverId={serverId}
+                user={user}
+                actions={server?.permissions.includes('banMembers') ? ['ban'] : []}
+                onLeave={close}
+              />
+            </>
+          ) : (
+            <QueryView query={query} skeleton={<MemberSkeleton />}>
+              {({ member, warningCount }) => (
+                <>
+                  <Text variant="bodySmall" color="textTertiary" className="-mt-2">
+                    {t(user.id === server?.ownerId ? 'member.ownerSince' : 'member.joinedOn', {
+                      name: server?.name,
+                      date: new Date(member.joinedAt),
+                    })}
+                  </Text>
+                  {server && member.roleIds.length > 0 && (
+                    <RoleTags
+                      roles={server.roles.filter(({ id }) => member.roleIds.includes(id))}
+                    />
+                  )}
+                  {member.mutedUntil !== undefined && (
+                    <Hint icon="microphone-off">
+                      {t('mute.mutedUntil', { date: new Date(member.mutedUntil) })}
+                    </Hint>
+                  )}
+                  <MemberEditButtons serverId={serverId} member={member} onLeave={close} />
+                  <ModerationActions
+                    serverId={serverId}
+                    user={user}
+                    actions={member.actions}
+                    warningCount={warningCount}
+                    onLeave={close}
+                  />
+                </>
+              )}
+            </QueryView>
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function MemberSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <View className="gap-3 pb-6">
+        <SkeletonLine width="70%" />
+        <SkeletonLine width="45%" />
+      </View>
+    </Skeleton>
+  );
+}

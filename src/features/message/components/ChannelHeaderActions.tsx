@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@shared/api/types';
+import { IconButton } from '@shared/components/IconButton';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+
+interface ChannelHeaderActionsProps {
+  serverId: string;
+  channel: Schemas['Channel'];
+}
+
+export function ChannelHeaderActions({
+  serverId,
+  channel,
+}: ChannelHeaderActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <>
+      {channel.type === 'text' && channel.permissions.includes('manageChannels') && (
+        <IconButton
+          icon="cog-outline"
+          color="textSecondary"
+          label={t('channels.channelSettings')}
+          onPress={() => navigation.navigate('EditChannel', { serverId, channelId: channel.id })}
+        />
+      )}
+      <IconButton
+        icon="account-multiple"
+        color="textSecondary"
+        label={t('members.title')}
+        onPress={() => navigation.navigate('Members', { serverId })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+export { canOpenModeration } from './access';
+export { NoticeDialog } from './components/NoticeDialog';
+export { PauseInvitesRow } from './components/PauseInvitesRow';
+export { BanMembersScreen } from './screens/BanMembersScreen/BanMembersScreen';
+export { BansScreen } from './screens/BansScreen/BansScreen';
+export { KickMemberScreen } from './screens/KickMemberScreen/KickMemberScreen';
+export { ModerationScreen } from './screens/ModerationScreen/ModerationScreen';
+export { MuteMemberScreen } from './screens/MuteMemberScreen/MuteMemberScreen';
+export { WarningsScreen } from './screens/WarningsScreen/WarningsScreen';
+export { WarnMemberScreen } from './screens/WarnMemberScreen/WarnMemberScreen';

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChannelDirectory, ServerScreen } from '@features/server';
+import { Hint } from '@shared/components/Hint';
+import type { ScreenProps } from '@shared/navigation/routes';
+
+export function OverrideChannelsScreen({
+  navigation,
+  route,
+}: ScreenProps<'OverrideChannels'>): ReactElement {
+  const { t } = useTranslation();
+  const { serverId } = route.params;
+  return (
+    <ServerScreen serverId={serverId} title={t('overrides.title')}>
+      {({ categories, channels }) => (
+        <ChannelDirectory
+          categories={categories}
+          channels={channels.filter(
+            ({ type, permissions }) => type !== 'ticket' && permissions.includes('manageRoles'),
+          )}
+          header={<Hint>{t('overrides.chooseChannel')}</Hint>}
+          getValue={channel => (channel.isPrivate ? t('overrides.private') : undefined)}
+          onSelect={({ id }) => navigation.navigate('Overrides', { serverId, channelId: id })}
+        />
+      )}
+    </ServerScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { RoleDot } from '@features/server';
+import type { Schemas } from '@shared/api/types';
+import { Avatar } from '@shared/components/Avatar';
+import { Chip } from '@shared/components/Chip';
+import { IconButton } from '@shared/components/IconButton';
+
+interface TargetChipsProps {
+  server: Schemas['Server'];
+  overrides: readonly Schemas['Override'][];
+  selectedId: string;
+  onSelect: (targetId: string) => void;
+  onAdd: () => void;
+}
+
+export function TargetChips({
+  server,
+  overrides,
+  selectedId,
+  onSelect,
+  onAdd,
+}: TargetChipsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row gap-2 pb-3 pr-4">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ gap: 8, paddingLeft: 16 }}
+      >
+        {overrides.map(({ targetId, user }) => {
+          const role = server.roles.find(({ id }) => id === targetId);
+          return (
+            <Chip
+              key={targetId}
+              label={user?.username ?? role?.name ?? ''}
+              isSelected={targetId === selectedId}
+              leading={
+                user ? (
+                  <Avatar id={user.id} name={user.username} size={24} />
+                ) : (
+                  targetId !== server.id && <RoleDot color={role?.color} />
+                )
+              }
+              onPress={() => onSelect(targetId)}
+            />
+          );
+        })}
+      </ScrollView>
+      <IconButton
+        icon="plus"
+        color="primary"
+        label={t('overrides.add')}
+        onPress={onAdd}
+        className="bg-surface2"
+      />
+    </View>
+  );
+}

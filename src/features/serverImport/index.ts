@@ -1,0 +1,2 @@
+export { ImportPreviewScreen } from './screens/ImportPreviewScreen/ImportPreviewScreen';
+export { ImportServerScreen } from './screens/ImportServerScreen/ImportServerScreen';

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServerCache } from '@features/server';
+import { useAccountScope, useCurrentUser } from '@shared/account/AccountContext';
+import type { Schemas } from '@shared/api/types';
+import { DangerRow } from '@shared/components/DangerRow';
+import { ListGroup } from '@shared/components/ListGroup';
+import { MenuRow } from '@shared/components/MenuRow';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+
+/** Transfer and Delete for the owner; Leave for everyone else. */
+export function MembershipActions({ server }: { server: Schemas['Server'] }): ReactElement {
+  const { t } = useTranslation();
+  const { http } = useAccountScope();
+  const navigation = useStackNavigation();
+  const cache = useServerCache(server.id);
+  const path = { serverId: server.id };
+
+  if (useCurrentUser().id !== server.ownerId) {
+    return (
+      <ListGroup>
+        <DangerRow
+          icon="exit-to-app"
+          label={t('serverSettings.leave')}
+          title={t('serverSettings.leaveTitle', { name: server.name })}
+          description={t('serverSettings.leaveDescription')}
+          confirmLabel={t('serverSettings.leaveConfirm')}
+          perform={() => http('post', '/servers/{serverId}/leave', { path }).then(cache.remove)}
+        />
+      </ListGroup>
+    );
+  }
+  return (
+    <ListGroup>
+      {server.memberCount > 1 && (
+        <MenuRow
+          icon="crown"
+          tone="warning"
+          label={t('transfer.title')}
+          onPress={() => navigation.navigate('TransferServer', path)}
+        />
+      )}
+      <DangerRow
+        icon="trash-can-outline"
+        label={t('serverSettings.delete')}
+        title={t('common.deleteTitle', { name: server.name })}
+        description={t('serverSettings.deleteDescription')}
+        confirmLabel={t('common.delete')}
+        perform={() => http('delete', '/servers/{serverId}', { path }).then(cache.remove)}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { inputColorProps, inputTextStyle } from './TextField';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-composer flex-row items-center gap-2.5 rounded-input bg-surface2 pl-3.5">
+      <Icon name="magnify" color="textTertiary" />
+      <TextInput
+        {...inputColorProps}
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        className="min-w-0 flex-1 self-stretch p-0"
+        style={inputTextStyle}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close"
+          color="textTertiary"
+          label={t('common.clear')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}

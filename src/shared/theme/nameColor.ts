@@ -1,0 +1,31 @@
+import { getIdentityColor } from './identity';
+import { colors, identityColors } from './tokens';
+
+const MIN_CONTRAST = 4.5;
+const LIGHTENING_STEP = 16;
+
+function parseChannels(color: string): number[] {
+  return [1, 3, 5].map(offset => parseInt(color.slice(offset, offset + 2), 16));
+}
+
+function getLuminance(color: string): number {
+  const [red = 0, green = 0, blue = 0] = parseChannels(color)
+    .map(channel => channel / 255)
+    .map(value => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+/** Returns the WCAG contrast of `color` on the chat background. */
+export function getChatContrast(color: string): number {
+  return (getLuminance(color) + 0.05) / (getLuminance(colors.background) + 0.05);
+}
+
+/** Returns the colour of a name in chat. A dark `roleColor` is lightened until it is legible. */
+export function getNameColor(userId: string, roleColor?: string): string {
+  let color = roleColor ?? identityColors[getIdentityColor(userId)].name;
+  while (getChatContrast(color) < MIN_CONTRAST) {
+    const channels = parseChannels(color).map(channel => Math.min(255, channel + LIGHTENING_STEP));
+    color = `#${channels.map(channel => channel.toString(16).padStart(2, '0')).join('')}`;
+  }
+  return color;
+}
