@@ -40,7 +40,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 0 imports only lower layers }
         layer-1:
           list-mode: lax
-          files: ['**/internal/{applink,audit,auth,mail,permission,ratelimit,realtime}/*.go', '!$test']
+          files: ['**/internal/{applink,audit,auth,mail,permission,picture,ratelimit,realtime,storage}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config
@@ -51,7 +51,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 1 imports only lower layers }
         layer-2:
           list-mode: lax
-          files: ['**/internal/{user}/*.go', '!$test']
+          files: ['**/internal/{admin,user}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config
@@ -65,11 +65,13 @@ linters:
             - fivestack/backend/internal/permission
             - fivestack/backend/internal/ratelimit
             - fivestack/backend/internal/realtime
+            - fivestack/backend/internal/picture
+            - fivestack/backend/internal/storage
           deny:
             - { pkg: fivestack/backend/internal, desc: layer 2 imports only lower layers }
         layer-3:
           list-mode: lax
-          files: ['**/internal/{message,server,voice}/*.go', '!$test']
+          files: ['**/internal/{channel,member,message,role,server,voice}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config
@@ -83,6 +85,37 @@ linters:
             - fivestack/backend/internal/permission
             - fivestack/backend/internal/ratelimit
             - fivestack/backend/internal/realtime
+            - fivestack/backend/internal/picture
+            - fivestack/backend/internal/storage
             - fivestack/backend/internal/user
+            - fivestack/backend/internal/admin
           deny:
             - { pkg: fivestack/backend/internal, desc: layer 3 imports only lower layers }
+        layer-4:
+          list-mode: lax
+          files: ['**/internal/{moderation,serverimport,ticket}/*.go', '!$test']
+          allow:
+            - fivestack/backend/internal/api
+            - fivestack/backend/internal/config
+            - fivestack/backend/internal/database
+            - fivestack/backend/internal/event
+            - fivestack/backend/internal/task
+            - fivestack/backend/internal/applink
+            - fivestack/backend/internal/audit
+            - fivestack/backend/internal/auth
+            - fivestack/backend/internal/mail
+            - fivestack/backend/internal/permission
+            - fivestack/backend/internal/ratelimit
+            - fivestack/backend/internal/realtime
+            - fivestack/backend/internal/picture
+            - fivestack/backend/internal/storage
+            - fivestack/backend/internal/user
+            - fivestack/backend/internal/admin
+            - fivestack/backend/internal/channel
+            - fivestack/backend/internal/member
+            - fivestack/backend/internal/message
+            - fivestack/backend/internal/role
+            - fivestack/backend/internal/server
+            - fivestack/backend/internal/voice
+          deny:
+            - { pkg: fivestack/backend/internal, desc: layer 4 imports only lower layers }

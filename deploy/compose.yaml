@@ -1,5 +1,6 @@
 # One backend node with its PostgreSQL and Redis. Settings come from deploy/.env; see
-# docs/backend.md. Put a TLS-terminating proxy in front of port 8080.
+# docs/backend.md. Put a TLS-terminating proxy in front of port 8080. Uploads go to an existing
+# bucket on an S3-compatible service.
 name: fivestack
 
 x-backend: &backend
@@ -11,6 +12,8 @@ x-backend: &backend
     DATABASE_URL: postgres://fivestack:${POSTGRES_PASSWORD:?}@postgres:5432/fivestack?pool_max_conns=20
     REDIS_URL: redis://redis:6379
     METRICS_ADDRESS: ':9090'
+    S3_ENDPOINT: ${S3_ENDPOINT:?}
+    S3_BUCKET: ${S3_BUCKET:?}
 
 services:
   migrate:

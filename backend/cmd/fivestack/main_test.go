@@ -43,7 +43,7 @@ func TestBinaryContainsNoDevCode(t *testing.T) {
 	for _, forbidden := range []string{
 		"fivestack/backend/dev", "fivestack/backend/internal/testsupport",
 		"github.com/emersion/go-smtp", "github.com/go-chi/cors", "github.com/stretchr/testify",
-		"github.com/pion/turn",
+		"github.com/pion/turn", "github.com/johannesboyne/gofakes3",
 	} {
 		assert.NotContains(t, string(dependencies), forbidden)
 	}

@@ -28,7 +28,7 @@ func TestNewServerHasDefaultChannelsAndRole(t *testing.T) {
 
 	assert.Equal(t, owner.Account.ID, server.OwnerID)
 	assert.Equal(t, 1, server.MemberCount)
-	assert.Equal(t, []api.Role{{ID: server.ID, Name: "@everyone", Permissions: permission.Default.ToNames()}}, server.Roles)
+	assert.Equal(t, []api.Role{{ID: server.ID, Name: "@everyone", IsManageable: true, Permissions: permission.Default.ToNames()}}, server.Roles)
 	require.Len(t, server.Channels, 2)
 	granted := permission.ChannelScoped.ToNames()
 	assert.Equal(t, []api.Channel{
