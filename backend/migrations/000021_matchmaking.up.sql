@@ -1,7 +1,7 @@
 -- A channel without a server is open to its channel_members only.
 ALTER TABLE channels ALTER COLUMN server_id DROP NOT NULL;
 ALTER TABLE channels DROP CONSTRAINT channels_type_check;
-ALTER TABLE channels ADD CONSTRAINT channels_type_check CHECK (type IN ('text', 'voice', 'match'));
+ALTER TABLE channels ADD CONSTRAINT channels_type_check CHECK (type IN ('text', 'voice', 'ticket', 'match'));
 
 CREATE TABLE channel_members (
     channel_id uuid NOT NULL REFERENCES channels ON DELETE CASCADE,

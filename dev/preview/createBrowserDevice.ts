@@ -5,10 +5,12 @@ import { DevPushGateway } from '../DevPushGateway';
 import { BrowserNotifier } from './standIns/BrowserNotifier';
 import { clipboard } from './standIns/clipboard';
 import { crashReporter } from './standIns/crashReporter';
+import { DateTimePicker } from './standIns/DateTimePicker';
 import { LinearGradient } from './standIns/LinearGradient';
 import { links } from './standIns/links';
 import { network } from './standIns/network';
 import { permissions } from './standIns/permissions';
+import { pickImages } from './standIns/pickImages';
 import { secureStorage } from './standIns/secureStorage';
 import { storage } from './standIns/storage';
 import { webRtc } from './standIns/webRtc';
@@ -34,5 +36,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     getDeviceName: () => Promise.resolve('Browser preview'),
     getLanguageTags: () => navigator.languages,
     LinearGradient,
+    pickImages,
+    DateTimePicker,
   };
 }

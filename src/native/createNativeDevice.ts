@@ -3,6 +3,7 @@ import type { Device } from '@shared/device/Device';
 import { createAudioRouter } from './audioRouter/createAudioRouter';
 import { createCallService } from './callService/createCallService';
 import { clipboard } from './clipboard';
+import { DateTimePicker } from './DateTimePicker';
 import { getDeviceName } from './getDeviceName';
 import { getLanguageTags } from './getLanguageTags';
 import { LinearGradient } from './LinearGradient';
@@ -11,6 +12,7 @@ import { network } from './network';
 import { createNotificationEvents } from './notifications/createNotificationEvents';
 import { createNotifier } from './notifications/createNotifier';
 import { permissions } from './permissions';
+import { pickImages } from './pickImages';
 import { secureStorage } from './secureStorage';
 import { createCrashReporter } from './sentry/createCrashReporter';
 import { shareText } from './shareText';
@@ -38,5 +40,7 @@ export function createNativeDevice(settings: Settings): Device {
     getDeviceName,
     getLanguageTags,
     LinearGradient,
+    pickImages,
+    DateTimePicker,
   };
 }

@@ -34,7 +34,8 @@ type Service struct {
 func (s *Service) List(
 	ctx context.Context, caller api.Caller, channelID uuid.UUID, cursor *string,
 ) (api.MessagePage, error) {
-	if _, err := s.getTextChannel(ctx, caller, channelID); err != nil {
+	channel, err := s.getTextChannel(ctx, caller, channelID)
+	if err != nil {
 		return api.MessagePage{}, err
 	}
 	beforeSequence, err := api.ParseCursor(cursor)
@@ -55,7 +56,7 @@ func (s *Service) List(
 			ID: row.Message.AuthorID, Username: row.AuthorUsername, Appearance: api.Appearance(row.AuthorAppearance),
 		})
 	}
-	return api.MessagePage{Items: items, NextCursor: nextCursor}, nil
+	return api.MessagePage{Items: items, NextCursor: nextCursor}, s.addAuthorStyles(ctx, channel.ServerID, items)
 }
 
 // Send stores and publishes a message. A repeated client id returns the original message without
@@ -66,9 +67,9 @@ func (s *Service) Send(ctx context.Context, caller api.Caller, request api.Messa
 		return api.Message{}, err
 	}
 	if original, err := s.getOriginal(ctx, caller, request.ClientID); !database.IsNoRows(err) {
-		return original, err
+		return withAuthorStyle(original, channel.Viewer.MemberAccess), err
 	}
-	if err := channel.Permissions.Require(api.PermissionSendMessages); err != nil {
+	if err := channel.Require(api.PermissionSendMessages); err != nil {
 		return api.Message{}, err
 	}
 	content, err := normalizeContent(request.Content)
@@ -79,7 +80,7 @@ func (s *Service) Send(ctx context.Context, caller api.Caller, request api.Messa
 		return api.Message{}, err
 	}
 
-	stored, err := s.DB.CreateMessage(ctx, database.CreateMessageParams{
+	stored, err := s.storeMessage(ctx, channel, database.CreateMessageParams{
 		ChannelID: channel.ID, AuthorID: caller.UserID, ClientID: request.ClientID, Content: content, Now: s.Clock.Now(),
 	})
 	if database.IsViolation(err, "messages_client_id_key") {
@@ -88,7 +89,7 @@ func (s *Service) Send(ctx context.Context, caller api.Caller, request api.Messa
 	if err != nil {
 		return api.Message{}, fmt.Errorf("create message: %w", err)
 	}
-	message := convertMessage(stored, caller.ToUser())
+	message := withAuthorStyle(convertMessage(stored, caller.ToUser()), channel.Viewer.MemberAccess)
 	s.Events.Publish(ctx, event.ChannelTopic(channel.ID), event.MessageNew, message)
 	return message, nil
 }
@@ -98,19 +99,22 @@ func (s *Service) Send(ctx context.Context, caller api.Caller, request api.Messa
 func (s *Service) Edit(
 	ctx context.Context, caller api.Caller, channelID, messageID uuid.UUID, update api.MessageUpdate,
 ) (api.Message, error) {
-	_, stored, err := s.getMessage(ctx, caller, channelID, messageID)
+	channel, stored, err := s.getMessage(ctx, caller, channelID, messageID)
 	if err != nil {
 		return api.Message{}, err
 	}
 	if stored.AuthorID != caller.UserID {
 		return api.Message{}, api.NewError(api.ErrorCodeForbidden, "only the author can edit a message")
 	}
+	if err := channel.Viewer.RequireUnmuted(); err != nil {
+		return api.Message{}, err
+	}
 	content, err := normalizeContent(update.Content)
 	if err != nil {
 		return api.Message{}, err
 	}
 	if content == stored.Content {
-		return convertMessage(stored, caller.ToUser()), nil
+		return withAuthorStyle(convertMessage(stored, caller.ToUser()), channel.Viewer.MemberAccess), nil
 	}
 	if err := s.EditLimiter.Admit(ctx, caller.UserID.String()); err != nil {
 		return api.Message{}, err
@@ -123,7 +127,7 @@ func (s *Service) Edit(
 	if err != nil {
 		return api.Message{}, fmt.Errorf("edit message: %w", err)
 	}
-	message := convertMessage(stored, caller.ToUser())
+	message := withAuthorStyle(convertMessage(stored, caller.ToUser()), channel.Viewer.MemberAccess)
 	s.Events.Publish(ctx, event.ChannelTopic(channelID), event.MessageEdit, message)
 	return message, nil
 }
@@ -153,6 +157,7 @@ func (s *Service) Delete(ctx context.Context, caller api.Caller, channelID, mess
 			ActorID:   caller.UserID,
 			Action:    api.AuditActionMessageDelete,
 			TargetID:  stored.AuthorID,
+			ChannelID: &channel.ID,
 			Detail:    api.AuditDetail{ChannelName: &channel.Name},
 			CreatedAt: now,
 		})
@@ -176,7 +181,7 @@ func (s *Service) NotifyTyping(ctx context.Context, caller api.Caller, request a
 	if err != nil {
 		return err
 	}
-	if err := channel.Permissions.Require(api.PermissionSendMessages); err != nil {
+	if err := channel.Require(api.PermissionSendMessages); err != nil {
 		return err
 	}
 	typing := api.Typing{ChannelID: channel.ID, User: caller.ToUser()}

@@ -16,8 +16,10 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"fivestack/backend/dev/mailbox"
+	"fivestack/backend/dev/objectstore"
 	"fivestack/backend/dev/pushqueue"
 	"fivestack/backend/dev/sandbox"
+	"fivestack/backend/dev/templates"
 	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/event"
 	"fivestack/backend/internal/task"
@@ -74,6 +76,8 @@ type Backend struct {
 	Mailbox   *mailbox.Mailbox
 	Sandbox   sandbox.Sandbox
 	PushQueue pushqueue.Queue
+	Objects   *objectstore.Store
+	Templates *templates.Source
 
 	t *testing.T
 }
@@ -101,6 +105,11 @@ func Start(t *testing.T, settings ...string) *Backend {
 	b.Mailbox, err = mailbox.Start(func(mailbox.Email) {})
 	require.NoError(t, err)
 	t.Cleanup(b.Mailbox.Close)
+	b.Objects, err = objectstore.Start(storage.ObjectDirectory)
+	require.NoError(t, err)
+	t.Cleanup(b.Objects.Close)
+	b.Templates = templates.Start()
+	t.Cleanup(b.Templates.Close)
 
 	b.Node = b.StartNode(settings...)
 	return b

@@ -3,18 +3,20 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { AuditLogScreen } from '@features/audit';
 import { GamePickerScreen, MatchChatScreen, MatchRoomScreen } from '@features/matchmaking';
 import { ChannelScreen } from '@features/message';
+import { NoticeDialog } from '@features/moderation';
 import {
   CreateServerScreen,
   InvitePeopleScreen,
   InvitePreviewScreen,
   JoinServerScreen,
-  ServerSettingsScreen,
+  useLostServerCleanup,
 } from '@features/server';
 import { ShopScreen } from '@features/shop';
 import { EditUsernameScreen } from '@features/user';
 import { ScreenShareScreen, VoicePanelScreen } from '@features/voice';
 import type { StackRoutes } from '@shared/navigation/routes';
 import { EventNavigation } from './EventNavigation';
+import { communityScreens } from './communityScreens';
 import { NavigationRoot, Stack } from './NavigationRoot';
 import { TabNavigator } from './TabNavigator';
 import type { PendingInvite } from './usePendingInvite';
@@ -26,6 +28,7 @@ export function SignedInNavigator({
 }): ReactElement {
   const navigationRef = useNavigationContainerRef<StackRoutes>();
   const [isReady, setIsReady] = useState(false);
+  useLostServerCleanup(navigationRef);
 
   useEffect(() => {
     if (isReady && pendingInvite) {
@@ -38,7 +41,7 @@ export function SignedInNavigator({
     <NavigationRoot
       navigationRef={navigationRef}
       onReady={() => setIsReady(true)}
-      overlay={<EventNavigation />}
+      overlay={<><EventNavigation /><NoticeDialog /></>}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Channel" component={ChannelScreen} />
@@ -50,7 +53,7 @@ export function SignedInNavigator({
         getId={({ params }) => params.code}
       />
       <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
-      <Stack.Screen name="ServerSettings" component={ServerSettingsScreen} />
+      {communityScreens}
       <Stack.Screen name="AuditLog" component={AuditLogScreen} />
       <Stack.Screen name="GamePicker" component={GamePickerScreen} />
       <Stack.Screen

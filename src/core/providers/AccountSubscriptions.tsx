@@ -1,4 +1,5 @@
 import { useQuestEvents } from '@features/quest';
+import { useMemberEvents } from '@features/member';
 import { useServerEvents } from '@features/server';
 import { useAccountSync } from '@features/user';
 
@@ -7,5 +8,6 @@ export function AccountSubscriptions(): null {
   useAccountSync();
   useQuestEvents();
   useServerEvents();
+  useMemberEvents();
   return null;
 }

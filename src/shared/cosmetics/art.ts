@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react';
 import type { SvgProps } from 'react-native-svg';
-import type { Schemas } from '@shared/api/types';
 import Aurora from '@shared/assets/banner-aurora.svg';
 import Overdrive from '@shared/assets/banner-overdrive.svg';
 import Ridge from '@shared/assets/banner-ridge.svg';
@@ -13,8 +12,6 @@ import Circuit from '@shared/assets/frame-circuit.svg';
 import Glacier from '@shared/assets/frame-glacier.svg';
 import Orbit from '@shared/assets/frame-orbit.svg';
 import Wildfire from '@shared/assets/frame-wildfire.svg';
-import { getIdentityColor } from '@shared/theme/identity';
-import { identityColors } from '@shared/theme/tokens';
 
 // The keys are the backend's cosmetic ids. An id that this release lacks shows no cosmetic.
 
@@ -49,10 +46,3 @@ export const nameGradients: Partial<Record<string, readonly [string, ...string[]
   prism: ['#FF9FD2', '#B79CFF', '#7FDBFF'],
   gold: ['#FFCF5C', '#FFF3C9', '#F5A21F'],
 };
-
-/** The solid colour of a name in running text. */
-export function getNameColor({ id, appearance }: Schemas['User']): string {
-  return (
-    nameGradients[appearance?.nameColor ?? '']?.[0] ?? identityColors[getIdentityColor(id)].name
-  );
-}

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Notifier } from './Notifier';
+import type { DateTimePickerProps, PickImages } from './Pickers';
 import type { PushGateway } from './PushGateway';
 import type { AudioRouter, CallService } from './Telephony';
 import type { WebRtc } from './WebRtc';
@@ -85,4 +86,6 @@ export interface Device {
   /** Returns the user's BCP 47 language tags, most preferred first. */
   getLanguageTags(): readonly string[];
   LinearGradient: ComponentType<LinearGradientProps>;
+  pickImages: PickImages;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
 }

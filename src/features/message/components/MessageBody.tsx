@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MemberLink } from '@features/member';
 import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
-import { getNameColor } from '@shared/cosmetics/art';
+import { getNameColor } from '@shared/theme/nameColor';
 import type { MessageRowModel } from '../messageRows';
 
 const AVATAR_SIZE = 40;
@@ -19,22 +20,29 @@ interface MessageBodyProps {
 export function MessageBody({ row, numberOfLines, children }: MessageBodyProps): ReactElement {
   const { t } = useTranslation();
   const { author, isGroupStart } = row;
+  const authorName = row.message?.authorNickname ?? author.username;
   return (
     <View className="flex-row gap-3">
       <View className={isGroupStart ? 'pt-0.5' : undefined} style={{ width: AVATAR_SIZE }}>
-        {isGroupStart && <UserAvatar user={author} size={AVATAR_SIZE} />}
+        {isGroupStart && (
+          <MemberLink user={author}>
+            <UserAvatar user={author} size={AVATAR_SIZE} />
+          </MemberLink>
+        )}
       </View>
       <View className="flex-1">
         {isGroupStart && (
           <View className="flex-row items-baseline gap-1.5">
-            <Text
-              variant="titleSmall"
-              numberOfLines={1}
-              className="shrink"
-              style={{ color: getNameColor(author) }}
-            >
-              {author.username}
-            </Text>
+            <MemberLink user={author}>
+              <Text
+                variant="titleSmall"
+                numberOfLines={1}
+                className="shrink"
+                style={{ color: getNameColor(author, row.message?.authorColor) }}
+              >
+                {authorName}
+              </Text>
+            </MemberLink>
             <Text variant="caption" color="textTertiary">
               {t('time.time', { date: new Date(row.createdAt) })}
             </Text>

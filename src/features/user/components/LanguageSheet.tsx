@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceSheet } from '@shared/components/ChoiceSheet';
+import { OptionSheet } from '@shared/components/OptionSheet';
 import { type Locale, locales, nativeLanguageNames, useLocale } from '@shared/i18n/languages';
 
 interface LanguageSheetProps {
@@ -12,5 +12,5 @@ export function LanguageSheet(props: LanguageSheetProps): ReactElement {
   const { t } = useTranslation();
   const [locale] = useLocale();
   const options = locales.map(value => ({ value, label: nativeLanguageNames[value] }));
-  return <ChoiceSheet {...props} title={t('language.label')} options={options} value={locale} />;
+  return <OptionSheet {...props} title={t('language.label')} options={options} value={locale} />;
 }

@@ -7,7 +7,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { ScrollContent } from '@shared/components/ScrollContent';
-import { SearchInput } from '@shared/components/SearchInput';
+import { SearchField } from '@shared/components/SearchField';
 import { StateView } from '@shared/components/StateView';
 import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
@@ -29,7 +29,7 @@ export function GamePickerScreen({ navigation }: ScreenProps<'GamePicker'>): Rea
     <Screen>
       <ScreenHeader title={t('teamUp.allGames')} />
       <OfflineBanner description={t('teamUp.offline')} />
-      <SearchInput label={t('teamUp.searchGames')} value={query} onChange={setQuery} />
+      <View className="px-4 pb-2"><SearchField label={t('teamUp.searchGames')} value={query} onChange={setQuery} /></View>
       <QueryView query={gamesQuery}>
         {() => (
           <ScrollContent>

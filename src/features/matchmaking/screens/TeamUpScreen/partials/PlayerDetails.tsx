@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { limits } from '@shared/api/limits';
 import type { Schemas } from '@shared/api/types';
-import { ChoiceSheet } from '@shared/components/ChoiceSheet';
+import { OptionSheet } from '@shared/components/OptionSheet';
 import { ErrorText } from '@shared/components/ErrorText';
 import { Icon } from '@shared/components/Icon';
 import { ListGroup } from '@shared/components/ListGroup';
@@ -70,7 +70,7 @@ export function PlayerDetails({
         <ErrorText>{t('errors.invalid_player_name', { limit: limits.playerNameLength })}</ErrorText>
       )}
       {isChoosingRegion && (
-        <ChoiceSheet
+        <OptionSheet
           title={t('teamUp.region')}
           options={REGIONS.map(value => ({ value, label: getRegionName(value) }))}
           value={choice.region}
