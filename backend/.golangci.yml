@@ -51,7 +51,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 1 imports only lower layers }
         layer-2:
           list-mode: lax
-          files: ['**/internal/{admin,quest,shop,user}/*.go', '!$test']
+          files: ['**/internal/{admin,friend,quest,shop,user}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config
@@ -72,7 +72,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 2 imports only lower layers }
         layer-3:
           list-mode: lax
-          files: ['**/internal/{channel,member,message,role,server,voice}/*.go', '!$test']
+          files: ['**/internal/{channel,dm,member,message,role,server,voice}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config
@@ -97,7 +97,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 3 imports only lower layers }
         layer-4:
           list-mode: lax
-          files: ['**/internal/{moderation,serverimport,ticket}/*.go', '!$test']
+          files: ['**/internal/{call,matchmaking,moderation,serverimport,ticket}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config
@@ -121,5 +121,7 @@ linters:
             - fivestack/backend/internal/role
             - fivestack/backend/internal/server
             - fivestack/backend/internal/voice
+            - fivestack/backend/internal/push
+            - fivestack/backend/internal/quest
           deny:
             - { pkg: fivestack/backend/internal, desc: layer 4 imports only lower layers }

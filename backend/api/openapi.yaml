@@ -351,6 +351,175 @@ paths:
       responses:
         '204': { description: Success. }
         default: { $ref: '#/components/responses/Failure' }
+  /relationships:
+    get:
+      operationId: listRelationships
+      tags: [friend]
+      summary: List the caller's friends, requests and blocked users
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RelationshipList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /friends:
+    post:
+      operationId: addFriend
+      tags: [friend]
+      summary: Send a friend request, or accept the one that the user has sent
+      description: |
+        A block by either user gives `user_unavailable`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/FriendRequest' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RelationshipList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /friends/{userId}:
+    parameters:
+      - { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
+    delete:
+      operationId: removeFriend
+      tags: [friend]
+      summary: End a friendship, or decline or withdraw a request
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RelationshipList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /blocks/{userId}:
+    parameters:
+      - { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
+    put:
+      operationId: blockUser
+      tags: [friend]
+      summary: Block a user, which ends a friendship or a request
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RelationshipList' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: unblockUser
+      tags: [friend]
+      summary: Unblock a user
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RelationshipList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /dms:
+    get:
+      operationId: listThreads
+      tags: [dm]
+      summary: List the caller's DMs and groups, most recently active first
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DMThreadList' }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: openThread
+      tags: [dm]
+      summary: Get or create the DM with one user, or create a group with several
+      description: |
+        A DM needs a friendship, or a shared server or match and the consent of `dmPolicy`. A group takes only friends.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DMThreadCreation' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DMThread' }
+        default: { $ref: '#/components/responses/Failure' }
+  /dms/{channelId}:
+    parameters:
+      - { name: channelId, in: path, required: true, schema: { type: string, format: uuid } }
+    patch:
+      operationId: renameGroup
+      tags: [dm]
+      summary: Rename a group
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/GroupUpdate' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DMThread' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: leaveGroup
+      tags: [dm]
+      summary: Leave a group
+      responses:
+        '204': { description: Success. }
+        default: { $ref: '#/components/responses/Failure' }
+  /dms/{channelId}/members:
+    parameters:
+      - { name: channelId, in: path, required: true, schema: { type: string, format: uuid } }
+    post:
+      operationId: addGroupMembers
+      tags: [dm]
+      summary: Add friends to a group
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/GroupAddition' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DMThread' }
+        default: { $ref: '#/components/responses/Failure' }
+  /dms/{channelId}/call:
+    parameters:
+      - { name: channelId, in: path, required: true, schema: { type: string, format: uuid } }
+    post:
+      operationId: startCall
+      tags: [call]
+      summary: Start a call, unless one is active
+      description: |
+        Then join the voice room of the thread. Joining that room also answers the call.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CallCreation' }
+      responses:
+        '204': { description: Success. }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: declineCall
+      tags: [call]
+      summary: Stop the ringing on all devices of the caller
+      responses:
+        '204': { description: Success. }
+        default: { $ref: '#/components/responses/Failure' }
   /games:
     get:
       operationId: listGames
@@ -1312,6 +1481,11 @@ components:
         - template_unreachable
         - template_malformed
         - template_too_large
+        - user_not_found
+        - user_unavailable
+        - relationship_limit_reached
+        - group_full
+        - friends_only
         - voice_room_full
         - voice_expired
         - voice_replaced
@@ -1389,6 +1563,8 @@ components:
       description: The caller's own user.
       required: [id, email, locale, createdAt]
       properties:
+        dmPolicy: { $ref: '#/components/schemas/DMPolicy' }
+        chosenPresence: { $ref: '#/components/schemas/Presence' }
         id: { type: string, format: uuid }
         email: { type: string }
         appearance: { $ref: '#/components/schemas/Appearance' }
@@ -1398,6 +1574,8 @@ components:
     AccountUpdate:
       type: object
       properties:
+        dmPolicy: { $ref: '#/components/schemas/DMPolicy' }
+        chosenPresence: { $ref: '#/components/schemas/Presence' }
         username:
           type: string
           description: |
@@ -1478,7 +1656,7 @@ components:
     ChannelType:
       type: string
       description: A ticket channel holds messages like a text channel, has no category, and comes first.
-      enum: [text, voice, ticket, match]
+      enum: [text, voice, ticket, match, dm, group]
     Channel:
       type: object
       required: [id, type, name, isPrivate, permissions, slowModeSec]
@@ -1633,6 +1811,7 @@ components:
       type: object
       required: [id, channelId, sequence, revision, clientId, author, content, createdAt]
       properties:
+        call: { $ref: '#/components/schemas/CallEntry' }
         id: { type: string, format: uuid }
         channelId: { type: string, format: uuid }
         sequence:
@@ -2072,6 +2251,120 @@ components:
         banner: { type: string, x-go-type-skip-optional-pointer: true }
         frame: { type: string, x-go-type-skip-optional-pointer: true }
         nameColor: { type: string, x-go-type-skip-optional-pointer: true }
+    Presence:
+      type: string
+      enum: [online, idle, dnd, offline]
+    DMPolicy:
+      type: string
+      enum: [community, friends]
+    PresenceReport:
+      type: object
+      description: |
+        Send it at each connection, on each change and every 20 seconds. It lasts 50 seconds.
+      required: [isIdle]
+      properties:
+        isIdle: { type: boolean }
+    PresenceChange:
+      type: object
+      description: |
+        Sent to the friends of the user.
+      required: [userId, presence]
+      properties:
+        userId: { type: string, format: uuid }
+        presence: { $ref: '#/components/schemas/Presence' }
+    RelationshipType:
+      type: string
+      enum: [friend, incoming, outgoing, blocked]
+    Relationship:
+      type: object
+      description: |
+        Only a friend has a presence.
+      required: [user, type]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        type: { $ref: '#/components/schemas/RelationshipType' }
+        presence: { $ref: '#/components/schemas/Presence' }
+    RelationshipList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Relationship' } }
+    UserReference:
+      type: object
+      required: [userId]
+      properties:
+        userId: { type: string, format: uuid }
+    FriendRequest:
+      type: object
+      description: |
+        Give one of the two. A username can have a leading `@`.
+      properties:
+        userId: { type: string, format: uuid }
+        username: { type: string, maxLength: 200 }
+    CallStatus:
+      type: string
+      enum: [ringing, connected, declined, missed, ended]
+    CallEntry:
+      type: object
+      required: [isVideo, status]
+      properties:
+        isVideo: { type: boolean }
+        status: { $ref: '#/components/schemas/CallStatus' }
+        durationSec: { type: integer, description: 'Present once a call has ended.' }
+    Call:
+      type: object
+      required: [id, callerId, isVideo, status, isRinging]
+      properties:
+        id: { type: string, format: uuid }
+        callerId: { type: string, format: uuid }
+        isVideo: { type: boolean }
+        status: { $ref: '#/components/schemas/CallStatus' }
+        isRinging: { type: boolean, description: 'It rings for the caller of this request.' }
+        answeredAt: { type: string, format: date-time }
+    CallCreation:
+      type: object
+      required: [isVideo]
+      properties:
+        isVideo: { type: boolean }
+    DMThread:
+      type: object
+      description: |
+        `call` is the latest call.
+      required: [id, isGroup, members, lastActivityAt]
+      properties:
+        id: { type: string, format: uuid, description: 'Also the id of its channel.' }
+        isGroup: { type: boolean }
+        name: { type: string }
+        members: { type: array, items: { $ref: '#/components/schemas/User' }, description: 'Includes the caller.' }
+        lastMessage: { $ref: '#/components/schemas/Message' }
+        lastActivityAt: { type: string, format: date-time }
+        call: { $ref: '#/components/schemas/Call' }
+    DMThreadList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/DMThread' } }
+    DMThreadReference:
+      type: object
+      required: [channelId]
+      properties:
+        channelId: { type: string, format: uuid }
+    DMThreadCreation:
+      type: object
+      required: [clientId, userIds]
+      properties:
+        clientId: { type: string, format: uuid, description: 'Repeating it returns the group that it created.' }
+        userIds: { type: array, items: { type: string, format: uuid }, minItems: 1, maxItems: 100, uniqueItems: true }
+    GroupAddition:
+      type: object
+      required: [userIds]
+      properties:
+        userIds: { type: array, items: { type: string, format: uuid }, minItems: 1, maxItems: 100, uniqueItems: true }
+    GroupUpdate:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, description: 'At most 100 code points. Empty shows the members instead.' }
     BackendConfig:
       type: object
       required: [isPushConfigured]
@@ -2219,6 +2512,7 @@ components:
         isMuted: { type: boolean }
         isDeafened: { type: boolean }
         isSharingScreen: { type: boolean }
+        isCameraOn: { type: boolean, x-go-type-skip-optional-pointer: true, description: Refused outside DMs and groups. }
     VoiceParticipant:
       type: object
       required: [id, user, canSpeak, flags]
@@ -2315,8 +2609,9 @@ components:
       description: |
         Events that a client emits. The CONNECT packet carries `{"token": ACCESS_TOKEN}`; the `data`
         of a CONNECT_ERROR is an `Error`.
-      required: ['message:send', typing, 'voice:join', 'voice:update', 'voice:leave', 'voice:signal']
+      required: ['presence:update', 'message:send', typing, 'voice:join', 'voice:update', 'voice:leave', 'voice:signal']
       properties:
+        'presence:update': { $ref: '#/components/schemas/PresenceReport' }
         'voice:join': { $ref: '#/components/schemas/VoiceJoinRequest' }
         'voice:update': { $ref: '#/components/schemas/VoiceUpdateRequest' }
         'voice:leave': { $ref: '#/components/schemas/VoiceParticipantReference' }
@@ -2343,6 +2638,9 @@ components:
         - `notice:delete`: one of the user's devices acknowledged the notice.
         - `ticket:closed`: the channel is gone. No `server:update` follows.
       required:
+        - 'presence'
+        - 'relationship:update'
+        - 'dm:update'
         - 'match:found'
         - 'match:closed'
         - 'quest:progress'
@@ -2365,6 +2663,9 @@ components:
         - 'notice:delete'
         - 'ticket:closed'
       properties:
+        'presence': { $ref: '#/components/schemas/PresenceChange' }
+        'relationship:update': { $ref: '#/components/schemas/UserReference' }
+        'dm:update': { $ref: '#/components/schemas/DMThreadReference' }
         'match:found': { $ref: '#/components/schemas/Match' }
         'match:closed': { $ref: '#/components/schemas/MatchReference' }
         'quest:progress': { $ref: '#/components/schemas/QuestProgress' }

@@ -9,6 +9,9 @@ export const TONES_HZ = [440, 1000, 1900];
  * loudspeaker into an analyser.
  */
 function installAudioProbe(toneHz: number) {
+  if (location.protocol === 'about:') {
+    return;
+  }
   navigator.mediaDevices.getUserMedia = async () => {
     const context = new AudioContext();
     const oscillator = new OscillatorNode(context, { frequency: toneHz });

@@ -50,6 +50,7 @@ type handlers struct {
 	shopHandler
 	configHandler
 	communityHandlers
+	socialHandlers
 }
 
 type features struct {
@@ -183,6 +184,11 @@ func (n *node) wireFeatures() (features, error) {
 	routes.voiceHandler.RegisterEvents(hub)
 	routes.voiceHandler.Service.RegisterTasks(tasks)
 	events.OnAccessChange(routes.voiceHandler.Service.ReviseAccess)
+
+	routes.socialHandlers = n.wireSocial(socialDependencies{
+		events: events, tasks: tasks, hub: hub, limits: limits, permissions: permissions, notifications: notifications,
+		messages: routes.messageHandler.Service, voice: routes.voiceHandler.Service,
+	})
 
 	return features{routes: routes, sessions: sessions, hub: hub, tasks: tasks}, nil
 }

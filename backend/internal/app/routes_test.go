@@ -34,6 +34,7 @@ var (
 	openToUsers   = routeRule{nonMember: success, unprivileged: success}
 	openToMembers = routeRule{nonMember: notFound, unprivileged: success}
 	privileged    = routeRule{nonMember: notFound, unprivileged: forbidden}
+	notInvolved   = routeRule{nonMember: notFound, unprivileged: notFound}
 )
 
 func newPublicRule(outcome api.ErrorCode) routeRule {
@@ -48,6 +49,21 @@ var rulesByOperation = map[string]routeRule{
 	"signOut":           newPublicRule(success),
 	"getIcon":           newPublicRule(notFound),
 
+	"getConfig": newPublicRule(success),
+
+	"setPushToken":      openToUsers,
+	"listGames":         openToUsers,
+	"getMatchmaking":    openToUsers,
+	"joinQueue":         openToUsers,
+	"leaveQueue":        openToUsers,
+	"listQuests":        openToUsers,
+	"getShop":           openToUsers,
+	"listRelationships": openToUsers,
+	"removeFriend":      openToUsers,
+	"addFriend":         openToUsers,
+	"blockUser":         openToUsers,
+	"unblockUser":       openToUsers,
+	"listThreads":       openToUsers,
 	"getAccount":        openToUsers,
 	"updateAccount":     openToUsers,
 	"listServers":       openToUsers,
@@ -59,6 +75,18 @@ var rulesByOperation = map[string]routeRule{
 	"previewImport":     openToUsers,
 	"importServer":      openToUsers,
 	"redeemInvite":      openToUsers,
+
+	"openThread":      {nonMember: api.ErrorCodeUserUnavailable, unprivileged: api.ErrorCodeUserUnavailable}, // After blockUser.
+	"claimQuest":      {nonMember: api.ErrorCodeQuestIncomplete, unprivileged: api.ErrorCodeQuestIncomplete},
+	"buyCosmetic":     {nonMember: api.ErrorCodeInsufficientTokens, unprivileged: api.ErrorCodeInsufficientTokens},
+	"equipCosmetic":   {nonMember: forbidden, unprivileged: forbidden},
+	"unequipCosmetic": openToUsers,
+	"getMatch":        notInvolved,
+	"renameGroup":     notInvolved,
+	"leaveGroup":      notInvolved,
+	"addGroupMembers": notInvolved,
+	"startCall":       notInvolved,
+	"declineCall":     notInvolved,
 
 	"getServer":      openToMembers,
 	"listInvites":    openToMembers,
@@ -157,6 +185,9 @@ func startRouteFixture(t *testing.T) routeFixture {
 			"{categoryId}", category.ID.String(),
 			"{roleId}", roleID.String(),
 			"{userId}", targetID.String(),
+			"{matchId}", c.Owner.MatchWith(c.SignUp("teammate")).ID.String(),
+			"{questId}", "daily_team",
+			"{cosmeticId}", "orbit",
 			"{iconId}", uuid.NewString(),
 			"{noticeId}", uuid.NewString(),
 		),
@@ -165,6 +196,7 @@ func startRouteFixture(t *testing.T) routeFixture {
 			"name": "Name", "content": "hello", "type": "text", "volume": 50, "nickname": "Nick", "reason": "Spam",
 			"durationSec": 60, "link": templates.SampleLink, "userId": targetID, "userIds": []uuid.UUID{targetID},
 			"roleIds": []uuid.UUID{roleID}, "categoryIds": []uuid.UUID{category.ID}, "channels": []any{},
+			"token": "push-token", "choice": testsupport.DuoChoice, "isVideo": false,
 			"panelChannelId": c.ChannelID, "staffRoleId": roleID, "buttonLabel": "Help",
 			"items": []api.OverrideInput{testsupport.NewOverride(api.OverrideTargetTypeRole, roleID, 0, 0)},
 		},

@@ -81,21 +81,25 @@ type Socket struct {
 
 // RateLimits holds one rate per limited action. A rate applies per user unless its name differs.
 type RateLimits struct {
-	CodePerEmail Rate `env:"CODE_PER_EMAIL" envDefault:"5/1h"`
-	CodePerIP    Rate `env:"CODE_PER_IP" envDefault:"30/1h"`
-	VerifyPerIP  Rate `env:"VERIFY_PER_IP" envDefault:"100/1h"`
-	AccountEdit  Rate `env:"ACCOUNT_EDIT" envDefault:"20/1m"`
-	ServerCreate Rate `env:"SERVER_CREATE" envDefault:"10/1h"`
-	InviteCreate Rate `env:"INVITE_CREATE" envDefault:"20/1m"`
-	InviteLookup Rate `env:"INVITE_LOOKUP" envDefault:"30/1m"`
-	QueueJoin    Rate `env:"QUEUE_JOIN" envDefault:"10/1m"`
-	VoiceJoin    Rate `env:"VOICE_JOIN" envDefault:"10/10s"`
-	VoiceUpdate  Rate `env:"VOICE_UPDATE" envDefault:"20/5s"`
-	VoiceSignal  Rate `env:"VOICE_SIGNAL" envDefault:"300/10s"`
-	VoiceVolume  Rate `env:"VOICE_VOLUME" envDefault:"60/1m"`
-	MessageSend  Rate `env:"MESSAGE_SEND" envDefault:"10/5s"`
-	MessageEdit  Rate `env:"MESSAGE_EDIT" envDefault:"10/5s"`
-	Typing       Rate `env:"TYPING" envDefault:"5/5s"`
+	CodePerEmail     Rate `env:"CODE_PER_EMAIL" envDefault:"5/1h"`
+	CodePerIP        Rate `env:"CODE_PER_IP" envDefault:"30/1h"`
+	VerifyPerIP      Rate `env:"VERIFY_PER_IP" envDefault:"100/1h"`
+	AccountEdit      Rate `env:"ACCOUNT_EDIT" envDefault:"20/1m"`
+	ServerCreate     Rate `env:"SERVER_CREATE" envDefault:"10/1h"`
+	InviteCreate     Rate `env:"INVITE_CREATE" envDefault:"20/1m"`
+	InviteLookup     Rate `env:"INVITE_LOOKUP" envDefault:"30/1m"`
+	RelationshipEdit Rate `env:"RELATIONSHIP_EDIT" envDefault:"30/1m"`
+	ThreadEdit       Rate `env:"THREAD_EDIT" envDefault:"30/1m"`
+	CallStart        Rate `env:"CALL_START" envDefault:"6/1m"`
+	PresenceUpdate   Rate `env:"PRESENCE_UPDATE" envDefault:"20/10s"`
+	QueueJoin        Rate `env:"QUEUE_JOIN" envDefault:"10/1m"`
+	VoiceJoin        Rate `env:"VOICE_JOIN" envDefault:"10/10s"`
+	VoiceUpdate      Rate `env:"VOICE_UPDATE" envDefault:"20/5s"`
+	VoiceSignal      Rate `env:"VOICE_SIGNAL" envDefault:"300/10s"`
+	VoiceVolume      Rate `env:"VOICE_VOLUME" envDefault:"60/1m"`
+	MessageSend      Rate `env:"MESSAGE_SEND" envDefault:"10/5s"`
+	MessageEdit      Rate `env:"MESSAGE_EDIT" envDefault:"10/5s"`
+	Typing           Rate `env:"TYPING" envDefault:"5/5s"`
 
 	ServerChange  Rate `env:"SERVER_CHANGE" envDefault:"120/1m"`
 	IconUpload    Rate `env:"ICON_UPLOAD" envDefault:"10/1m"`

@@ -20,6 +20,8 @@ sql:
           session_ids: SessionIDs
           user_ids: UserIDs
           ids: IDs
+          other_ids: OtherIDs
+          ringing_ids: RingingIDs
           channel_ids: ChannelIDs
           category_ids: CategoryIDs
           hidden_channel_ids: HiddenChannelIDs

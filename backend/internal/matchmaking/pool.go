@@ -50,7 +50,7 @@ func (s *Service) matchPool(ctx context.Context, pool pool) error {
 
 // createNextMatch matches the oldest team of the pool. It returns nil when there is none.
 func createNextMatch(ctx context.Context, tx *database.Queries, pool pool, now time.Time) (*createdMatch, error) {
-	if err := tx.LockMatchmakingKey(ctx, fmt.Sprintf("pool:%s:%d", pool.gameID, pool.teamSize)); err != nil {
+	if err := tx.LockKey(ctx, fmt.Sprintf("pool:%s:%d", pool.gameID, pool.teamSize)); err != nil {
 		return nil, err
 	}
 	tickets, blocked, err := loadPool(ctx, tx, pool, now)
@@ -71,7 +71,15 @@ func loadPool(ctx context.Context, queries *database.Queries, pool pool, now tim
 	if err != nil {
 		return nil, nil, fmt.Errorf("list pool tickets: %w", err)
 	}
-	return tickets, nil, nil
+	blocks, err := queries.ListBlocksAmong(ctx, api.ConvertAll(tickets, func(ticket Ticket) uuid.UUID { return ticket.UserID }))
+	if err != nil {
+		return nil, nil, fmt.Errorf("list blocks: %w", err)
+	}
+	blocked := BlockedPairs{}
+	for _, block := range blocks {
+		blocked[[2]uuid.UUID{block.UserID, block.OtherID}] = true
+	}
+	return tickets, blocked, nil
 }
 
 func createMatch(ctx context.Context, tx *database.Queries, team []Ticket, now time.Time) (*createdMatch, error) {
@@ -92,7 +100,7 @@ func createMatch(ctx context.Context, tx *database.Queries, team []Ticket, now t
 	if err := tx.CreateMatch(ctx, database.CreateMatchParams{ID: match.id, GameID: game.ID, Now: now}); err != nil {
 		return nil, err
 	}
-	if err := tx.MarkTicketsMatched(ctx, database.MarkTicketsMatchedParams{MatchID: match.id, Ids: ticketIDs}); err != nil {
+	if err := tx.MarkTicketsMatched(ctx, database.MarkTicketsMatchedParams{MatchID: match.id, IDs: ticketIDs}); err != nil {
 		return nil, err
 	}
 	for _, userID := range userIDs {
@@ -103,6 +111,6 @@ func createMatch(ctx context.Context, tx *database.Queries, team []Ticket, now t
 		match.questUpdates = append(match.questUpdates, updates...)
 	}
 	return match, tx.CreateDirectChannel(ctx, database.CreateDirectChannelParams{
-		ID: match.id, Type: string(api.ChannelTypeMatch), Name: game.Name, UserIds: userIDs,
+		ID: match.id, Type: string(api.ChannelTypeMatch), Name: game.Name, UserIDs: userIDs,
 	})
 }

@@ -5,7 +5,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"strings"
 	"time"
 	"unicode/utf8"
 
@@ -59,7 +58,7 @@ func (s *Service) JoinQueue(ctx context.Context, caller api.Caller, creation api
 	}
 
 	err = s.DB.Transact(ctx, func(tx *database.Queries) error {
-		if err := tx.LockMatchmakingKey(ctx, "user:"+caller.UserID.String()); err != nil {
+		if err := tx.LockKey(ctx, "user:"+caller.UserID.String()); err != nil {
 			return err
 		}
 		isRepeated, err := tx.HasMatchTicket(ctx, database.HasMatchTicketParams{UserID: caller.UserID, ClientID: creation.ClientID})
@@ -134,7 +133,7 @@ func (s *Service) describeTicket(ctx context.Context, ticket Ticket) (*api.Match
 }
 
 func normalizeChoice(choice api.QueueChoice) (api.QueueChoice, error) {
-	choice.PlayerName = api.TrimInvisible(strings.Join(strings.Fields(choice.PlayerName), " "))
+	choice.PlayerName = api.TrimInvisible(api.CollapseSpace(choice.PlayerName))
 	game, exists := findGame(choice.GameID)
 	switch {
 	case !exists:

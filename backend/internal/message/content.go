@@ -22,6 +22,7 @@ func normalizeContent(input string) (string, error) {
 
 func convertMessage(stored database.Message, author api.User) api.Message {
 	return api.Message{
+		Call:      decodeCallEntry(stored.Call),
 		ID:        stored.ID,
 		ChannelID: stored.ChannelID,
 		Sequence:  stored.Sequence,

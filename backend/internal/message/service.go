@@ -103,8 +103,8 @@ func (s *Service) Edit(
 	if err != nil {
 		return api.Message{}, err
 	}
-	if stored.AuthorID != caller.UserID {
-		return api.Message{}, api.NewError(api.ErrorCodeForbidden, "only the author can edit a message")
+	if stored.AuthorID != caller.UserID || stored.Call != nil {
+		return api.Message{}, api.NewError(api.ErrorCodeForbidden, "only the author can edit a message, and not a call entry")
 	}
 	if err := channel.Viewer.RequireUnmuted(); err != nil {
 		return api.Message{}, err

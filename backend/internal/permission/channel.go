@@ -25,6 +25,9 @@ func (c Channel) Require(name api.Permission) error {
 			return err
 		}
 	}
+	if api.ChannelType(c.Type) == api.ChannelTypeDm && directTextPermissions.Has(name) && !c.Permissions.Has(name) {
+		return ErrUserUnavailable
+	}
 	return c.Permissions.Require(name)
 }
 

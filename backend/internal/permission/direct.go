@@ -11,10 +11,10 @@ import (
 	"fivestack/backend/internal/event"
 )
 
-// directPermissions are those of each member of a channel that has no server.
-var directPermissions = NewSet(
-	api.PermissionViewChannel, api.PermissionSendMessages, api.PermissionConnect, api.PermissionSpeak,
-)
+var directTextPermissions = NewSet(api.PermissionSendMessages, api.PermissionAttachFiles, api.PermissionAddReactions)
+
+// ErrUserUnavailable does not reveal whether a block or a setting is its cause.
+var ErrUserUnavailable = api.NewError(api.ErrorCodeUserUnavailable, "user does not accept this")
 
 // getDirectChannel returns a channel whose ServerID is uuid.Nil.
 func (s *Service) getDirectChannel(ctx context.Context, userID, channelID uuid.UUID) (Channel, error) {
@@ -25,8 +25,16 @@ func (s *Service) getDirectChannel(ctx context.Context, userID, channelID uuid.U
 	if err != nil {
 		return Channel{}, fmt.Errorf("get direct channel: %w", err)
 	}
+	granted := NewSet(api.PermissionViewChannel)
+	if row.CanSend {
+		granted |= directTextPermissions
+	}
+	// The voice room of a DM or a group is open only during a call.
+	if row.CanCall && (row.HasCall || api.ChannelType(row.Type) == api.ChannelTypeMatch) {
+		granted |= NewSet(api.PermissionConnect, api.PermissionSpeak)
+	}
 	access := database.ChannelAccess{ID: row.ID, Type: row.Type, Name: row.Name}
-	return Channel{ChannelAccess: access, IsPrivate: true, Permissions: directPermissions}, nil
+	return Channel{ChannelAccess: access, IsPrivate: true, Permissions: granted}, nil
 }
 
 func (s *Service) resolveDirectTopics(ctx context.Context, userIDs []uuid.UUID) (map[uuid.UUID][]event.Topic, error) {
@@ -39,4 +47,9 @@ func (s *Service) resolveDirectTopics(ctx context.Context, userIDs []uuid.UUID) 
 		topicsByUser[member.UserID] = append(topicsByUser[member.UserID], event.ChannelTopic(member.ChannelID))
 	}
 	return topicsByUser, nil
+}
+
+// IsThread reports whether the channel is a DM or a group.
+func (c Channel) IsThread() bool {
+	return api.ChannelType(c.Type) == api.ChannelTypeDm || api.ChannelType(c.Type) == api.ChannelTypeGroup
 }

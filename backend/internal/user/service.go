@@ -33,7 +33,10 @@ func (s *Service) Get(ctx context.Context, caller api.Caller) (api.Account, erro
 
 // Update sets the fields that update contains.
 func (s *Service) Update(ctx context.Context, caller api.Caller, update api.AccountUpdate) (api.Account, error) {
-	params := database.UpdateUserParams{ID: caller.UserID, Locale: (*string)(update.Locale)}
+	params := database.UpdateUserParams{
+		ID: caller.UserID, Locale: (*string)(update.Locale),
+		DmPolicy: (*string)(update.DmPolicy), ChosenPresence: (*string)(update.ChosenPresence),
+	}
 	if update.Username != nil {
 		username, err := normalizeUsername(*update.Username)
 		if err != nil {
@@ -64,6 +67,7 @@ func (s *Service) Update(ctx context.Context, caller api.Caller, update api.Acco
 // ConvertAccount returns a user as that user sees themselves.
 func ConvertAccount(user database.User) api.Account {
 	account := api.Account{ID: user.ID, Email: user.Email, Locale: api.Locale(user.Locale), CreatedAt: user.CreatedAt}
+	account.DmPolicy, account.ChosenPresence = new(api.DMPolicy(user.DmPolicy)), new(api.Presence(user.ChosenPresence))
 	account.Appearance = api.Appearance(user.Appearance)
 	if user.Username != "" {
 		account.Username = &user.Username

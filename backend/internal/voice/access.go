@@ -72,6 +72,18 @@ func (s *Service) authorizeUser(ctx context.Context, userID, channelID uuid.UUID
 	return channel.Permissions.Has(api.PermissionSpeak), channel.Permissions.Require(api.PermissionConnect)
 }
 
+// authorizeFlags refuses camera video outside DMs and groups.
+func (s *Service) authorizeFlags(ctx context.Context, userID, channelID uuid.UUID, flags api.VoiceFlags) error {
+	if !flags.IsCameraOn {
+		return nil
+	}
+	channel, err := s.Permissions.GetChannel(ctx, userID, channelID)
+	if err == nil && !channel.IsThread() {
+		return api.NewError(api.ErrorCodeForbidden, "camera video is limited to DMs and groups")
+	}
+	return err
+}
+
 // isRefusal distinguishes a decision about access from a failure to reach one.
 func isRefusal(err error) bool {
 	_, ok := errors.AsType[*api.Error](err)

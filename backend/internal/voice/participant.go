@@ -59,6 +59,7 @@ func (s *Service) createParticipant(
 		IsMuted:         flags.IsMuted,
 		IsDeafened:      flags.IsDeafened,
 		IsSharingScreen: flags.IsSharingScreen,
+		IsCameraOn:      flags.IsCameraOn,
 		ExpiresAt:       s.Clock.Now().Add(participantLifetime),
 	})
 }
@@ -71,13 +72,18 @@ func normalizeFlags(flags api.VoiceFlags) api.VoiceFlags {
 func (s *Service) storeFlags(ctx context.Context, participant database.VoiceParticipant, flags api.VoiceFlags) error {
 	stored := api.VoiceFlags{
 		IsMuted: participant.IsMuted, IsDeafened: participant.IsDeafened, IsSharingScreen: participant.IsSharingScreen,
+		IsCameraOn: participant.IsCameraOn,
 	}
 	if flags == stored {
 		return nil
 	}
+	if err := s.authorizeFlags(ctx, participant.UserID, participant.ChannelID, flags); err != nil {
+		return err
+	}
 	return s.changeRoom(ctx, participant.ChannelID, func(tx *database.Queries) error {
 		return tx.SetVoiceFlags(ctx, database.SetVoiceFlagsParams{
 			ID: participant.ID, IsMuted: flags.IsMuted, IsDeafened: flags.IsDeafened, IsSharingScreen: flags.IsSharingScreen,
+			IsCameraOn: flags.IsCameraOn,
 		})
 	})
 }

@@ -29,10 +29,14 @@ func (s *Service) changeRoom(ctx context.Context, channelID uuid.UUID, change fu
 
 func (s *Service) publishRoom(ctx context.Context, channelID uuid.UUID) (api.VoiceRoom, error) {
 	room, err := s.getRoom(ctx, channelID)
-	if err == nil {
-		s.Events.Publish(ctx, event.ChannelTopic(channelID), event.VoiceState, room)
+	if err != nil {
+		return room, err
 	}
-	return room, err
+	s.Events.Publish(ctx, event.ChannelTopic(channelID), event.VoiceState, room)
+	if room.ServerID == nil {
+		return room, s.OnDirectRoomChange(ctx, channelID)
+	}
+	return room, nil
 }
 
 func (s *Service) getRoom(ctx context.Context, channelID uuid.UUID) (api.VoiceRoom, error) {

@@ -48,6 +48,8 @@ type Service struct {
 	UpdateLimiter *ratelimit.Limiter
 	SignalLimiter *ratelimit.Limiter
 	VolumeLimiter *ratelimit.Limiter
+	// OnDirectRoomChange is called after each change of a room that belongs to no server.
+	OnDirectRoomChange func(ctx context.Context, channelID uuid.UUID) error
 }
 
 // Join adds the caller to a room and removes the caller's previous participant, on any device.
@@ -57,6 +59,9 @@ func (s *Service) Join(ctx context.Context, caller api.Caller, request api.Voice
 	}
 	canSpeak, err := s.authorizeUser(ctx, caller.UserID, request.ChannelID)
 	if err != nil {
+		return api.VoiceJoinResult{}, err
+	}
+	if err := s.authorizeFlags(ctx, caller.UserID, request.ChannelID, request.Flags); err != nil {
 		return api.VoiceJoinResult{}, err
 	}
 	volumes, err := s.listVolumes(ctx, caller.UserID)

@@ -6,5 +6,5 @@ export function buildDirectChannel(
   type: Schemas['ChannelType'],
   name: string,
 ): Schemas['Channel'] {
-  return { id, type, name, isPrivate: true, permissions: ['viewChannel', 'sendMessages'] };
+  return { id, type, name, isPrivate: true, permissions: ['viewChannel', 'sendMessages', 'attachFiles', 'addReactions'] };
 }

@@ -5,11 +5,11 @@ test('every role colour gives a legible name', () => {
   fc.assert(
     fc.property(fc.nat(0xffffff), value => {
       const roleColor = `#${value.toString(16).padStart(6, '0')}`;
-      expect(getChatContrast(getNameColor('user', roleColor))).toBeGreaterThanOrEqual(4.5);
+      expect(getChatContrast(getNameColor({ id: 'user' }, roleColor))).toBeGreaterThanOrEqual(4.5);
     }),
   );
 });
 
 test('a legible role colour is unchanged', () => {
-  expect(getNameColor('user', '#FF9A3D')).toBe('#FF9A3D');
+  expect(getNameColor({ id: 'user' }, '#FF9A3D')).toBe('#FF9A3D');
 });

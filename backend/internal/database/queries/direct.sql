@@ -5,7 +5,15 @@ WITH channel AS (
 INSERT INTO channel_members (channel_id, user_id) SELECT channel.id, unnest(@user_ids::uuid[]) FROM channel;
 
 -- name: GetDirectChannel :one
-SELECT c.id, c.type, c.name
+SELECT
+    c.id, c.type, c.name,
+    (c.type <> 'dm' OR EXISTS (
+        SELECT FROM channel_members other WHERE other.channel_id = c.id AND can_message(m.user_id, other.user_id)
+    ))::boolean AS can_send,
+    (c.type <> 'dm' OR EXISTS (
+        SELECT FROM channel_members other WHERE other.channel_id = c.id AND are_friends(m.user_id, other.user_id)
+    ))::boolean AS can_call,
+    EXISTS (SELECT FROM calls WHERE calls.channel_id = c.id AND calls.ended_at IS NULL) AS has_call
 FROM channels c
 JOIN channel_members m ON m.channel_id = c.id
 WHERE c.id = @channel_id AND m.user_id = @user_id;

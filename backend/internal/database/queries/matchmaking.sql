@@ -1,7 +1,3 @@
--- name: LockMatchmakingKey :exec
--- Held until the commit. A key names a user or a pool.
-SELECT pg_advisory_xact_lock(hashtextextended(@key::text, 0));
-
 -- name: HasMatchTicket :one
 SELECT EXISTS (SELECT FROM match_tickets WHERE user_id = @user_id AND client_id = @client_id);
 

@@ -6,8 +6,8 @@ WITH channel AS (
     WHERE channels.id = @channel_id
     RETURNING channels.id, last_sequence
 )
-INSERT INTO messages (channel_id, sequence, author_id, client_id, content, created_at)
-SELECT channel.id, channel.last_sequence, @author_id, @client_id, @content, @now FROM channel
+INSERT INTO messages (channel_id, sequence, author_id, client_id, content, call, created_at)
+SELECT channel.id, channel.last_sequence, @author_id, @client_id, @content, @call, @now FROM channel
 RETURNING *;
 
 -- name: GetMessage :one
@@ -32,3 +32,16 @@ RETURNING *;
 -- name: DeleteMessage :execrows
 UPDATE messages SET content = '', deleted_at = @now::timestamptz
 WHERE id = @id AND deleted_at IS NULL;
+
+-- name: ListLatestMessages :many
+SELECT sqlc.embed(m), author.username AS author_username, author.appearance AS author_appearance
+FROM messages m
+JOIN users author ON author.id = m.author_id
+WHERE m.id IN (
+    SELECT (
+        SELECT latest.id FROM messages latest
+        WHERE latest.channel_id = c.id AND latest.deleted_at IS NULL
+        ORDER BY latest.sequence DESC LIMIT 1
+    )
+    FROM channels c WHERE c.id = ANY(@channel_ids::uuid[])
+);

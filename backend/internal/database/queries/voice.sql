@@ -15,7 +15,8 @@ SELECT r.channel_id, r.revision, c.server_id, (
         'user', json_build_object('id', u.id, 'username', u.username, 'appearance', u.appearance),
         'canSpeak', p.can_speak,
         'flags', json_build_object(
-            'isMuted', p.is_muted, 'isDeafened', p.is_deafened, 'isSharingScreen', p.is_sharing_screen
+            'isMuted', p.is_muted, 'isDeafened', p.is_deafened, 'isSharingScreen', p.is_sharing_screen,
+            'isCameraOn', p.is_camera_on
         )
     ) ORDER BY p.sequence), '[]')
     FROM voice_participants p
@@ -34,9 +35,9 @@ SELECT count(*) FROM voice_participants WHERE channel_id = @channel_id;
 
 -- name: CreateVoiceParticipant :one
 INSERT INTO voice_participants (
-    channel_id, user_id, session_id, can_speak, is_muted, is_deafened, is_sharing_screen, expires_at
+    channel_id, user_id, session_id, can_speak, is_muted, is_deafened, is_sharing_screen, is_camera_on, expires_at
 ) VALUES (
-    @channel_id, @user_id, @session_id, @can_speak, @is_muted, @is_deafened, @is_sharing_screen, @expires_at
+    @channel_id, @user_id, @session_id, @can_speak, @is_muted, @is_deafened, @is_sharing_screen, @is_camera_on, @expires_at
 )
 RETURNING id;
 
@@ -52,7 +53,7 @@ RETURNING sqlc.embed(voice_participants), previous.expires_at AS previous_expire
 
 -- name: SetVoiceFlags :exec
 UPDATE voice_participants
-SET is_muted = @is_muted, is_deafened = @is_deafened, is_sharing_screen = @is_sharing_screen
+SET is_muted = @is_muted, is_deafened = @is_deafened, is_sharing_screen = @is_sharing_screen, is_camera_on = @is_camera_on
 WHERE id = @id;
 
 -- name: SetVoiceCanSpeak :exec

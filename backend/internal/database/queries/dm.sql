@@ -1,0 +1,40 @@
+-- name: CanMessage :one
+SELECT can_message(@sender_id, @recipient_id)::boolean;
+
+-- name: CountFriendsAmong :one
+SELECT count(*) FROM relationships WHERE user_id = @user_id AND other_id = ANY(@other_ids::uuid[]) AND type = 'friend';
+
+-- name: GetThreadIDByKey :one
+SELECT channel_id FROM dm_threads WHERE unique_key = @unique_key;
+
+-- name: CreateThread :exec
+INSERT INTO dm_threads (channel_id, unique_key, created_at) VALUES (@channel_id, @unique_key, @now);
+
+-- name: ListThreads :many
+-- Lists all of the user's threads, or only thread_id, most recently active first.
+SELECT c.id, c.type, c.name, coalesce(m.created_at, t.created_at)::timestamptz AS last_activity_at
+FROM channel_members own
+JOIN dm_threads t ON t.channel_id = own.channel_id
+JOIN channels c ON c.id = t.channel_id
+LEFT JOIN messages m ON m.channel_id = c.id AND m.sequence = c.last_sequence
+WHERE own.user_id = @user_id AND (sqlc.narg(thread_id)::uuid IS NULL OR c.id = sqlc.narg(thread_id))
+ORDER BY last_activity_at DESC, c.id;
+
+-- name: ListThreadMembers :many
+SELECT m.channel_id, u.id, u.username, u.appearance
+FROM channel_members m
+JOIN users u ON u.id = m.user_id
+WHERE m.channel_id = ANY(@channel_ids::uuid[])
+ORDER BY lower(u.username);
+
+-- name: AddThreadMembers :exec
+INSERT INTO channel_members (channel_id, user_id) SELECT @channel_id, unnest(@user_ids::uuid[]) ON CONFLICT DO NOTHING;
+
+-- name: RemoveThreadMember :exec
+DELETE FROM channel_members WHERE channel_id = @channel_id AND user_id = @user_id;
+
+-- name: DeleteThreadIfEmpty :exec
+DELETE FROM channels WHERE id = @channel_id AND NOT EXISTS (SELECT FROM channel_members WHERE channel_id = @channel_id);
+
+-- name: RenameThread :exec
+UPDATE channels SET name = @name WHERE id = @channel_id;
