@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fetchNextPage } from '@shared/api/fetchNextPage';
+import { ListCell } from './ListCell';
 import { PageStatus } from './PageStatus';
 import { QueryView } from './QueryView';
 
@@ -29,6 +30,7 @@ export function PagedList<Item>({
         ) : (
           <FlashList
             data={items}
+            CellRendererComponent={ListCell}
             keyExtractor={getKey}
             renderItem={({ item }) => renderRow(item)}
             maintainVisibleContentPosition={{ disabled: true }}

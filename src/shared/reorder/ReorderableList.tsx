@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { ListCell } from '@shared/components/ListCell';
 import { useDevice } from '@shared/device/DeviceContext';
 import { shadows } from '@shared/theme/tokens';
 import { DragController } from './DragController';
@@ -73,6 +74,7 @@ export function ReorderableList<Item extends { id: string }>({
           {...listProps}
           ref={attachList}
           data={items}
+          CellRendererComponent={ListCell}
           keyExtractor={item => item.id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: bottomInset }}
@@ -101,7 +103,7 @@ export function ReorderableList<Item extends { id: string }>({
           >
             <View
               aria-hidden
-              className="rounded-control bg-surface4 opacity-90"
+              className="-mr-8 ml-8 rounded-control bg-surface4 opacity-90"
               style={{ boxShadow: shadows.floating }}
             >
               {renderRow(liftedItem, drag.index)}

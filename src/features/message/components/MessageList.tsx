@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { fetchNextPage } from '@shared/api/fetchNextPage';
 import type { Schemas } from '@shared/api/types';
 import { Banner } from '@shared/components/Banner';
+import { ListCell } from '@shared/components/ListCell';
 import { PageStatus } from '@shared/components/PageStatus';
 import { QueryView } from '@shared/components/QueryView';
 import { StateView } from '@shared/components/StateView';
@@ -59,6 +60,7 @@ export function MessageList({ ref, channel, onSelectRow }: MessageListProps): Re
       <FlashList
         ref={ref}
         data={rows}
+        CellRendererComponent={ListCell}
         keyExtractor={row => row.key}
         getItemType={row => (row.isGroupStart ? 'groupStart' : 'continuation')}
         renderItem={renderRow}

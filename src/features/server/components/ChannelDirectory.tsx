@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '@shared/api/types';
 import { channelIcons } from '@shared/components/ChannelRow';
+import { ListCell } from '@shared/components/ListCell';
 import { MenuRow } from '@shared/components/MenuRow';
 import { Text } from '@shared/components/Text';
 import { buildChannelListItems } from '../channelListItems';
@@ -31,6 +32,7 @@ export function ChannelDirectory({
   return (
     <FlashList
       data={buildChannelListItems({ categories: usedCategories, channels }, [])}
+      CellRendererComponent={ListCell}
       keyExtractor={item => item.id}
       getItemType={item => item.type}
       contentContainerStyle={{ paddingBottom: bottom + 16 }}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useServerCache } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
 import { Button } from '@shared/components/Button';
@@ -13,10 +14,11 @@ export function TicketPanel({
 }: {
   serverId: string;
   buttonLabel: string;
-}): ReactElement {
+}): ReactElement | null {
   const { http } = useAccountScope();
   const navigation = useStackNavigation();
   const cache = useServerCache(serverId);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const opening = useAction(async () => {
     const { channelId } = await http('post', '/servers/{serverId}/tickets', { path: { serverId } });
     await cache.refresh();
@@ -25,6 +27,10 @@ export function TicketPanel({
       navigation.push('Channel', { serverId, channelId });
     }
   });
+  // The card and the keyboard together would leave no room for messages.
+  if (isKeyboardVisible) {
+    return null;
+  }
   return (
     <TicketCard>
       <Button
