@@ -9,6 +9,7 @@ test('acceptance 01: a new account sees the empty Home', async ({ openPhone }) =
   await expect(phone.getText('Your squad goes here')).toBeVisible();
   await expect(phone.getButton(/Create server/)).toBeVisible();
   await expect(phone.getButton(/Join by invite/)).toBeVisible();
+  await expect(phone.getButton(/^Import/)).toBeVisible();
 });
 
 test('acceptance 02: a new server has its defaults and an audit entry', async ({ openPhone }) => {
@@ -20,7 +21,9 @@ test('acceptance 02: a new server has its defaults and an audit entry', async ({
   await expect(phone.getButton('general, text channel')).toBeVisible();
   await expect(phone.getButton('General, voice channel')).toBeVisible();
   await phone.getButton('Squad, server settings').click();
+  await phone.getButton(/^Roles/).click();
   await expect(phone.getText('@everyone')).toBeVisible();
+  await phone.getButton('Back').click();
   await phone.getButton(/Audit log/).click();
   await expect(phone.getText(`${user.username} created the server Squad`)).toBeVisible();
 });
