@@ -17,6 +17,7 @@ interface SettingsLink {
   icon: IconName;
   label: string;
   value?: string;
+  badge?: string;
   isAllowed: boolean;
 }
 
@@ -89,7 +90,8 @@ export function listSettingsSections(t: TFunction, server: Schemas['Server']): S
           route: 'TicketSettings',
           icon: 'ticket-confirmation',
           label: t('tickets.title'),
-          value: ticketCount > 0 ? t('tickets.openCount', { count: ticketCount }) : ticketState,
+          value: ticketCount > 0 ? undefined : ticketState,
+          badge: ticketCount > 0 ? t('tickets.openCount', { count: ticketCount }) : undefined,
           isAllowed: hasPermission('manageServer'),
         },
       ],

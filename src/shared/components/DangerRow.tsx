@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ConfirmedAction } from './ConfirmedAction';
 import { MenuRow } from './MenuRow';
 
@@ -18,5 +19,20 @@ export function DangerRow({ label, ...action }: DangerRowProps): ReactElement {
         />
       )}
     </ConfirmedAction>
+  );
+}
+
+type DeleteRowProps = Pick<DangerRowProps, 'label' | 'description' | 'perform'> & { name: string };
+
+/** A `DangerRow` that deletes the thing called `name`. */
+export function DeleteRow({ name, ...props }: DeleteRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <DangerRow
+      {...props}
+      icon="trash-can-outline"
+      title={t('common.deleteTitle', { name })}
+      confirmLabel={t('common.delete')}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors, identityColors } from '@shared/theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -18,8 +18,8 @@ interface MenuRowProps {
   label: string;
   description?: string;
   value?: string;
-  /** Shown between the value and the chevron. */
-  badge?: ReactNode;
+  /** A count that needs attention. */
+  badge?: string;
   hasChevron?: boolean;
   onPress: () => void;
 }
@@ -64,7 +64,13 @@ export function MenuRow({
           {value}
         </Text>
       )}
-      {badge}
+      {badge !== undefined && (
+        <View className="rounded-pill bg-dangerFill px-2 py-0.5">
+          <Text variant="labelSmall" color="onDangerFill">
+            {badge}
+          </Text>
+        </View>
+      )}
       {hasChevron && <Icon name="chevron-right" color="textTertiary" />}
     </Touchable>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ServerScreen, useServerCache } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
-import { DangerRow } from '@shared/components/DangerRow';
+import { DeleteRow } from '@shared/components/DangerRow';
 import { EditorForm } from '@shared/components/EditorForm';
 import { ListGroup } from '@shared/components/ListGroup';
 import { MissingState } from '@shared/components/MissingState';
@@ -66,12 +66,10 @@ function CategoryForm({
       footer={
         category && (
           <ListGroup>
-            <DangerRow
-              icon="trash-can-outline"
+            <DeleteRow
               label={t('channels.deleteCategory')}
-              title={t('common.deleteTitle', { name: category.name })}
+              name={category.name}
               description={t('channels.deleteCategoryDescription')}
-              confirmLabel={t('common.delete')}
               perform={() =>
                 http('delete', CATEGORY_ROUTE, { path: { serverId, categoryId: category.id } })
                   .then(cache.refresh)

@@ -6,7 +6,7 @@ import { listSlowModeOptions, ServerScreen, useServerCache } from '@features/ser
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { channelIcons } from '@shared/components/ChannelRow';
-import { DangerRow } from '@shared/components/DangerRow';
+import { DeleteRow } from '@shared/components/DangerRow';
 import { EditorForm } from '@shared/components/EditorForm';
 import { ListGroup } from '@shared/components/ListGroup';
 import { MenuRow } from '@shared/components/MenuRow';
@@ -66,12 +66,10 @@ function ChannelForm({
       submitLabel={t('common.save')}
       footer={
         <ListGroup>
-          <DangerRow
-            icon="trash-can-outline"
+          <DeleteRow
             label={t('channels.deleteChannel')}
-            title={t('common.deleteTitle', { name: channel.name })}
+            name={channel.name}
             description={t('channels.deleteChannelDescription')}
-            confirmLabel={t('common.delete')}
             perform={() =>
               http('delete', '/channels/{channelId}', { path })
                 .then(cache.refresh)

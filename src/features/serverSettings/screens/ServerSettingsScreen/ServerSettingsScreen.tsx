@@ -42,6 +42,7 @@ export function ServerSettingsScreen({
                   tone={tone}
                   label={link.label}
                   value={link.value}
+                  badge={link.badge}
                   onPress={() => navigation.navigate(link.route, { serverId })}
                 />
               ))}

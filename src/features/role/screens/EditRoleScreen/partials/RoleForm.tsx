@@ -8,7 +8,7 @@ import { communityLimits } from '@shared/api/limits';
 import type { Schemas } from '@shared/api/types';
 import { ActionBar } from '@shared/components/ActionBar';
 import { Button } from '@shared/components/Button';
-import { DangerRow } from '@shared/components/DangerRow';
+import { DeleteRow } from '@shared/components/DangerRow';
 import { FormDiscardGuard } from '@shared/components/DiscardGuard';
 import { Hint } from '@shared/components/Hint';
 import { ListGroup } from '@shared/components/ListGroup';
@@ -100,12 +100,10 @@ export function RoleForm({
         ))}
         {role && !isEveryone && (
           <ListGroup>
-            <DangerRow
-              icon="trash-can-outline"
+            <DeleteRow
               label={t('roles.delete')}
-              title={t('common.deleteTitle', { name: role.name })}
+              name={role.name}
               description={t('roles.deleteDescription')}
-              confirmLabel={t('common.delete')}
               perform={() =>
                 http('delete', ROLE_ROUTE, { path: { serverId, roleId: role.id } })
                   .then(cache.refresh)

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerCache } from '@features/server';
 import { useAccountScope, useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
-import { DangerRow } from '@shared/components/DangerRow';
+import { DangerRow, DeleteRow } from '@shared/components/DangerRow';
 import { ListGroup } from '@shared/components/ListGroup';
 import { MenuRow } from '@shared/components/MenuRow';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
@@ -40,12 +40,10 @@ export function MembershipActions({ server }: { server: Schemas['Server'] }): Re
           onPress={() => navigation.navigate('TransferServer', path)}
         />
       )}
-      <DangerRow
-        icon="trash-can-outline"
+      <DeleteRow
         label={t('serverSettings.delete')}
-        title={t('common.deleteTitle', { name: server.name })}
+        name={server.name}
         description={t('serverSettings.deleteDescription')}
-        confirmLabel={t('common.delete')}
         perform={() => http('delete', '/servers/{serverId}', { path }).then(cache.remove)}
       />
     </ListGroup>
