@@ -30,23 +30,31 @@ func (b *seedBatch) addModerationHistory() {
 		statement string
 	}{
 		{
-			api.AuditActionTicketConfigUpdate, ownerID, serverID, api.AuditDetail{}, b.now.AddDate(0, 0, -20),
+			api.AuditActionTicketConfigUpdate, ownerID, serverID,
+			api.AuditDetail{},
+			b.now.AddDate(0, 0, -20),
 			fmt.Sprintf(`INSERT INTO ticket_configs (server_id, panel_channel_id, staff_role_id, button_label)
 				SELECT server_id, '%s', '%s', 'Open a ticket' FROM entry ON CONFLICT DO NOTHING`,
 				deriveID(name, "channel", "support"), deriveID(name, "role", moderator)),
 		},
 		{
-			api.AuditActionNicknameUpdate, ownerID, deriveID("oldmanrook"), api.AuditDetail{}, b.now.AddDate(0, 0, -9),
+			api.AuditActionNicknameUpdate, ownerID, deriveID("oldmanrook"),
+			api.AuditDetail{},
+			b.now.AddDate(0, 0, -9),
 			`UPDATE memberships m SET nickname = 'Rook', nickname_key = 'rook'
 				FROM entry WHERE m.server_id = entry.server_id AND m.user_id = entry.target_id`,
 		},
 		{
-			api.AuditActionMemberWarn, moderatorID, warnedID, api.AuditDetail{Reason: &warningReason}, warnedAt,
+			api.AuditActionMemberWarn, moderatorID, warnedID,
+			api.AuditDetail{Reason: &warningReason},
+			warnedAt,
 			`INSERT INTO warnings (server_id, user_id, moderator_id, reason, created_at)
 				SELECT server_id, target_id, actor_id, detail->>'reason', created_at FROM entry`,
 		},
 		{
-			api.AuditActionMemberBan, moderatorID, bannedID, api.AuditDetail{Reason: &banReason}, bannedAt,
+			api.AuditActionMemberBan, moderatorID, bannedID,
+			api.AuditDetail{Reason: &banReason},
+			bannedAt,
 			`INSERT INTO bans (server_id, user_id, moderator_id, reason, created_at)
 				SELECT server_id, target_id, actor_id, detail->>'reason', created_at FROM entry ON CONFLICT DO NOTHING`,
 		},

@@ -175,7 +175,7 @@ func (c Config) validate() error {
 	}
 	for _, turnURL := range c.TURN.URLs {
 		if !strings.HasPrefix(turnURL, "turn:") && !strings.HasPrefix(turnURL, "turns:") {
-			errs = append(errs, fmt.Errorf("TURN_URLS: %q must start with turn: or turns:", turnURL))
+			errs = append(errs, fmt.Errorf("TURN_URLS: %q must have the scheme turn or turns", turnURL))
 		}
 	}
 	if min(c.Socket.PingInterval, c.Socket.PingTimeout, c.Socket.ConnectTimeout) <= 0 {

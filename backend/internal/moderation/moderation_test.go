@@ -134,7 +134,11 @@ func TestMuteEndMustBeWithinLimit(t *testing.T) {
 	now := c.Clock.Now()
 
 	for _, request := range []api.MuteRequest{
-		{}, {Until: &now}, {Until: new(now.AddDate(0, 0, 366))}, {DurationSec: new(-1)}, {DurationSec: new(1 << 50)},
+		{},
+		{Until: &now},
+		{Until: new(now.AddDate(0, 0, 366))},
+		{DurationSec: new(-1)},
+		{DurationSec: new(1 << 50)},
 		{Until: new(now.Add(time.Hour)), DurationSec: new(60)},
 	} {
 		c.Owner.Put(c.GetMemberPath(c.Member, "/mute"), request).RequireError(api.ErrorCodeInvalidMuteEnd)
