@@ -270,9 +270,24 @@ paths:
       operationId: listMessages
       tags: [message]
       summary: List messages, newest first, 50 a page
-      description: Deleted messages are omitted.
+      description: |
+        Deleted messages are omitted. Give at most one of `cursor`, `after` and `around`. Both cursors
+        are a `sequence` in decimal, so a client can make one from any message that it holds.
       parameters:
-        - $ref: '#/components/parameters/Cursor'
+        - name: cursor
+          in: query
+          description: Lists the messages just before this sequence. It is the `nextCursor` of a page.
+          schema: { type: string }
+        - name: after
+          in: query
+          description: Lists the messages just after this sequence. It is the `newerCursor` of a page.
+          schema: { type: string }
+        - name: around
+          in: query
+          description: |
+            The id of a message. Lists it with up to 24 older and 25 newer messages. A deleted message
+            gives its neighbours; a message of another channel gives `not_found`.
+          schema: { type: string, format: uuid }
       responses:
         '200':
           description: One page.
@@ -324,6 +339,239 @@ paths:
       description: Another author's message requires `manageMessages`. Repeating a deletion succeeds.
       responses:
         '204': { description: The message is deleted. }
+        default: { $ref: '#/components/responses/Failure' }
+  /channels/{channelId}/messages/{messageId}/reactions/{emoji}:
+    parameters:
+      - $ref: '#/components/parameters/ChannelId'
+      - $ref: '#/components/parameters/MessageId'
+      - name: emoji
+        in: path
+        required: true
+        description: One Unicode emoji, percent-encoded (`invalid_emoji`). It is stored in its fully qualified form.
+        schema: { type: string, maxLength: 32 }
+    put:
+      operationId: addReaction
+      tags: [reaction]
+      summary: React to a message
+      description: |
+        Requires `addReactions`. A message has at most 20 distinct emoji (`reaction_limit_reached`).
+        Repeating the request changes nothing.
+      responses:
+        '200':
+          description: The reactions of the message.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReactionChange' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: removeReaction
+      tags: [reaction]
+      summary: Remove one of the caller's reactions
+      description: Repeating the request changes nothing.
+      responses:
+        '200':
+          description: The reactions of the message.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReactionChange' }
+        default: { $ref: '#/components/responses/Failure' }
+  /channels/{channelId}/attachments:
+    parameters:
+      - $ref: '#/components/parameters/ChannelId'
+    post:
+      operationId: uploadAttachment
+      tags: [attachment]
+      summary: Upload one file, to be sent with a message
+      description: |
+        Requires `sendMessages` and `attachFiles`. The body is the bytes of the file: at least one
+        (`attachment_empty`) and at most 25 MiB (`payload_too_large`). The type comes from the bytes.
+        An image has at most 50 megapixels (`image_too_large`); a damaged image gives `invalid_image`
+        and a damaged video `invalid_video`. Convert HEIC and AVIF to JPEG first (`unsupported_image`).
+        Put the id in the `attachmentIds` of a message in this channel within 24 hours.
+      parameters:
+        - name: name
+          in: query
+          required: true
+          description: The file name, in any script. A directory is removed, and a name over 255 code points is shortened.
+          schema: { type: string, maxLength: 1024 }
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema: { type: string, format: binary, maxLength: 26214400 }
+      responses:
+        '201':
+          description: The stored file.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Attachment' }
+        default: { $ref: '#/components/responses/Failure' }
+  /channels/{channelId}/attachments/{attachmentId}:
+    parameters:
+      - $ref: '#/components/parameters/ChannelId'
+      - $ref: '#/components/parameters/AttachmentId'
+    get:
+      operationId: getAttachment
+      tags: [attachment]
+      summary: Get an attachment with fresh URLs
+      description: Call this when `expiresAt` of a cached attachment has passed.
+      responses:
+        '200':
+          description: The attachment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Attachment' }
+        default: { $ref: '#/components/responses/Failure' }
+  /attachments/{attachmentId}/{variant}:
+    parameters:
+      - $ref: '#/components/parameters/AttachmentId'
+      - { name: variant, in: path, required: true, schema: { $ref: '#/components/schemas/AttachmentVariant' } }
+    get:
+      operationId: downloadAttachment
+      tags: [attachment]
+      summary: Download the `url` or the `thumbnailUrl` of an attachment
+      description: |
+        Supports `Range`. An expired or altered URL gives `forbidden`, and the attachment of a deleted
+        message `not_found`. The kind `file` is served as a download of type `application/octet-stream`.
+      security: []
+      parameters:
+        - { name: expires, in: query, required: true, schema: { type: integer, format: int64 } }
+        - { name: signature, in: query, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: The file.
+          content:
+            '*/*':
+              schema: { type: string, format: binary }
+        '206':
+          description: The requested range.
+          content:
+            '*/*':
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
+  /channels/{channelId}/mention-suggestions:
+    parameters:
+      - $ref: '#/components/parameters/ChannelId'
+    get:
+      operationId: listMentionSuggestions
+      tags: [mention]
+      summary: List what the caller can mention in a channel
+      description: Matches the start of a username or nickname, and any part of a role name.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+      responses:
+        '200':
+          description: The suggestions.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MentionSuggestions' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/search:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    get:
+      operationId: searchServer
+      tags: [search]
+      summary: Search the visible channels of a server, newest first, 50 a page
+      parameters:
+        - $ref: '#/components/parameters/MessageQuery'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page. Open a result with the `around` parameter of its channel.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MessagePage' }
+        default: { $ref: '#/components/responses/Failure' }
+  /channels/{channelId}/search:
+    parameters:
+      - $ref: '#/components/parameters/ChannelId'
+    get:
+      operationId: searchChannel
+      tags: [search]
+      summary: Search one DM, group or channel, newest first, 50 a page
+      parameters:
+        - $ref: '#/components/parameters/MessageQuery'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MessagePage' }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/read-states:
+    get:
+      operationId: listReadStates
+      tags: [unread]
+      summary: Get the read state of every text channel, ticket, match room, DM and group of the caller
+      responses:
+        '200':
+          description: The summary.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UnreadSummary' }
+        default: { $ref: '#/components/responses/Failure' }
+  /channels/{channelId}/read-state:
+    parameters:
+      - $ref: '#/components/parameters/ChannelId'
+    get:
+      operationId: getReadState
+      tags: [unread]
+      summary: Get the read state of one channel
+      responses:
+        '200':
+          description: The read state.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReadState' }
+        default: { $ref: '#/components/responses/Failure' }
+    put:
+      operationId: markRead
+      tags: [unread]
+      summary: Mark a channel as read up to a message
+      description: The read sequence never decreases. A change sends `read-state:update` to the caller's devices.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReadStateUpdate' }
+      responses:
+        '200':
+          description: The read state.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReadState' }
+        default: { $ref: '#/components/responses/Failure' }
+  /channels/{channelId}/notification-level:
+    parameters:
+      - $ref: '#/components/parameters/ChannelId'
+    put:
+      operationId: setChannelNotificationLevel
+      tags: [unread]
+      summary: Choose which messages of a channel, DM or group notify the caller
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationLevelUpdate' }
+      responses:
+        '204': { description: The level is stored. }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/notification-level:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    put:
+      operationId: setServerNotificationLevel
+      tags: [unread]
+      summary: Choose which messages of a server notify the caller
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationLevelUpdate' }
+      responses:
+        '204': { description: The level is stored. }
         default: { $ref: '#/components/responses/Failure' }
   /config:
     get:
@@ -1391,6 +1639,7 @@ components:
     ServerId: { name: serverId, in: path, required: true, schema: { type: string, format: uuid } }
     ChannelId: { name: channelId, in: path, required: true, schema: { type: string, format: uuid } }
     MessageId: { name: messageId, in: path, required: true, schema: { type: string, format: uuid } }
+    AttachmentId: { name: attachmentId, in: path, required: true, schema: { type: string, format: uuid } }
     CategoryId: { name: categoryId, in: path, required: true, schema: { type: string, format: uuid } }
     RoleId: { name: roleId, in: path, required: true, schema: { type: string, format: uuid } }
     UserId: { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
@@ -1399,6 +1648,15 @@ components:
       name: search
       in: query
       description: Compared ignoring case, surrounding white space and a leading `@`.
+      schema: { type: string, maxLength: 100 }
+    MessageQuery:
+      name: query
+      in: query
+      required: true
+      description: |
+        Words separated by white space. A result contains every word, also inside a longer word,
+        ignoring case and the accents of Latin letters. No character has a special meaning. A blank
+        query gives an empty page.
       schema: { type: string, maxLength: 100 }
     InviteCode:
       name: code
@@ -1491,6 +1749,13 @@ components:
         - voice_replaced
         - message_empty
         - message_too_long
+        - too_many_attachments
+        - attachment_not_found
+        - attachment_empty
+        - unsupported_image
+        - invalid_video
+        - invalid_emoji
+        - reaction_limit_reached
     Limits:
       type: object
       description: Limits that both the backend and the app check. Each property has one value.
@@ -1526,6 +1791,7 @@ components:
         - manageNicknames
         - attachFiles
         - addReactions
+        - mentionEveryone
 
     SignInCodeRequest:
       type: object
@@ -1670,8 +1936,8 @@ components:
           type: array
           description: |
             The caller's effective permissions, limited to those that apply to a channel: `manageChannels`,
-            `manageRoles`, `viewChannel`, `sendMessages`, `manageMessages`, `connect`, `speak`, `attachFiles`
-            and `addReactions`.
+            `manageRoles`, `viewChannel`, `sendMessages`, `manageMessages`, `connect`, `speak`, `attachFiles`,
+            `addReactions` and `mentionEveryone`.
           items: { $ref: '#/components/schemas/Permission' }
         topic: { type: string }
         slowModeSec:
@@ -1832,15 +2098,26 @@ components:
         authorColor:
           type: string
           description: The colour of the author's highest role that has one.
+        replyTo: { $ref: '#/components/schemas/ReplyPreview' }
+        attachments: { type: array, items: { $ref: '#/components/schemas/Attachment' } }
+        mentions: { $ref: '#/components/schemas/Mentions' }
+        reactions: { $ref: '#/components/schemas/Reactions' }
+        ownReactions: { $ref: '#/components/schemas/UserReactions' }
     MessagePage:
       type: object
       required: [items]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Message' } }
         nextCursor: { type: string, description: Absent on the last page. }
+        newerCursor:
+          type: string
+          description: Only on an `after` or `around` page, and absent when it reaches the newest message.
     MessageContent:
       type: string
-      description: 1 to 4,000 code points, after CRLF becomes LF and surrounding white space is removed.
+      description: |
+        1 to 4,000 code points, after CRLF becomes LF and surrounding white space is removed. It may be
+        empty in a message with an attachment. Outside code spans and code blocks, `<@USER_ID>`,
+        `<@&ROLE_ID>` and `@everyone` are mentions. Text between a pair of `||` is a spoiler.
     MessageCreation:
       type: object
       required: [clientId, content]
@@ -1850,11 +2127,203 @@ components:
           format: uuid
           description: Unique per author. Repeating it returns the original message.
         content: { $ref: '#/components/schemas/MessageContent' }
+        replyToId:
+          type: string
+          format: uuid
+          description: A message of the same channel (`not_found`). It may have been deleted.
+        attachmentIds:
+          type: array
+          description: |
+            Up to 10 (`too_many_attachments`) of the caller's unsent uploads to this channel, in display
+            order. An expired, used or foreign id gives `attachment_not_found`.
+          items: { type: string, format: uuid }
     MessageUpdate:
       type: object
       required: [content]
       properties:
         content: { $ref: '#/components/schemas/MessageContent' }
+
+    MessagingLimits:
+      type: object
+      description: Like `Limits`, for attachments, reactions, search and unread counts.
+      required: [attachmentBytes, attachmentsPerMessage, imagePixels, emojiPerMessage, queryLength, mentionCount]
+      properties:
+        attachmentBytes: { type: integer, enum: [26214400], x-enum-varnames: [Max] }
+        attachmentsPerMessage: { type: integer, enum: [10], x-enum-varnames: [Max] }
+        imagePixels: { type: integer, enum: [50000000], x-enum-varnames: [Max] }
+        emojiPerMessage: { type: integer, enum: [20], x-enum-varnames: [Max] }
+        queryLength: { type: integer, enum: [100], x-enum-varnames: [Max] }
+        mentionCount: { type: integer, enum: [100], x-enum-varnames: [Max] }
+    ReplyPreview:
+      type: object
+      description: |
+        The message that a message replies to. Its edit or deletion sends no event for the reply: apply
+        `message:edit`, `message:delete` and `message:delete-bulk` to cached previews too.
+      required: [id, sequence, author, content, attachmentCount, isDeleted]
+      properties:
+        id: { type: string, format: uuid }
+        sequence: { type: integer, format: int64 }
+        author: { $ref: '#/components/schemas/User' }
+        authorNickname: { type: string }
+        authorColor: { type: string }
+        content: { type: string, description: 'The whole text, or empty when the message is deleted.' }
+        mentions: { $ref: '#/components/schemas/Mentions' }
+        attachmentCount: { type: integer }
+        isDeleted: { type: boolean }
+    AttachmentKind:
+      type: string
+      enum: [image, video, audio, file]
+    AttachmentVariant:
+      type: string
+      enum: [original, thumbnail]
+    Attachment:
+      type: object
+      description: An image has `width`, `height` and `thumbnailUrl`; no other kind has.
+      required: [id, name, kind, contentType, sizeBytes, url, expiresAt]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        kind: { $ref: '#/components/schemas/AttachmentKind' }
+        contentType: { type: string }
+        sizeBytes: { type: integer, format: int64 }
+        width: { type: integer, description: Pixels of the upright image. }
+        height: { type: integer }
+        url: { type: string, description: A signed path on the origin of the API. It needs no access token. }
+        thumbnailUrl:
+          type: string
+          description: Like `url`, for a still image of at most 640 by 640 pixels. Show `url` to animate a GIF.
+        expiresAt:
+          type: string
+          format: date-time
+          description: When both URLs stop working, 30 to 60 minutes after the response. `getAttachment` renews them.
+    MentionedUser:
+      type: object
+      required: [user]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        nickname: { type: string }
+    MentionedRole:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        color: { type: string }
+    Mentions:
+      type: object
+      description: |
+        The mentions of the content that took effect, with their current names; absent when there are
+        none. Roles and `@everyone` require `mentionEveryone`, which every member of a DM, group or
+        match room has. A user must belong to the server or the conversation. Show any other user or
+        role mention as unknown, and `@everyone` as text. An edit updates them and notifies nobody.
+      required: [users, roles, isEveryone]
+      properties:
+        users: { type: array, items: { $ref: '#/components/schemas/MentionedUser' } }
+        roles: { type: array, items: { $ref: '#/components/schemas/MentionedRole' } }
+        isEveryone: { type: boolean }
+    MentionSuggestions:
+      type: object
+      description: |
+        Up to 10 users who can view the channel, by username, and up to 10 roles, highest first. Roles
+        and `@everyone` are suggested only with `mentionEveryone`.
+      required: [users, roles, isEveryoneSuggested]
+      properties:
+        users: { type: array, items: { $ref: '#/components/schemas/MentionedUser' } }
+        roles: { type: array, items: { $ref: '#/components/schemas/MentionedRole' } }
+        isEveryoneSuggested: { type: boolean }
+    ReactionCount:
+      type: object
+      required: [emoji, count]
+      properties:
+        emoji: { type: string }
+        count: { type: integer }
+    Reactions:
+      type: object
+      description: |
+        All reactions of a message, in order of first use. Of two values, keep the one with the higher
+        `version`. An absent value has version 0; the message events omit it.
+      required: [version, counts]
+      properties:
+        version: { type: integer }
+        counts: { type: array, items: { $ref: '#/components/schemas/ReactionCount' } }
+    UserReactions:
+      type: object
+      description: All emoji with which one user reacted to a message. It is merged by `version` like `Reactions`.
+      required: [version, emojis]
+      properties:
+        version: { type: integer }
+        emojis: { type: array, items: { type: string } }
+    ReactionChange:
+      type: object
+      description: |
+        Merge `reactions` into the message. When `userId` is the signed-in user, also merge
+        `userReactions` into its `ownReactions`. Order and repetition then do not matter.
+      required: [channelId, messageId, reactions, userId, userReactions]
+      properties:
+        channelId: { type: string, format: uuid }
+        messageId: { type: string, format: uuid }
+        reactions: { $ref: '#/components/schemas/Reactions' }
+        userId: { type: string, format: uuid }
+        userReactions: { $ref: '#/components/schemas/UserReactions' }
+    NotificationLevel:
+      type: string
+      description: |
+        Which messages send a notification, whose `data` is `type: "message"`, `channelId`, `messageId`
+        and, in a server, `serverId`. A reply counts as a mention of the original's author.
+      enum: [all, mentions, none]
+    NotificationLevelUpdate:
+      type: object
+      description: |
+        Omit `level` for the default: `mentions` for a server, the server's level for its channels,
+        and `all` for a DM, group or match room.
+      properties:
+        level: { $ref: '#/components/schemas/NotificationLevel' }
+    NotificationLevelChange:
+      type: object
+      required: [targetId]
+      properties:
+        targetId: { type: string, format: uuid, description: A server or a channel. }
+    ReadState:
+      type: object
+      description: |
+        A channel is unread while `lastSequence` exceeds `readSequence`. A new message sends no
+        `read-state:update`. On `message:new`, raise `lastSequence`; if the user sent it, also raise
+        `readSequence` and clear `mentionCount`. Otherwise, without `serverId` add one to
+        `mentionCount`, and with it refetch this state if the message has `mentions` or `replyTo`.
+        Also refetch after a deletion in an unread channel.
+      required: [channelId, lastSequence, readSequence, mentionCount, notificationLevel, isLevelInherited]
+      properties:
+        channelId: { type: string, format: uuid }
+        serverId: { type: string, format: uuid }
+        lastSequence: { type: integer, format: int64, description: 'The newest message that is not deleted, or 0.' }
+        readSequence:
+          type: integer
+          format: int64
+          description: Covers the history from before the user joined, and everything up to the user's last message.
+        mentionCount:
+          type: integer
+          description: |
+            Unread messages that mention or reply to the user, up to 100. Without `serverId`, every
+            unread message counts. Messages of blocked users never count.
+        notificationLevel: { $ref: '#/components/schemas/NotificationLevel' }
+        isLevelInherited: { type: boolean, description: The user has chosen no level for this channel. }
+    ReadStateUpdate:
+      type: object
+      required: [sequence]
+      properties:
+        sequence: { type: integer, format: int64, minimum: 0, description: A value past the newest message means that message. }
+    ServerNotificationLevel:
+      type: object
+      required: [serverId, notificationLevel]
+      properties:
+        serverId: { type: string, format: uuid }
+        notificationLevel: { $ref: '#/components/schemas/NotificationLevel' }
+    UnreadSummary:
+      type: object
+      required: [channels, servers]
+      properties:
+        channels: { type: array, items: { $ref: '#/components/schemas/ReadState' } }
+        servers: { type: array, items: { $ref: '#/components/schemas/ServerNotificationLevel' } }
 
     CommunityLimits:
       type: object
@@ -2637,7 +3106,12 @@ components:
         - `member:update`: a member's nickname, roles or mute changed. That member also gets `server:update`.
         - `notice:delete`: one of the user's devices acknowledged the notice.
         - `ticket:closed`: the channel is gone. No `server:update` follows.
+        - `read-state:update`: ignore it when its `readSequence` is lower than the cached one.
+        - `notification-level:update`: refetch the unread summary.
       required:
+        - 'reaction:update'
+        - 'read-state:update'
+        - 'notification-level:update'
         - 'presence'
         - 'relationship:update'
         - 'dm:update'
@@ -2663,6 +3137,9 @@ components:
         - 'notice:delete'
         - 'ticket:closed'
       properties:
+        'reaction:update': { $ref: '#/components/schemas/ReactionChange' }
+        'read-state:update': { $ref: '#/components/schemas/ReadState' }
+        'notification-level:update': { $ref: '#/components/schemas/NotificationLevelChange' }
         'presence': { $ref: '#/components/schemas/PresenceChange' }
         'relationship:update': { $ref: '#/components/schemas/UserReference' }
         'dm:update': { $ref: '#/components/schemas/DMThreadReference' }
@@ -2694,6 +3171,16 @@ components:
         channelId: { type: string, format: uuid }
         clientId: { type: string, format: uuid }
         content: { $ref: '#/components/schemas/MessageContent' }
+        replyToId:
+          type: string
+          format: uuid
+          description: A message of the same channel (`not_found`). It may have been deleted.
+        attachmentIds:
+          type: array
+          description: |
+            Up to 10 (`too_many_attachments`) of the caller's unsent uploads to this channel, in display
+            order. An expired, used or foreign id gives `attachment_not_found`.
+          items: { type: string, format: uuid }
     MessageDeletion:
       type: object
       required: [id, channelId]
