@@ -23,7 +23,7 @@ export default defineConfig({
     baseURL: previewUrl,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
-    permissions: ['clipboard-read', 'clipboard-write', 'microphone'],
+    permissions: ['clipboard-read', 'clipboard-write', 'microphone', 'camera'],
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
@@ -34,6 +34,7 @@ export default defineConfig({
         '--disable-quic',
         '--disable-sync',
         '--no-first-run',
+        '--use-fake-device-for-media-stream',
       ],
     },
   },

@@ -11,7 +11,9 @@ export async function prepareApp() {
   const backend = await startStubBackend();
   const device = createFakeDevice();
   backend.setRoute('GET /me', buildCredentials().account);
-  backend.setRoute('GET /servers', { items: [] });
+  for (const path of ['/servers', '/relationships', '/dms']) {
+    backend.setRoute(`GET ${path}`, { items: [] });
+  }
 
   return {
     backend,

@@ -28,6 +28,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     webRtc,
     audioRouter: new FakeAudioRouter(),
     callService: new FakeCallService(),
+    ringer: { start: () => {}, stop: () => {} },
     notifier,
     pushGateway: new DevPushGateway(apiUrl, notifier),
     // Desktop browsers do not all have a share sheet, so sharing copies the text.

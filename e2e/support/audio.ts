@@ -12,7 +12,11 @@ function installAudioProbe(toneHz: number) {
   if (location.protocol === 'about:') {
     return;
   }
-  navigator.mediaDevices.getUserMedia = async () => {
+  const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  navigator.mediaDevices.getUserMedia = async constraints => {
+    if (constraints.video) {
+      return getUserMedia(constraints);
+    }
     const context = new AudioContext();
     const oscillator = new OscillatorNode(context, { frequency: toneHz });
     const destination = context.createMediaStreamDestination();

@@ -13,6 +13,7 @@ import { createNotificationEvents } from './notifications/createNotificationEven
 import { createNotifier } from './notifications/createNotifier';
 import { permissions } from './permissions';
 import { pickImages } from './pickImages';
+import { ringer } from './ringer';
 import { secureStorage } from './secureStorage';
 import { createCrashReporter } from './sentry/createCrashReporter';
 import { shareText } from './shareText';
@@ -31,6 +32,7 @@ export function createNativeDevice(settings: Settings): Device {
     links,
     clipboard,
     permissions,
+    ringer,
     webRtc,
     audioRouter: createAudioRouter(),
     callService: createCallService(notificationEvents),

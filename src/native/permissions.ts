@@ -20,6 +20,11 @@ async function requestMicrophone(): Promise<boolean> {
   return statuses[RECORD_AUDIO] === RESULTS.GRANTED;
 }
 
+async function requestCamera(): Promise<boolean> {
+  const permission = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
+  return (await request(permission)) === RESULTS.GRANTED;
+}
+
 async function requestNotificationPermission(): Promise<boolean> {
   const { status } = await requestNotifications(['alert', 'badge', 'sound']);
   return status === RESULTS.GRANTED;
@@ -27,6 +32,7 @@ async function requestNotificationPermission(): Promise<boolean> {
 
 const REQUESTS: Record<PermissionName, () => Promise<boolean>> = {
   microphone: requestMicrophone,
+  camera: requestCamera,
   notifications: requestNotificationPermission,
 };
 

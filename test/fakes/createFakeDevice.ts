@@ -59,6 +59,7 @@ export function createFakeDevice() {
     webRtc: createFakeWebRtc(),
     audioRouter: new FakeAudioRouter(),
     callService: new FakeCallService(),
+    ringer: { start: jest.fn(), stop: jest.fn() },
     notifier: new FakeNotifier(),
     pushGateway: new FakePushGateway(),
     shareText: jest.fn(async () => {}),

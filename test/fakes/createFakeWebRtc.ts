@@ -48,6 +48,7 @@ function createFakeConnection() {
 export function createFakeWebRtc() {
   const connections = [];
   const microphones = [];
+  const cameras = [];
   const outputs = [];
   return {
     connections,
@@ -63,6 +64,17 @@ export function createFakeWebRtc() {
       };
       microphones.push(microphone);
       return microphone;
+    },
+    cameras,
+    async openCamera(facing: string) {
+      const camera = {
+        facing,
+        isOpen: true,
+        track: { kind: 'video', enabled: true },
+        close: () => void (camera.isOpen = false),
+      };
+      cameras.push(camera);
+      return camera;
     },
     createConnection() {
       connections.push(createFakeConnection());

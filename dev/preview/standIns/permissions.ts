@@ -1,13 +1,16 @@
 import type { Permissions } from '@shared/device/Device';
 
-async function requestMicrophone(): Promise<boolean> {
-  const { state } = await navigator.permissions.query({ name: 'microphone' });
+async function requestCapture(name: 'microphone' | 'camera'): Promise<boolean> {
+  const { state } = await navigator.permissions.query({ name });
   if (state !== 'prompt') {
     return state === 'granted';
   }
   // A browser prompts only when capture starts.
   try {
-    const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+    const stream = await navigator.mediaDevices.getUserMedia({
+      audio: name === 'microphone',
+      video: name === 'camera',
+    });
     stream.getTracks().forEach(track => track.stop());
     return true;
   } catch {
@@ -16,6 +19,6 @@ async function requestMicrophone(): Promise<boolean> {
 }
 
 export const permissions: Permissions = {
-  request: name => (name === 'microphone' ? requestMicrophone() : Promise.resolve(true)),
+  request: name => (name === 'notifications' ? Promise.resolve(true) : requestCapture(name)),
   openSettings: () => Promise.resolve(alert('Allow the microphone in this site’s settings.')),
 };

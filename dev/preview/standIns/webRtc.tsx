@@ -2,8 +2,10 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import {
   type AudioOutput,
+  type CameraFacing,
   getAudioConstraints,
-  type Microphone,
+  getVideoConstraints,
+  type Capture,
   type PeerConnection,
   type RtpReceiver,
   type VideoViewProps,
@@ -16,11 +18,17 @@ async function openMicrophone({
   noiseSuppression,
 }: {
   noiseSuppression: boolean;
-}): Promise<Microphone> {
+}): Promise<Capture> {
   const stream = await navigator.mediaDevices.getUserMedia({
     audio: getAudioConstraints(noiseSuppression),
   });
   const [track] = stream.getAudioTracks() as [MediaStreamTrack];
+  return { track, close: () => track.stop() };
+}
+
+async function openCamera(facing: CameraFacing): Promise<Capture> {
+  const stream = await navigator.mediaDevices.getUserMedia({ video: getVideoConstraints(facing) });
+  const [track] = stream.getVideoTracks() as [MediaStreamTrack];
   return { track, close: () => track.stop() };
 }
 
@@ -58,7 +66,7 @@ function createAudioOutput(receiver: RtpReceiver, gain: number): AudioOutput {
   };
 }
 
-function VideoView({ track, style }: VideoViewProps): ReactElement {
+function VideoView({ track, isCamera, isMirrored, style }: VideoViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   useEffect(() => {
     if (videoRef.current) {
@@ -67,7 +75,18 @@ function VideoView({ track, style }: VideoViewProps): ReactElement {
   }, [track]);
   return (
     <View style={style}>
-      <video ref={videoRef} autoPlay muted playsInline style={{ width: '100%', height: '100%' }} />
+      <video
+        ref={videoRef}
+        autoPlay
+        muted
+        playsInline
+        style={{
+          width: '100%',
+          height: '100%',
+          objectFit: isCamera ? 'cover' : 'contain',
+          transform: isMirrored ? 'scaleX(-1)' : undefined,
+        }}
+      />
     </View>
   );
 }
@@ -75,6 +94,7 @@ function VideoView({ track, style }: VideoViewProps): ReactElement {
 export const webRtc: WebRtc = {
   canToggleNoiseSuppression: true,
   openMicrophone,
+  openCamera,
   createConnection: configuration =>
     new RTCPeerConnection(configuration) as unknown as PeerConnection,
   createAudioOutput,

@@ -1,3 +1,4 @@
+import { useCallEvents } from '@features/call';
 import { useMatchEvents } from '@features/matchmaking';
 import { useNotifications } from '@features/notification';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
@@ -5,9 +6,10 @@ import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 /** Opens the screens that events and notifications lead to. */
 export function EventNavigation(): null {
   const navigation = useStackNavigation();
+  useCallEvents();
   useMatchEvents();
   useNotifications({
-    isRedundant: ({ data }) => data.type === 'match:found',
+    isRedundant: ({ data }) => data.type === 'match:found' || data.type === 'call',
     onOpen: ({ data }) => {
       if (data.type === 'match:found' && data.matchId !== undefined) {
         navigation.navigate(
@@ -15,6 +17,8 @@ export function EventNavigation(): null {
           { matchId: data.matchId, isUserAction: true },
           { pop: true },
         );
+      } else if (data.type === 'call' && data.channelId !== undefined) {
+        navigation.navigate('Call', { channelId: data.channelId }, { pop: true });
       } else if (data.type === 'match:expired') {
         navigation.navigate('Tabs', { screen: 'TeamUp' }, { pop: true });
       }

@@ -1,6 +1,13 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { AuditLogScreen } from '@features/audit';
+import { CallScreen } from '@features/call';
+import {
+  DirectMessageScreen,
+  FriendsScreen,
+  PickFriendsScreen,
+  ThreadDetailsScreen,
+} from '@features/dm';
 import { GamePickerScreen, MatchChatScreen, MatchRoomScreen } from '@features/matchmaking';
 import { ChannelScreen } from '@features/message';
 import { NoticeDialog } from '@features/moderation';
@@ -41,7 +48,12 @@ export function SignedInNavigator({
     <NavigationRoot
       navigationRef={navigationRef}
       onReady={() => setIsReady(true)}
-      overlay={<><EventNavigation /><NoticeDialog /></>}
+      overlay={
+        <>
+          <EventNavigation />
+          <NoticeDialog />
+        </>
+      }
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Channel" component={ChannelScreen} />
@@ -55,6 +67,15 @@ export function SignedInNavigator({
       <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
       {communityScreens}
       <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+      <Stack.Screen name="Friends" component={FriendsScreen} />
+      <Stack.Screen name="DirectMessage" component={DirectMessageScreen} />
+      <Stack.Screen name="ThreadDetails" component={ThreadDetailsScreen} />
+      <Stack.Screen name="PickFriends" component={PickFriendsScreen} />
+      <Stack.Screen
+        name="Call"
+        component={CallScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
       <Stack.Screen name="GamePicker" component={GamePickerScreen} />
       <Stack.Screen
         name="MatchRoom"

@@ -13,6 +13,7 @@ import { shadows } from '@shared/theme/tokens';
 
 const tabIcons: Record<keyof TabRoutes, { active: IconName; inactive: IconName }> = {
   Home: { active: 'home-variant', inactive: 'home-variant-outline' },
+  Messages: { active: 'chat', inactive: 'chat-outline' },
   TeamUp: { active: 'account-group', inactive: 'account-group-outline' },
   Quests: { active: 'trophy', inactive: 'trophy-outline' },
   Profile: { active: 'account-circle', inactive: 'account-circle-outline' },

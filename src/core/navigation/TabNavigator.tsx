@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { MessagesScreen } from '@features/dm';
 import { TeamUpScreen } from '@features/matchmaking';
 import { QuestsScreen } from '@features/quest';
 import { HomeScreen } from '@features/server';
@@ -13,6 +14,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Messages" component={MessagesScreen} />
       <Tabs.Screen name="TeamUp" component={TeamUpScreen} />
       <Tabs.Screen name="Quests" component={QuestsScreen} />
       <Tabs.Screen name="Profile" component={ProfileScreen} />

@@ -1,5 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { persistedRelationshipsQuery } from '@features/friend';
+import { persistedThreadsQuery } from '@features/thread';
 import { persistedHistoryQuery } from '@features/message';
 import { persistedServerQueries } from '@features/server';
 import type { AccountScope } from '@shared/account/AccountContext';
@@ -17,6 +19,8 @@ import {
 const PERSISTED_QUERIES: readonly PersistedQuery[] = [
   ...persistedServerQueries,
   persistedHistoryQuery,
+  persistedRelationshipsQuery,
+  persistedThreadsQuery,
 ];
 
 export interface AccountRuntime {

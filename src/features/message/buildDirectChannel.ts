@@ -6,5 +6,12 @@ export function buildDirectChannel(
   type: Schemas['ChannelType'],
   name: string,
 ): Schemas['Channel'] {
-  return { id, type, name, isPrivate: true, permissions: ['viewChannel', 'sendMessages', 'attachFiles', 'addReactions'] };
+  return {
+    id,
+    type,
+    name,
+    isPrivate: true,
+    slowModeSec: 0,
+    permissions: ['viewChannel', 'sendMessages', 'attachFiles', 'addReactions'],
+  };
 }

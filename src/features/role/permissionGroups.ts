@@ -7,7 +7,7 @@ export interface PermissionGroup {
 
 const messageGroup: PermissionGroup = {
   name: 'messages',
-  permissions: ['sendMessages', 'attachFiles', 'addReactions', 'manageMessages'],
+  permissions: ['sendMessages', 'attachFiles', 'addReactions', 'mentionEveryone', 'manageMessages'],
 };
 const voiceGroup: PermissionGroup = { name: 'voice', permissions: ['connect', 'speak'] };
 

@@ -1,4 +1,4 @@
-export { CallControls } from './components/CallControls';
+export { CallControls, ControlButton } from './components/CallControls';
 export { ServerVoiceBadge } from './components/ServerVoiceBadge';
 export { SpeakerAvatar } from './components/SpeakerAvatar';
 export { VoiceChannelRow } from './components/VoiceChannelRow';
@@ -8,4 +8,4 @@ export { useRoomMember } from './hooks/useRoomMember';
 export { useVoiceSession, useVoiceState } from './hooks/useVoice';
 export { ScreenShareScreen } from './screens/ScreenShareScreen/ScreenShareScreen';
 export { VoicePanelScreen } from './screens/VoicePanelScreen/VoicePanelScreen';
-export { isInRoom, type VoiceTarget } from './services/voiceState';
+export { getVideoTrack, isInRoom, type VoiceTarget } from './services/voiceState';

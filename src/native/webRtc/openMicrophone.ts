@@ -1,7 +1,7 @@
 import { mediaDevices } from 'react-native-webrtc';
-import { getAudioConstraints, type Microphone } from '@shared/device/WebRtc';
+import { getAudioConstraints, type Capture } from '@shared/device/WebRtc';
 
-export async function openMicrophone(options: { noiseSuppression: boolean }): Promise<Microphone> {
+export async function openMicrophone(options: { noiseSuppression: boolean }): Promise<Capture> {
   const constraints = getAudioConstraints(options.noiseSuppression);
   // Android passes these keys unchanged to libwebrtc, which does not read the standard names.
   // The library's constraints type lists only video keys.

@@ -8,6 +8,9 @@ import { Touchable } from './Touchable';
 export const channelIcons: Record<Schemas['ChannelType'], IconName> = {
   text: 'pound',
   voice: 'volume-high',
+  match: 'account-group',
+  dm: 'at',
+  group: 'account-multiple',
   ticket: 'ticket-confirmation-outline',
 };
 

@@ -12,6 +12,8 @@ interface ScreenHeaderProps {
   titleIcon?: IconName;
   subtitle?: string;
   actions?: ReactNode;
+  /** Replaces the title. */
+  children?: ReactNode;
 }
 
 export function ScreenHeader({
@@ -19,6 +21,7 @@ export function ScreenHeader({
   titleIcon,
   subtitle,
   actions,
+  children,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,6 +37,7 @@ export function ScreenHeader({
           }}
         />
         <View className="flex-1">
+          {children}
           {title !== undefined && (
             <View className="flex-row items-center gap-1">
               {titleIcon && <Icon name={titleIcon} size={20} color="textTertiary" />}

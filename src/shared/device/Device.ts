@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Notifier } from './Notifier';
 import type { DateTimePickerProps, PickImages } from './Pickers';
 import type { PushGateway } from './PushGateway';
-import type { AudioRouter, CallService } from './Telephony';
+import type { AudioRouter, CallService, Ringer } from './Telephony';
 import type { WebRtc } from './WebRtc';
 
 /** Holds one secret, the session, in the platform keychain. */
@@ -38,7 +38,7 @@ export interface Clipboard {
   writeText(text: string): Promise<void>;
 }
 
-export type PermissionName = 'microphone' | 'notifications';
+export type PermissionName = 'microphone' | 'camera' | 'notifications';
 
 export interface Permissions {
   /** Resolves to whether the permission is granted, and prompts when the system still allows it. */
@@ -76,6 +76,7 @@ export interface Device {
   webRtc: WebRtc;
   audioRouter: AudioRouter;
   callService: CallService;
+  ringer: Ringer;
   notifier: Notifier;
   /** Absent when no push vendor is connected. */
   pushGateway?: PushGateway;

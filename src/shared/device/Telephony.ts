@@ -33,3 +33,9 @@ export interface CallService {
   /** Calls `listener` for each pressed notification action. Returns the unsubscribe function. */
   subscribe(listener: (action: CallAction) => void): () => void;
 }
+
+/** Plays the ringtone of an incoming call. */
+export interface Ringer {
+  start(): void;
+  stop(): void;
+}

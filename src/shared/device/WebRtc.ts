@@ -62,7 +62,10 @@ export interface PeerConnection extends StatsSource {
   close(): void;
 }
 
-export interface Microphone {
+export type CameraFacing = 'front' | 'back';
+
+/** An open microphone or camera. */
+export interface Capture {
   readonly track: MediaTrack;
   close(): void;
 }
@@ -78,6 +81,11 @@ export interface AudioOutput {
 
 export interface VideoViewProps {
   track: MediaTrack;
+  /** A camera fills the view. Other video is scaled to fit. */
+  isCamera?: boolean;
+  isMirrored?: boolean;
+  /** The view lies on top of another video. */
+  isOverlay?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -85,11 +93,12 @@ export interface WebRtc {
   /** False where the platform always suppresses noise. */
   readonly canToggleNoiseSuppression: boolean;
   /** Requires the microphone permission. Close the previous microphone before a change of options. */
-  openMicrophone(options: { noiseSuppression: boolean }): Promise<Microphone>;
+  openMicrophone(options: { noiseSuppression: boolean }): Promise<Capture>;
+  /** Requires the camera permission. */
+  openCamera(facing: CameraFacing): Promise<Capture>;
   createConnection(configuration: ConnectionConfiguration): PeerConnection;
   /** Starts playing the audio track of `receiver` at `gain`. */
   createAudioOutput(receiver: RtpReceiver, gain: number): AudioOutput;
-  /** Shows a remote video track, scaled to fit. */
   VideoView: ComponentType<VideoViewProps>;
 }
 
@@ -97,4 +106,19 @@ export interface WebRtc {
 export function getAudioConstraints(noiseSuppression: boolean): Record<string, boolean> {
   // Automatic gain control would raise the noise that suppression has lowered.
   return { noiseSuppression, echoCancellation: true, autoGainControl: false };
+}
+
+/** The picture is small because a mesh encodes and sends it once per participant. */
+export function getVideoConstraints(facing: CameraFacing): {
+  facingMode: string;
+  width: number;
+  height: number;
+  frameRate: number;
+} {
+  return {
+    facingMode: facing === 'front' ? 'user' : 'environment',
+    width: 640,
+    height: 480,
+    frameRate: 24,
+  };
 }

@@ -6,6 +6,7 @@ type MemberParams = { serverId: string; user: Schemas['User'] };
 
 export type TabRoutes = {
   Home: undefined;
+  Messages: undefined;
   TeamUp: undefined;
   Quests: undefined;
   Profile: undefined;
@@ -49,6 +50,11 @@ export type StackRoutes = {
   ImportServer: undefined;
   ImportPreview: { link: string; summary: Schemas['ImportSummary'] };
   Channel: { serverId: string; channelId: string };
+  Friends: undefined;
+  DirectMessage: { channelId: string };
+  ThreadDetails: { channelId: string };
+  PickFriends: { groupId?: string };
+  Call: { channelId: string };
   GamePicker: undefined;
   /** `isUserAction` is false when a new match opens the screen. */
   MatchRoom: { matchId: string; isUserAction: boolean };

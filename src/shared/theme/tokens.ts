@@ -34,6 +34,7 @@ export const gradients = {
   reward: ['#FFE7A0', '#FFB23E'],
   balance: ['#2436B0', '#7A3CBE'],
   celebration: ['#3B2FC4', '#1B1F7A', '#0C112E00'],
+  call: ['#452485', '#1B1A6B', colors.background],
   voiceBar: ['#12434F', '#1E2A5A'],
   speaking: ['#12434F', '#172447'],
   backdrop: ['#1B2A86', colors.background],
@@ -140,5 +141,6 @@ export const durationsMs = {
   slow: 360,
   levelMeterLoop: 900,
   skeletonLoop: 1200,
+  callPulse: 1600,
   toast: 4000,
 } as const;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RoleTags, useServer } from '@features/server';
+import { UserActions } from '@features/thread';
 import { hasFailureCode } from '@shared/api/RequestError';
 import type { Schemas } from '@shared/api/types';
 import { UserAvatar } from '@shared/components/UserAvatar';
@@ -44,6 +45,7 @@ export function MemberSheet({ serverId, user, onClose }: MemberSheetProps): Reac
             </Text>
             {nickname !== undefined && <Text color="textTertiary">{user.username}</Text>}
           </View>
+          <UserActions user={user} onLeave={close} />
           {hasLeft ? (
             <>
               <Hint icon="account-off-outline">{t('errors.member_not_found')}</Hint>

@@ -39,6 +39,16 @@ export function ActiveCall({
     return () => timers.forEach(clearInterval);
   }, [session]);
 
+  // Neither platform lets a background app keep the camera.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'background' && session.store.getState().camera) {
+        void session.setCamera(null);
+      }
+    });
+    return () => subscription.remove();
+  }, [session]);
+
   return null;
 }
 

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@shared/components/Icon';
@@ -20,11 +20,18 @@ const routeIcons: Record<AudioRoute, IconName> = {
   bluetooth: 'bluetooth-audio',
 };
 
-export function CallControls(): ReactElement {
+interface CallControlsProps {
+  leaveLabel?: string;
+  /** `ControlButton`s that take the place of Deafen. */
+  children?: ReactNode;
+}
+
+export function CallControls({ leaveLabel, children }: CallControlsProps): ReactElement {
   const { t } = useTranslation();
   const session = useVoiceSession();
   const { audioRouter } = useDevice();
   const { available, selected } = useAudioRoutes();
+  const deafenControl = useDeafenControl();
   const nextRoute = available[(available.indexOf(selected) + 1) % available.length] ?? selected;
 
   return (
@@ -33,7 +40,7 @@ export function CallControls(): ReactElement {
       style={{ marginBottom: useFloatingBarOffset(), boxShadow: shadows.floating }}
     >
       <ControlButton {...useMuteControl()} />
-      <ControlButton {...useDeafenControl()} />
+      {children ?? <ControlButton {...deafenControl} />}
       {nextRoute !== selected && (
         <ControlButton
           icon={routeIcons[selected]}
@@ -46,7 +53,7 @@ export function CallControls(): ReactElement {
       <ControlButton
         isDestructive
         icon="phone-hangup"
-        label={t('voice.leave')}
+        label={leaveLabel ?? t('voice.leave')}
         isActive={false}
         onPress={() => session.leave()}
       />
@@ -59,7 +66,7 @@ interface ControlButtonProps extends ToggleControl {
   isDestructive?: boolean;
 }
 
-function ControlButton({
+export function ControlButton({
   icon,
   label,
   hint,

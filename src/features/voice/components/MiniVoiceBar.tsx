@@ -56,6 +56,20 @@ export function MiniVoiceBar(): ReactElement {
   const activity = useVoiceState(state => describeActivity(t, state));
   const controls = [useMuteControl(), useDeafenControl()];
 
+  function openRoom(): void {
+    if (target?.kind === 'match') {
+      navigation.navigate(
+        'MatchRoom',
+        { matchId: target.channelId, isUserAction: true },
+        { pop: true },
+      );
+    } else if (target?.kind === 'call') {
+      navigation.navigate('Call', { channelId: target.channelId }, { pop: true });
+    } else {
+      navigation.navigate('VoicePanel', undefined, { pop: true });
+    }
+  }
+
   return (
     <View
       className="min-h-miniBar flex-row items-center rounded-pill bg-surface3 pr-1.5"
@@ -66,15 +80,7 @@ export function MiniVoiceBar(): ReactElement {
       )}
       <Touchable
         aria-label={t('voice.openPanel', { name: target?.title, activity })}
-        onPress={() =>
-          target?.kind === 'match'
-            ? navigation.navigate(
-                'MatchRoom',
-                { matchId: target.channelId, isUserAction: true },
-                { pop: true },
-              )
-            : navigation.navigate('VoicePanel', undefined, { pop: true })
-        }
+        onPress={openRoom}
         className="flex-1 flex-row items-center gap-2.5 self-stretch pl-3.5"
       >
         <SpeakerAvatar

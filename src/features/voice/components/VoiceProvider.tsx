@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useBlockedUserIds } from '@features/friend';
 import { useAccountScope } from '@shared/account/AccountContext';
 import { useDevice } from '@shared/device/DeviceContext';
 import { ActivityBarContext } from '@shared/navigation/ActivityBarContext';
@@ -35,7 +36,10 @@ export function VoiceProvider({ children }: { children: ReactNode }): ReactEleme
     state => isInRoom(state) && state.microphone !== 'pending',
   );
 
+  const blockedUserIds = useBlockedUserIds();
+
   useVoiceRoomEvents();
+  useEffect(() => session.setBlockedUserIds(blockedUserIds), [session, blockedUserIds]);
   useEffect(() => () => session.leave(), [session]);
 
   return (

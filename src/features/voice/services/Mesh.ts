@@ -90,7 +90,8 @@ export class Mesh {
         const link =
           this.links.get(participant.id) ?? this.createLink(participant.id, index < ownIndex);
         link.setGain(getGain(state, participant));
-        link.setMicrophoneTrack(this.options.getMicrophoneTrack());
+        link.setLocalTrack('audio', this.options.getMicrophoneTrack());
+        link.setLocalTrack('video', state.camera?.track ?? null);
       }
     });
     if (departedIds.length > 0) {

@@ -12,6 +12,10 @@ import { tuneOpus } from './opus';
 /** How long one negotiation may take before the offerer starts another. */
 const NEGOTIATION_TIMEOUT_MS = 8000;
 
+const MEDIA_KINDS = ['audio', 'video'] as const;
+
+type MediaKind = (typeof MEDIA_KINDS)[number];
+
 export type Signal = Omit<Schemas['VoiceSignal'], 'from' | 'to'>;
 
 /** `stalled` means that the connection was lost or that a negotiation timed out. */
@@ -33,9 +37,9 @@ export class PeerLink {
   status: LinkStatus = 'connecting';
   videoTrack?: MediaTrack;
   private readonly connection: PeerConnection;
-  private audio?: RtpTransceiver;
   private output?: AudioOutput;
-  private microphoneTrack: MediaTrack | null = null;
+  private readonly transceivers: Partial<Record<MediaKind, RtpTransceiver>> = {};
+  private readonly localTracks: Record<MediaKind, MediaTrack | null> = { audio: null, video: null };
   private gain = 0;
   private negotiation = 0;
   private negotiationStartMs: number;
@@ -63,17 +67,20 @@ export class PeerLink {
     };
 
     if (options.isOfferer) {
-      // Both sections exist from the start, so a microphone or a screen share needs no new offer.
-      this.audio = this.connection.addTransceiver('audio', { direction: 'sendrecv' });
-      this.connection.addTransceiver('video', { direction: 'recvonly' });
+      // Both sections exist from the start, so a microphone, a camera or a screen needs no new offer.
+      for (const kind of MEDIA_KINDS) {
+        this.transceivers[kind] = this.connection.addTransceiver(kind, { direction: 'sendrecv' });
+      }
       this.enqueue(() => this.sendOffer());
     }
   }
 
-  setMicrophoneTrack(track: MediaTrack | null): void {
-    if (track !== this.microphoneTrack) {
-      this.microphoneTrack = track;
-      this.enqueue(async () => this.audio?.sender.replaceTrack(track));
+  setLocalTrack(kind: MediaKind, track: MediaTrack | null): void {
+    if (track !== this.localTracks[kind]) {
+      this.localTracks[kind] = track;
+      this.enqueue(async () =>
+        this.transceivers[kind]?.sender.replaceTrack(this.localTracks[kind]),
+      );
     }
   }
 
@@ -111,7 +118,7 @@ export class PeerLink {
   }
 
   async readMicrophoneLevel(): Promise<number> {
-    const report = await this.audio?.sender.getStats();
+    const report = await this.transceivers.audio?.sender.getStats();
     return (
       [...(report?.values() ?? [])].find(({ type }) => type === 'media-source')?.audioLevel ?? 0
     );
@@ -154,12 +161,15 @@ export class PeerLink {
   private async sendAnswer(negotiation: number, offerSdp: string): Promise<void> {
     this.startNegotiation(negotiation);
     await this.connection.setRemoteDescription({ type: 'offer', sdp: tuneOpus(offerSdp) });
-    this.audio = this.connection
-      .getTransceivers()
-      .find(({ receiver }) => receiver.track.kind === 'audio');
-    if (this.audio) {
-      this.audio.direction = 'sendrecv';
-      await this.audio.sender.replaceTrack(this.microphoneTrack);
+    for (const kind of MEDIA_KINDS) {
+      const transceiver = this.connection
+        .getTransceivers()
+        .find(({ receiver }) => receiver.track.kind === kind);
+      if (transceiver) {
+        this.transceivers[kind] = transceiver;
+        transceiver.direction = 'sendrecv';
+        await transceiver.sender.replaceTrack(this.localTracks[kind]);
+      }
     }
     const answer = await this.connection.createAnswer();
     this.sendSignal({ type: 'answer', sdp: answer.sdp });

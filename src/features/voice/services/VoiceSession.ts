@@ -2,7 +2,7 @@ import { shallow } from 'zustand/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Failure } from '@shared/api/RequestError';
 import type { Device } from '@shared/device/Device';
-import type { Microphone } from '@shared/device/WebRtc';
+import type { CameraFacing, Capture } from '@shared/device/WebRtc';
 import { RoomConnection, type VoiceTransport } from './RoomConnection';
 import {
   EMPTY_ROOM_STATE,
@@ -24,8 +24,10 @@ export interface VoiceSessionOptions {
 export class VoiceSession {
   readonly store: StoreApi<VoiceState>;
   private room?: RoomConnection;
-  private microphone?: Microphone;
-  private lastMicrophoneChange = Promise.resolve();
+  private microphone?: Capture;
+  private camera?: Capture;
+  /** Serializes changes of the microphone and the camera, and with them their permission prompts. */
+  private lastCaptureChange = Promise.resolve();
 
   constructor(private readonly options: VoiceSessionOptions) {
     const { noiseSuppression } = options;
@@ -35,6 +37,7 @@ export class VoiceSession {
       isDeafened: false,
       noiseSuppression,
       volumes: {},
+      blockedUserIds: [],
     }));
     this.store.subscribe((state, previousState) => {
       if (this.microphone) {
@@ -104,8 +107,32 @@ export class VoiceSession {
   async openMicrophone(): Promise<boolean> {
     this.store.setState({ isMuted: false, isDeafened: false });
     this.reopenMicrophone();
-    await this.lastMicrophoneChange;
+    await this.lastCaptureChange;
     return this.microphone !== undefined;
+  }
+
+  /** Null turns the camera off. Resolves to whether the camera is on. */
+  async setCamera(facing: CameraFacing | null): Promise<boolean> {
+    this.changeCapture(async isCurrent => {
+      this.closeCamera();
+      const camera = facing
+        ? await this.requestCapture('camera', isCurrent, () =>
+            this.options.device.webRtc.openCamera(facing),
+          )
+        : undefined;
+      if (isCurrent()) {
+        this.camera = camera;
+        this.store.setState({
+          camera: camera && facing ? { track: camera.track, facing } : undefined,
+        });
+      }
+    });
+    await this.lastCaptureChange;
+    return this.camera !== undefined;
+  }
+
+  setBlockedUserIds(blockedUserIds: readonly string[]): void {
+    this.store.setState({ blockedUserIds });
   }
 
   async sampleSpeakers(): Promise<void> {
@@ -120,30 +147,41 @@ export class VoiceSession {
   }
 
   private reopenMicrophone(): void {
-    const { room } = this;
-    this.lastMicrophoneChange = this.lastMicrophoneChange.then(async () => {
-      if (!room || room !== this.room) {
-        return;
-      }
+    this.changeCapture(async isCurrent => {
       this.closeMicrophone();
-      const microphone = await this.requestMicrophone(() => room === this.room);
-      if (room !== this.room) {
-        microphone?.close();
-        return;
+      const microphone = await this.requestCapture('microphone', isCurrent, () =>
+        this.options.device.webRtc.openMicrophone({
+          noiseSuppression: this.store.getState().noiseSuppression,
+        }),
+      );
+      if (isCurrent()) {
+        this.microphone = microphone;
+        this.store.setState({ microphone: microphone ? 'open' : 'unavailable' });
       }
-      this.microphone = microphone;
-      this.store.setState({ microphone: microphone ? 'open' : 'unavailable' });
     });
   }
 
-  private async requestMicrophone(isNeeded: () => boolean): Promise<Microphone | undefined> {
-    const { permissions, webRtc, crashReporter } = this.options.device;
+  /** `isCurrent` reports whether the user is still in the room for which the change was requested. */
+  private changeCapture(change: (isCurrent: () => boolean) => Promise<void>): void {
+    const { room } = this;
+    const isCurrent = (): boolean => room !== undefined && room === this.room;
+    this.lastCaptureChange = this.lastCaptureChange.then(() =>
+      isCurrent() ? change(isCurrent) : undefined,
+    );
+  }
+
+  private async requestCapture(
+    name: 'microphone' | 'camera',
+    isCurrent: () => boolean,
+    open: () => Promise<Capture>,
+  ): Promise<Capture | undefined> {
+    const { permissions, crashReporter } = this.options.device;
     try {
-      if ((await permissions.request('microphone')) && isNeeded()) {
-        return await webRtc.openMicrophone({
-          noiseSuppression: this.store.getState().noiseSuppression,
-        });
+      const capture = (await permissions.request(name)) && isCurrent() ? await open() : undefined;
+      if (isCurrent()) {
+        return capture;
       }
+      capture?.close();
     } catch (error) {
       crashReporter.reportError(error);
     }
@@ -164,6 +202,12 @@ export class VoiceSession {
     this.room?.close();
     this.room = undefined;
     this.closeMicrophone();
+    this.closeCamera();
+  }
+
+  private closeCamera(): void {
+    this.camera?.close();
+    this.camera = undefined;
   }
 
   private closeMicrophone(): void {

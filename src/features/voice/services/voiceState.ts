@@ -1,6 +1,6 @@
 import type { Failure } from '@shared/api/RequestError';
 import type { Schemas } from '@shared/api/types';
-import type { MediaTrack } from '@shared/device/WebRtc';
+import type { CameraFacing, MediaTrack } from '@shared/device/WebRtc';
 import type { LinkStatus } from './PeerLink';
 
 export type Participant = Schemas['VoiceParticipant'];
@@ -9,7 +9,7 @@ export const DEFAULT_VOLUME = 100;
 export const MAX_VOLUME = 200;
 
 export interface VoiceTarget {
-  kind: 'channel' | 'match';
+  kind: 'channel' | 'match' | 'call';
   channelId: string;
   title: string;
   subtitle: string;
@@ -34,6 +34,8 @@ export interface RoomState {
   peers: Readonly<Record<string, PeerState>>;
   speakingIds: readonly string[];
   roundTripMs?: number;
+  /** Absent while the camera is off. */
+  camera?: { track: MediaTrack; facing: CameraFacing };
   /** It is `closed` until the user asks for it, and `unavailable` when the device refuses it. */
   microphone: 'pending' | 'closed' | 'open' | 'unavailable';
 }
@@ -42,6 +44,8 @@ export interface VoiceState extends RoomState {
   isMuted: boolean;
   isDeafened: boolean;
   noiseSuppression: boolean;
+  /** These users are neither heard nor seen. */
+  blockedUserIds: readonly string[];
   /** Percent, by user id. */
   volumes: Readonly<Record<string, number>>;
 }
@@ -55,6 +59,7 @@ export const EMPTY_ROOM_STATE: RoomState = {
   peers: {},
   speakingIds: [],
   roundTripMs: undefined,
+  camera: undefined,
   microphone: 'pending',
 };
 
@@ -62,11 +67,17 @@ export function isInRoom({ target, status }: VoiceState): boolean {
   return target !== null && status !== 'failed';
 }
 
-export function getFlags({ isMuted, isDeafened, microphone }: VoiceState): Schemas['VoiceFlags'] {
+export function getFlags({
+  isMuted,
+  isDeafened,
+  microphone,
+  camera,
+}: VoiceState): Schemas['VoiceFlags'] {
   return {
     isMuted: isMuted || isDeafened || microphone === 'closed' || microphone === 'unavailable',
     isDeafened,
     isSharingScreen: false,
+    isCameraOn: camera !== undefined,
   };
 }
 
@@ -83,16 +94,32 @@ export function getVolume({ volumes }: VoiceState, userId: string): number {
   return volumes[userId] ?? DEFAULT_VOLUME;
 }
 
+function isAdmitted({ blockedUserIds }: VoiceState, participant: Participant): boolean {
+  return participant.canSpeak && !blockedUserIds.includes(participant.user.id);
+}
+
 /** The listener enforces the backend's state, so a sender that ignores it is still not heard. */
 export function getGain(state: VoiceState, participant: Participant): number {
-  const isAudible = participant.canSpeak && !participant.flags.isMuted && !state.isDeafened;
+  const isAudible =
+    isAdmitted(state, participant) && !participant.flags.isMuted && !state.isDeafened;
   return isAudible ? getVolume(state, participant.user.id) / DEFAULT_VOLUME : 0;
 }
 
-export function getSharedScreen(state: VoiceState, participantId: string): MediaTrack | undefined {
+/** Returns the shared screen or the camera of a participant, while it is on. */
+export function getVideoTrack(state: VoiceState, participantId: string): MediaTrack | undefined {
   const participant = state.participants.find(({ id }) => id === participantId);
-  const isSharing = participant?.canSpeak && participant.flags.isSharingScreen;
-  return isSharing ? state.peers[participantId]?.videoTrack : undefined;
+  const isShown =
+    participant &&
+    isAdmitted(state, participant) &&
+    (participant.flags.isSharingScreen || participant.flags.isCameraOn);
+  return isShown ? state.peers[participantId]?.videoTrack : undefined;
+}
+
+export function getSharedScreen(state: VoiceState, participantId: string): MediaTrack | undefined {
+  const isSharing = state.participants.some(
+    ({ id, flags }) => id === participantId && flags.isSharingScreen,
+  );
+  return isSharing ? getVideoTrack(state, participantId) : undefined;
 }
 
 /** A room in which no other participant can be reached counts as reconnecting. */

@@ -29,7 +29,9 @@ export function GamePickerScreen({ navigation }: ScreenProps<'GamePicker'>): Rea
     <Screen>
       <ScreenHeader title={t('teamUp.allGames')} />
       <OfflineBanner description={t('teamUp.offline')} />
-      <View className="px-4 pb-2"><SearchField label={t('teamUp.searchGames')} value={query} onChange={setQuery} /></View>
+      <View className="px-4 pb-2">
+        <SearchField label={t('teamUp.searchGames')} value={query} onChange={setQuery} />
+      </View>
       <QueryView query={gamesQuery}>
         {() => (
           <ScrollContent>

@@ -8,6 +8,7 @@ import { ListGroup } from '@shared/components/ListGroup';
 import { ListRow } from '@shared/components/ListRow';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { Screen } from '@shared/components/Screen';
+import { SelectRow } from '@shared/components/SelectRow';
 import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { UserBanner } from '@shared/components/UserBanner';
@@ -17,6 +18,9 @@ import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { LanguageRow } from '../../components/LanguageRow';
 import { useUpdateAccount } from '../../hooks/useUpdateAccount';
 import { SignOutRow } from './partials/SignOutRow';
+
+const PRESENCES = ['online', 'idle', 'dnd', 'offline'] as const;
+const DM_POLICIES = ['community', 'friends'] as const;
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
@@ -55,6 +59,25 @@ export function ProfileScreen(): ReactElement {
                 count: Object.keys(user.appearance ?? {}).length,
               })}
               onPress={() => navigation.navigate('Shop')}
+            />
+          </ListGroup>
+          <ListGroup title={t('profile.privacy')}>
+            <SelectRow
+              icon="circle-slice-8"
+              label={t('profile.presence')}
+              options={PRESENCES.map(value => ({ value, label: t(`presence.choices.${value}`) }))}
+              value={user.chosenPresence ?? 'online'}
+              onChange={chosenPresence => accountUpdate.mutate({ chosenPresence })}
+            />
+            <SelectRow
+              icon="message-lock-outline"
+              label={t('profile.dmPolicy')}
+              options={DM_POLICIES.map(value => ({
+                value,
+                label: t(`profile.dmPolicies.${value}`),
+              }))}
+              value={user.dmPolicy ?? 'community'}
+              onChange={dmPolicy => accountUpdate.mutate({ dmPolicy })}
             />
           </ListGroup>
           <ListGroup title={t('profile.account')}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FriendButton } from '@features/friend';
 import { SpeakerAvatar, useRoomMember } from '@features/voice';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
@@ -104,6 +105,7 @@ export function TeammateRow({
           />
         )
       )}
+      <FriendButton isIconOnly user={user} />
     </View>
   );
 }

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallButtons } from '@features/call';
+import { useRelationship } from '@features/friend';
+import { buildDirectChannel, Conversation } from '@features/message';
+import { getThreadName, listOtherMembers, ThreadAvatar, useThread } from '@features/thread';
+import { useCurrentUser } from '@shared/account/AccountContext';
+import type { Schemas } from '@shared/api/types';
+import { MissingState } from '@shared/components/MissingState';
+import { OfflineBanner } from '@shared/components/OfflineBanner';
+import { QueryView } from '@shared/components/QueryView';
+import { Screen } from '@shared/components/Screen';
+import { ScreenHeader } from '@shared/components/ScreenHeader';
+import { Text } from '@shared/components/Text';
+import { Touchable } from '@shared/components/Touchable';
+import type { ScreenProps } from '@shared/navigation/routes';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+
+export function DirectMessageScreen({ route }: ScreenProps<'DirectMessage'>): ReactElement {
+  const { t } = useTranslation();
+  const currentUser = useCurrentUser();
+  const query = useThread(route.params.channelId);
+  const thread = query.data;
+  const relationship = useRelationship(
+    thread?.isGroup === false ? listOtherMembers(thread, currentUser.id)[0]?.id : undefined,
+  );
+  const canCall = thread?.isGroup || relationship?.type === 'friend';
+
+  return (
+    <Screen surface="surface1">
+      <ScreenHeader actions={thread && canCall && <CallButtons thread={thread} />}>
+        {thread && <ThreadTitle thread={thread} presence={relationship?.presence} />}
+      </ScreenHeader>
+      <OfflineBanner description={t('offline.savedMessages')} />
+      <View className="flex-1 bg-background">
+        <QueryView query={query}>
+          {loaded => {
+            if (!loaded) {
+              return <MissingState />;
+            }
+            const channel = buildDirectChannel(
+              loaded.id,
+              loaded.isGroup ? 'group' : 'dm',
+              getThreadName(loaded, currentUser.id),
+            );
+            const isBlocked = relationship?.type === 'blocked';
+            return (
+              <Conversation
+                key={loaded.id}
+                channel={isBlocked ? { ...channel, permissions: ['viewChannel'] } : channel}
+              />
+            );
+          }}
+        </QueryView>
+      </View>
+    </Screen>
+  );
+}
+
+function ThreadTitle({
+  thread,
+  presence,
+}: {
+  thread: Schemas['DMThread'];
+  presence?: Schemas['Presence'];
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const name = getThreadName(thread, useCurrentUser().id);
+  const subtitle = thread.isGroup
+    ? t('server.memberCount', { count: thread.members.length })
+    : presence && t(`presence.${presence}`);
+  return (
+    <Touchable
+      aria-label={t('dm.openDetails', { name })}
+      onPress={() => navigation.navigate('ThreadDetails', { channelId: thread.id })}
+      className="min-h-touch flex-row items-center gap-3"
+    >
+      <ThreadAvatar thread={thread} size={40} />
+      <View className="flex-1">
+        <Text variant="title" numberOfLines={1}>
+          {name}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textTertiary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BlockAction, FriendButton, PresenceAvatar } from '@features/friend';
+import {
+  getThreadName,
+  listOtherMembers,
+  ThreadAvatar,
+  useThread,
+  useThreadActions,
+} from '@features/thread';
+import { useCurrentUser } from '@shared/account/AccountContext';
+import { limits } from '@shared/api/limits';
+import type { Schemas } from '@shared/api/types';
+import { DangerRow } from '@shared/components/DangerRow';
+import { ListGroup } from '@shared/components/ListGroup';
+import { ListRow } from '@shared/components/ListRow';
+import { MissingState } from '@shared/components/MissingState';
+import { OfflineBanner } from '@shared/components/OfflineBanner';
+import { QueryView } from '@shared/components/QueryView';
+import { Screen } from '@shared/components/Screen';
+import { ScreenHeader } from '@shared/components/ScreenHeader';
+import { ScrollContent } from '@shared/components/ScrollContent';
+import { Text } from '@shared/components/Text';
+import type { ScreenProps } from '@shared/navigation/routes';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+import { GroupNameForm } from './partials/GroupNameForm';
+
+export function ThreadDetailsScreen({ route }: ScreenProps<'ThreadDetails'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('dm.details')} />
+      <OfflineBanner />
+      <QueryView query={useThread(route.params.channelId)}>
+        {thread => (thread ? <ThreadDetails thread={thread} /> : <MissingState />)}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ThreadDetails({ thread }: { thread: Schemas['DMThread'] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const currentUser = useCurrentUser();
+  const { leaveGroup } = useThreadActions();
+  const [other] = listOtherMembers(thread, currentUser.id);
+
+  return (
+    <ScrollContent>
+      <View className="items-center gap-4 pt-5">
+        <ThreadAvatar thread={thread} size={88} />
+        <Text role="heading" variant="titleLarge" className="text-center">
+          {getThreadName(thread, currentUser.id)}
+        </Text>
+      </View>
+      {thread.isGroup && <GroupNameForm key={thread.name} thread={thread} />}
+      <ListGroup title={t('server.memberCount', { count: thread.members.length })}>
+        {thread.members.map(user => (
+          <View key={user.id} className="min-h-header flex-row items-center gap-3.5 px-4">
+            <PresenceAvatar user={user} size={36} />
+            <Text variant="label" numberOfLines={1} className="flex-1">
+              {user.username}
+            </Text>
+            <FriendButton isIconOnly user={user} />
+          </View>
+        ))}
+        {thread.isGroup && thread.members.length < limits.voiceRoomSize && (
+          <ListRow
+            icon="account-plus-outline"
+            label={t('dm.addPeople')}
+            onPress={() => navigation.navigate('PickFriends', { groupId: thread.id })}
+          />
+        )}
+      </ListGroup>
+      <ListGroup>
+        {thread.isGroup ? (
+          <DangerRow
+            icon="logout"
+            label={t('dm.leave')}
+            title={t('dm.leaveTitle')}
+            description={t('dm.leaveDescription')}
+            confirmLabel={t('dm.leaveConfirm')}
+            perform={() => leaveGroup(thread.id).then(() => navigation.popTo('Tabs'))}
+          />
+        ) : (
+          other && <BlockAction user={other} />
+        )}
+      </ListGroup>
+    </ScrollContent>
+  );
+}

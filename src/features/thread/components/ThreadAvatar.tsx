@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { PresenceAvatar } from '@features/friend';
+import { useCurrentUser } from '@shared/account/AccountContext';
+import type { Schemas } from '@shared/api/types';
+import { Avatar } from '@shared/components/Avatar';
+import { listOtherMembers } from '../threadName';
+
+/** The other member of a DM, or two members of a group. */
+export function ThreadAvatar({
+  thread,
+  size,
+}: {
+  thread: Schemas['DMThread'];
+  size: number;
+}): ReactElement {
+  const currentUser = useCurrentUser();
+  const [first = currentUser, second = currentUser] = listOtherMembers(thread, currentUser.id);
+  if (!thread.isGroup) {
+    return <PresenceAvatar user={first} size={size} />;
+  }
+  return (
+    <View style={{ width: size, height: size }}>
+      <Avatar id={first.id} name={first.username} size={size * 0.6} />
+      <View className="absolute -bottom-0.5 -right-0.5 rounded-control bg-background p-0.5">
+        <Avatar id={second.id} name={second.username} size={size * 0.6} />
+      </View>
+    </View>
+  );
+}

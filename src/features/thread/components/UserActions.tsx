@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FriendButton, useRelationship } from '@features/friend';
+import { useCurrentUser } from '@shared/account/AccountContext';
+import type { Schemas } from '@shared/api/types';
+import { Button } from '@shared/components/Button';
+import { useAction } from '@shared/hooks/useAction';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+import { useThreadActions } from '../hooks/useThreads';
+
+/** Message and Add friend, for a sheet about another user. `onLeave` closes that sheet. */
+export function UserActions({
+  user,
+  onLeave,
+}: {
+  user: Schemas['User'];
+  onLeave: () => void;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { openThread } = useThreadActions();
+  const isBlocked = useRelationship(user.id)?.type === 'blocked';
+  const opening = useAction(async () => {
+    const channelId = await openThread([user.id]);
+    onLeave();
+    navigation.navigate('DirectMessage', { channelId });
+  });
+  if (useCurrentUser().id === user.id || isBlocked) {
+    return null;
+  }
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        isCompact
+        icon="chat"
+        label={t('dm.message')}
+        isLoading={opening.isPending}
+        onPress={() => opening.mutate()}
+        className="flex-1"
+      />
+      <FriendButton user={user} />
+    </View>
+  );
+}
