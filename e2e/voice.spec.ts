@@ -8,6 +8,7 @@ import {
 } from './support/audio';
 import { createCommunity } from './support/createCommunity';
 import { expect, test } from './support/fixtures';
+import { createThread, openThread } from './support/friends';
 import { publishScreen } from './support/publishScreen';
 import { joinVoice, setVolume, startVoiceRoom } from './support/voice';
 
@@ -31,10 +32,11 @@ async function measureSteadyTone(phone, toneHz) {
 test('acceptance 04: voice continues on other screens and in the background', async ({
   openPhone,
 }) => {
-  const { phones } = await startVoiceRoom(openPhone);
+  const { phones, owner, member } = await startVoiceRoom(openPhone);
   const [phone, other] = phones;
+  await createThread(member, [owner]);
   await phone.getButton('Minimize').click();
-  await phone.openChannel();
+  await openThread(phone, member.username);
 
   await expect(phone.getButton(/^Voice in General/)).toBeVisible();
   await expectAudible(phone, MEMBER_TONE);

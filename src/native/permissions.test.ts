@@ -40,6 +40,16 @@ test.each(STATUSES)(
   },
 );
 
+test('requests notifications with the Android microphone', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  (requestMultiple as jest.Mock).mockResolvedValue({ [RECORD_AUDIO]: 'granted' });
+  jest.mocked(requestNotifications).mockClear();
+
+  await permissions.request('microphone');
+
+  expect(requestNotifications).toHaveBeenCalledTimes(1);
+});
+
 test.each(STATUSES)('maps the notification status $status', async ({ status, isGranted }) => {
   jest.mocked(requestNotifications).mockResolvedValue({ status, settings: {} });
 

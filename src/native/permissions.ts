@@ -17,6 +17,8 @@ async function requestMicrophone(): Promise<boolean> {
   // BLUETOOTH_CONNECT granted. Android cancels a second request while one is open, so this is one.
   const { RECORD_AUDIO, BLUETOOTH_CONNECT } = PERMISSIONS.ANDROID;
   const statuses = await requestMultiple([RECORD_AUDIO, BLUETOOTH_CONNECT]);
+  // From Android 13, the call's notification with Mute and Leave needs this permission.
+  await requestNotifications();
   return statuses[RECORD_AUDIO] === RESULTS.GRANTED;
 }
 

@@ -1,9 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { persistedRelationshipsQuery } from '@features/friend';
-import { persistedThreadsQuery } from '@features/thread';
 import { persistedHistoryQuery } from '@features/message';
 import { persistedServerQueries } from '@features/server';
+import { persistedThreadsQuery } from '@features/thread';
 import type { AccountScope } from '@shared/account/AccountContext';
 import { createQueryClient, revalidateQueries } from '@shared/api/queryClient';
 import type { Device } from '@shared/device/Device';

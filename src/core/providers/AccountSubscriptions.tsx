@@ -1,8 +1,8 @@
 import { useFriendEvents } from '@features/friend';
-import { useThreadEvents } from '@features/thread';
-import { useQuestEvents } from '@features/quest';
 import { useMemberEvents } from '@features/member';
+import { useQuestEvents } from '@features/quest';
 import { useServerEvents } from '@features/server';
+import { useThreadEvents } from '@features/thread';
 import { useAccountSync } from '@features/user';
 
 /** Mounts, once per account, the subscriptions of features that have no provider. */

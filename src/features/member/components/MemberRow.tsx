@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RoleDot } from '@features/server';
 import type { Schemas } from '@shared/api/types';
-import { UserAvatar } from '@shared/components/UserAvatar';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { UserAvatar } from '@shared/components/UserAvatar';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
 
 interface MemberRowProps {

@@ -9,8 +9,8 @@ import { Icon } from '@shared/components/Icon';
 import { IconButton } from '@shared/components/IconButton';
 import { LevelMeter } from '@shared/components/LevelMeter';
 import { Text } from '@shared/components/Text';
-import { getNameColor } from '@shared/theme/nameColor';
 import { useCopyText } from '@shared/hooks/useCopyText';
+import { getNameColor } from '@shared/theme/nameColor';
 import { RankEmblem } from '../../../components/RankEmblem';
 import { getTierName } from '../../../games';
 

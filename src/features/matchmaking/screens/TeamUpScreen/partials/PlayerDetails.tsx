@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { limits } from '@shared/api/limits';
 import type { Schemas } from '@shared/api/types';
-import { OptionSheet } from '@shared/components/OptionSheet';
 import { ErrorText } from '@shared/components/ErrorText';
 import { Icon } from '@shared/components/Icon';
 import { ListGroup } from '@shared/components/ListGroup';
 import { ListRow } from '@shared/components/ListRow';
+import { OptionSheet } from '@shared/components/OptionSheet';
 import { inputColorProps, inputTextStyle } from '@shared/components/TextField';
 
 const REGIONS: readonly (Schemas['Region'] | undefined)[] = [
