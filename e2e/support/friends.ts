@@ -25,7 +25,8 @@ export async function createThread(user: ApiUser, others: ApiUser[], content = '
 
 export async function openThread(phone: Phone, name: string) {
   await phone.openTab('Messages');
-  await phone.getButton(new RegExp(name)).click();
+  // The mini voice bar, which follows the list, can contain the same name.
+  await phone.page.getByRole('button', { name }).first().click();
   await expect(phone.getButton(new RegExp(`${name}.*, details$`))).toBeVisible();
 }
 

@@ -3,7 +3,8 @@ import { TONES_HZ, useToneMicrophone } from './audio';
 import { createCommunity } from './createCommunity';
 import type { Phone } from './Phone';
 
-const THUMB_RADIUS = 14;
+/** The slider's web build draws its thumb at this size, whatever `thumbSize` is. */
+const THUMB_RADIUS = 10;
 
 export function joinVoice(phone: Phone, channelName = 'General') {
   return phone.getButton(new RegExp(`^${channelName}, voice channel`)).click();
