@@ -40,7 +40,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 0 imports only lower layers }
         layer-1:
           list-mode: lax
-          files: ['**/internal/{applink,audit,auth,mail,permission,picture,push,ratelimit,realtime,storage}/*.go', '!$test']
+          files: ['**/internal/{applink,audit,auth,mail,markup,permission,picture,push,ratelimit,realtime,storage}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config
@@ -51,7 +51,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 1 imports only lower layers }
         layer-2:
           list-mode: lax
-          files: ['**/internal/{admin,friend,quest,shop,user}/*.go', '!$test']
+          files: ['**/internal/{admin,attachment,friend,quest,shop,user}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config
@@ -62,6 +62,7 @@ linters:
             - fivestack/backend/internal/audit
             - fivestack/backend/internal/auth
             - fivestack/backend/internal/mail
+            - fivestack/backend/internal/markup
             - fivestack/backend/internal/permission
             - fivestack/backend/internal/push
             - fivestack/backend/internal/ratelimit
@@ -72,7 +73,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 2 imports only lower layers }
         layer-3:
           list-mode: lax
-          files: ['**/internal/{channel,dm,member,message,role,server,voice}/*.go', '!$test']
+          files: ['**/internal/{channel,dm,member,message,role,server,unread,voice}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config
@@ -83,6 +84,7 @@ linters:
             - fivestack/backend/internal/audit
             - fivestack/backend/internal/auth
             - fivestack/backend/internal/mail
+            - fivestack/backend/internal/markup
             - fivestack/backend/internal/permission
             - fivestack/backend/internal/push
             - fivestack/backend/internal/ratelimit
@@ -93,6 +95,7 @@ linters:
             - fivestack/backend/internal/storage
             - fivestack/backend/internal/user
             - fivestack/backend/internal/admin
+            - fivestack/backend/internal/attachment
           deny:
             - { pkg: fivestack/backend/internal, desc: layer 3 imports only lower layers }
         layer-4:
@@ -108,6 +111,7 @@ linters:
             - fivestack/backend/internal/audit
             - fivestack/backend/internal/auth
             - fivestack/backend/internal/mail
+            - fivestack/backend/internal/markup
             - fivestack/backend/internal/permission
             - fivestack/backend/internal/ratelimit
             - fivestack/backend/internal/realtime
@@ -115,6 +119,7 @@ linters:
             - fivestack/backend/internal/storage
             - fivestack/backend/internal/user
             - fivestack/backend/internal/admin
+            - fivestack/backend/internal/attachment
             - fivestack/backend/internal/channel
             - fivestack/backend/internal/member
             - fivestack/backend/internal/message

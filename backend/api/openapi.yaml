@@ -437,6 +437,7 @@ paths:
       parameters:
         - { name: expires, in: query, required: true, schema: { type: integer, format: int64 } }
         - { name: signature, in: query, required: true, schema: { type: string } }
+        - { name: Range, in: header, schema: { type: string } }
       responses:
         '200':
           description: The file.

@@ -36,6 +36,9 @@ func Apply(ctx context.Context, db *database.DB, now time.Time) error {
 			return err
 		}
 	}
+	if err := batch.addSocial(); err != nil {
+		return err
+	}
 	batch.addRewards()
 	batch.addModerationHistory()
 	batch.Queue("UPDATE servers SET member_count = (SELECT count(*) FROM memberships WHERE server_id = servers.id)")

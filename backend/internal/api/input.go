@@ -20,6 +20,14 @@ const (
 	MaxMuteDays          = int(CommunityLimitsMuteDaysMax)
 )
 
+// The values of the MessagingLimits schema.
+const (
+	MaxAttachmentsPerMessage = int(MessagingLimitsAttachmentsPerMessageMax)
+	MaxImagePixels           = int(MessagingLimitsImagePixelsMax)
+	MaxEmojiPerMessage       = int(MessagingLimitsEmojiPerMessageMax)
+	MaxMentionCount          = int(MessagingLimitsMentionCountMax)
+)
+
 // The limits of one server.
 const (
 	MaxChannels            = 500

@@ -8,7 +8,6 @@ import (
 	"fivestack/backend/internal/event"
 	"fivestack/backend/internal/mail"
 	"fivestack/backend/internal/matchmaking"
-	"fivestack/backend/internal/message"
 	"fivestack/backend/internal/permission"
 	"fivestack/backend/internal/push"
 	"fivestack/backend/internal/quest"
@@ -26,7 +25,6 @@ import (
 type (
 	auditHandler       = audit.Handler
 	authHandler        = auth.Handler
-	messageHandler     = message.Handler
 	serverHandler      = server.Handler
 	userHandler        = user.Handler
 	voiceHandler       = voice.Handler
@@ -40,7 +38,6 @@ type (
 type handlers struct {
 	auditHandler
 	authHandler
-	messageHandler
 	serverHandler
 	userHandler
 	voiceHandler
@@ -50,6 +47,7 @@ type handlers struct {
 	shopHandler
 	configHandler
 	communityHandlers
+	messagingHandlers
 	socialHandlers
 }
 
@@ -138,17 +136,6 @@ func (n *node) wireFeatures() (features, error) {
 	}
 	routes.communityHandlers = n.wireCommunity(changes, routes.serverHandler.Service, limits)
 
-	routes.messageHandler.Service = &message.Service{
-		DB:            n.db,
-		Clock:         n.Clock,
-		Events:        events,
-		Permissions:   permissions,
-		SendLimiter:   limits.NewLimiter("message-send", rates.MessageSend),
-		EditLimiter:   limits.NewLimiter("message-edit", rates.MessageEdit),
-		TypingLimiter: limits.NewLimiter("typing", rates.Typing),
-	}
-	routes.messageHandler.RegisterEvents(hub)
-
 	notifications := &push.Service{DB: n.db, Clock: n.Clock, Events: events, Tasks: tasks, Sender: n.PushSender, Logger: n.Logger}
 	routes.pushHandler.Service = notifications
 	notifications.RegisterTasks(tasks)
@@ -185,10 +172,11 @@ func (n *node) wireFeatures() (features, error) {
 	routes.voiceHandler.Service.RegisterTasks(tasks)
 	events.OnAccessChange(routes.voiceHandler.Service.ReviseAccess)
 
-	routes.socialHandlers = n.wireSocial(socialDependencies{
+	shared := sharedServices{
 		events: events, tasks: tasks, hub: hub, limits: limits, permissions: permissions, notifications: notifications,
-		messages: routes.messageHandler.Service, voice: routes.voiceHandler.Service,
-	})
+	}
+	routes.messagingHandlers = n.wireMessaging(shared, bucket, keys)
+	routes.socialHandlers = n.wireSocial(shared, routes.messageHandler.Service, routes.voiceHandler.Service)
 
 	return features{routes: routes, sessions: sessions, hub: hub, tasks: tasks}, nil
 }

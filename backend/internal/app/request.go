@@ -3,9 +3,9 @@ package app
 import (
 	"bytes"
 	"context"
-	"errors"
 	"io"
 	"net/http"
+	"net/url"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -25,7 +25,11 @@ func (n *node) newRequestChecker(sessions *auth.Service) func(http.Handler) http
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 			route := n.getRoute(r)
-			body, err := bufferBody(w, r, sessions, route)
+			if schema := getBodySchema(route, "application/octet-stream"); schema != nil {
+				n.serveUpload(w, r, sessions, route, int(*schema.MaxLength), next)
+				return
+			}
+			body, err := bufferBody(w, r)
 			if err != nil {
 				n.writeError(w, r, err)
 				return
@@ -57,20 +61,10 @@ func (n *node) getRoute(r *http.Request) *routers.Route {
 }
 
 // bufferBody reads the body within the size limit, and leaves it readable for the handler.
-func bufferBody(w http.ResponseWriter, r *http.Request, sessions *auth.Service, route *routers.Route) ([]byte, error) {
-	maxBytes, err := admitBody(w, r, sessions, route)
-	if err != nil {
-		return nil, err
-	}
-	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, int64(maxBytes)))
-	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return nil, api.NewLimitError(api.ErrorCodePayloadTooLarge, "request body exceeds %d bytes", maxBytes)
-	}
-	if err != nil {
-		return nil, api.NewError(api.ErrorCodeInvalidRequest, "request body is incomplete")
-	}
+func bufferBody(w http.ResponseWriter, r *http.Request) ([]byte, error) {
+	body, err := io.ReadAll(limitBody(w, r, api.MaxPayloadBytes))
 	r.Body = io.NopCloser(bytes.NewReader(body))
-	return body, nil
+	return body, err
 }
 
 // authenticateRequest adds the caller to ctx, unless the operation declares `security: []`.
@@ -102,7 +96,12 @@ func validateRequest(r *http.Request, route *routers.Route, body []byte) error {
 	}
 	pathParams := map[string]string{}
 	for _, name := range chi.RouteContext(r.Context()).URLParams.Keys {
-		pathParams[name] = chi.URLParam(r, name)
+		// chi leaves a parameter encoded when the path is not in Go's canonical encoding.
+		value, err := url.PathUnescape(chi.URLParam(r, name))
+		if err != nil {
+			return api.NewValidationError(err)
+		}
+		pathParams[name] = value
 	}
 	err := openapi3filter.ValidateRequest(r.Context(), &openapi3filter.RequestValidationInput{
 		Request:    r,

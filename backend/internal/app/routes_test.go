@@ -49,7 +49,8 @@ var rulesByOperation = map[string]routeRule{
 	"signOut":           newPublicRule(success),
 	"getIcon":           newPublicRule(notFound),
 
-	"getConfig": newPublicRule(success),
+	"downloadAttachment": newPublicRule(forbidden),
+	"getConfig":          newPublicRule(success),
 
 	"setPushToken":      openToUsers,
 	"listGames":         openToUsers,
@@ -75,6 +76,7 @@ var rulesByOperation = map[string]routeRule{
 	"previewImport":     openToUsers,
 	"importServer":      openToUsers,
 	"redeemInvite":      openToUsers,
+	"listReadStates":    openToUsers,
 
 	"openThread":      {nonMember: api.ErrorCodeUserUnavailable, unprivileged: api.ErrorCodeUserUnavailable}, // After blockUser.
 	"claimQuest":      {nonMember: api.ErrorCodeQuestIncomplete, unprivileged: api.ErrorCodeQuestIncomplete},
@@ -98,6 +100,18 @@ var rulesByOperation = map[string]routeRule{
 	"openTicket":     {nonMember: notFound, unprivileged: api.ErrorCodeTicketsDisabled},
 	"closeTicket":    {nonMember: notFound, unprivileged: notFound},
 
+	"removeReaction":              openToMembers,
+	"getAttachment":               openToMembers,
+	"listMentionSuggestions":      openToMembers,
+	"searchServer":                openToMembers,
+	"searchChannel":               openToMembers,
+	"getReadState":                openToMembers,
+	"markRead":                    openToMembers,
+	"setChannelNotificationLevel": openToMembers,
+	"setServerNotificationLevel":  openToMembers,
+
+	"addReaction":        privileged,
+	"uploadAttachment":   privileged,
 	"updateServer":       privileged,
 	"deleteServer":       privileged,
 	"transferServer":     privileged,
@@ -174,6 +188,8 @@ func startRouteFixture(t *testing.T) routeFixture {
 	category := testsupport.Decode[api.Category](c.Owner.Post(c.GetPath("/categories"), api.CategoryInput{Name: "Chat"}), 201)
 	onlyView := api.RoleUpdate{Permissions: &[]api.Permission{api.PermissionViewChannel}}
 	c.Owner.Patch(c.GetPath("/roles/"+c.Server.ID.String()), onlyView).RequireSuccess()
+	upload := c.Owner.UploadFile(c.ChannelID, "notes.txt", []byte("secret"))
+	c.Owner.PostAttachments(c.ChannelID, upload).RequireSuccess()
 
 	return routeFixture{
 		Community: c,
@@ -186,6 +202,9 @@ func startRouteFixture(t *testing.T) routeFixture {
 			"{roleId}", roleID.String(),
 			"{userId}", targetID.String(),
 			"{matchId}", c.Owner.MatchWith(c.SignUp("teammate")).ID.String(),
+			"{attachmentId}", upload.ID.String(),
+			"{variant}", "original",
+			"{emoji}", "🔥",
 			"{questId}", "daily_team",
 			"{cosmeticId}", "orbit",
 			"{iconId}", uuid.NewString(),
@@ -196,7 +215,7 @@ func startRouteFixture(t *testing.T) routeFixture {
 			"name": "Name", "content": "hello", "type": "text", "volume": 50, "nickname": "Nick", "reason": "Spam",
 			"durationSec": 60, "link": templates.SampleLink, "userId": targetID, "userIds": []uuid.UUID{targetID},
 			"roleIds": []uuid.UUID{roleID}, "categoryIds": []uuid.UUID{category.ID}, "channels": []any{},
-			"token": "push-token", "choice": testsupport.DuoChoice, "isVideo": false,
+			"token": "push-token", "choice": testsupport.DuoChoice, "isVideo": false, "sequence": 1,
 			"panelChannelId": c.ChannelID, "staffRoleId": roleID, "buttonLabel": "Help",
 			"items": []api.OverrideInput{testsupport.NewOverride(api.OverrideTargetTypeRole, roleID, 0, 0)},
 		},
@@ -209,7 +228,7 @@ func (f routeFixture) send(client *testsupport.Client, r route) testsupport.Resp
 	if r.operationID == "verifySignInCode" {
 		body["email"] = "no-code@example.com"
 	}
-	return client.Do(r.method, f.parameters.Replace(r.path), body)
+	return client.Do(r.method, f.parameters.Replace(r.path)+"?name=a&query=a&expires=1&signature=a", body)
 }
 
 func (f routeFixture) assertOutcomes(t *testing.T, client *testsupport.Client, getExpected func(routeRule) api.ErrorCode) {

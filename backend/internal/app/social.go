@@ -27,18 +27,16 @@ type socialHandlers struct {
 	friendHandler
 }
 
-type socialDependencies struct {
+type sharedServices struct {
 	events        *event.Bus
 	tasks         *task.Queue
 	hub           *realtime.Hub
 	limits        *ratelimit.Store
 	permissions   *permission.Service
 	notifications *push.Service
-	messages      *message.Service
-	voice         *voice.Service
 }
 
-func (n *node) wireSocial(shared socialDependencies) socialHandlers {
+func (n *node) wireSocial(shared sharedServices, messages *message.Service, rooms *voice.Service) socialHandlers {
 	rates := n.Config.RateLimits
 	presence := &friend.PresenceTracker{
 		DB: n.db, Redis: n.redis, KeyPrefix: n.Config.RedisKeyPrefix, Clock: n.Clock, Events: shared.events,
@@ -52,12 +50,12 @@ func (n *node) wireSocial(shared socialDependencies) socialHandlers {
 		StartLimiter:  shared.limits.NewLimiter("call-start", rates.CallStart),
 	}
 	calls.RegisterTasks(shared.tasks)
-	shared.voice.OnDirectRoomChange = calls.Reconcile
+	rooms.OnDirectRoomChange = calls.Reconcile
 
 	return socialHandlers{
 		callHandler{Service: calls},
 		dmHandler{Service: &dm.Service{
-			DB: n.db, Clock: n.Clock, Events: shared.events, Permissions: shared.permissions, Messages: shared.messages,
+			DB: n.db, Clock: n.Clock, Events: shared.events, Permissions: shared.permissions, Messages: messages,
 			EditLimiter: shared.limits.NewLimiter("thread-edit", rates.ThreadEdit),
 		}},
 		friendHandler{Service: &friend.Service{

@@ -1,7 +1,9 @@
 package app
 
 import (
+	"context"
 	"errors"
+	"io"
 	"net/http"
 	"time"
 
@@ -12,23 +14,70 @@ import (
 	"fivestack/backend/internal/auth"
 )
 
-const uploadTimeout = 2 * time.Minute
+const (
+	uploadTimeout     = 5 * time.Minute
+	maxDiscardedBytes = 64 << 20
+)
 
-// admitBody returns the size limit of the request's body. An upload has the maxLength of its
-// schema and more time to arrive, which only an authenticated caller gets.
-func admitBody(w http.ResponseWriter, r *http.Request, sessions *auth.Service, route *routers.Route) (int, error) {
-	schema := getBodySchema(route, "application/octet-stream")
-	if schema == nil {
-		return api.MaxPayloadBytes, nil
-	}
-	ctx, cancel := api.NewOperationContext(r.Context())
+// serveUpload passes a binary body to next as a stream of at most maxBytes. Only an authenticated
+// caller gets uploadTimeout to send it.
+func (n *node) serveUpload(
+	w http.ResponseWriter, r *http.Request, sessions *auth.Service, route *routers.Route, maxBytes int, next http.Handler,
+) {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(r.Context()), uploadTimeout)
 	defer cancel()
-	if _, err := authenticateRequest(ctx, sessions, route, r.Header.Get("Authorization")); err != nil {
-		return 0, err
+	ctx, err := authenticateRequest(ctx, sessions, route, r.Header.Get("Authorization"))
+	if err != nil {
+		n.writeError(w, r, err)
+		return
 	}
+	upload := r.WithContext(ctx)
+	upload.Body = limitBody(w, r, maxBytes)
+
 	controller, deadline := http.NewResponseController(w), time.Now().Add(uploadTimeout)
-	err := errors.Join(controller.SetReadDeadline(deadline), controller.SetWriteDeadline(deadline.Add(writeTimeout)))
-	return int(*schema.MaxLength), err
+	err = errors.Join(
+		controller.SetReadDeadline(deadline),
+		controller.SetWriteDeadline(deadline.Add(writeTimeout)),
+		controller.EnableFullDuplex(),
+		validateRequest(upload, route, nil),
+	)
+	switch {
+	case err != nil:
+		n.writeError(w, r, err)
+	case r.ContentLength > int64(maxBytes):
+		n.writeError(w, r, newPayloadError(maxBytes))
+	default:
+		next.ServeHTTP(w, upload)
+	}
+	// A refusal is sent at once. Closing while the client still sends would reset the connection
+	// before the client reads it.
+	_ = controller.Flush()
+	_, _ = io.CopyN(io.Discard, r.Body, maxDiscardedBytes)
+}
+
+// limitedBody reports the failures of a request body as API errors.
+type limitedBody struct {
+	io.ReadCloser
+	maxBytes int
+}
+
+func limitBody(w http.ResponseWriter, r *http.Request, maxBytes int) io.ReadCloser {
+	return limitedBody{ReadCloser: http.MaxBytesReader(w, r.Body, int64(maxBytes)), maxBytes: maxBytes}
+}
+
+func (b limitedBody) Read(buffer []byte) (int, error) {
+	byteCount, err := b.ReadCloser.Read(buffer)
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return byteCount, newPayloadError(b.maxBytes)
+	}
+	if err != nil && !errors.Is(err, io.EOF) {
+		return byteCount, api.NewError(api.ErrorCodeInvalidRequest, "request body is incomplete")
+	}
+	return byteCount, err
+}
+
+func newPayloadError(maxBytes int) error {
+	return api.NewLimitError(api.ErrorCodePayloadTooLarge, "request body exceeds %d bytes", maxBytes)
 }
 
 // getBodySchema returns nil unless the operation takes a body of mediaType.

@@ -14,6 +14,8 @@ type Keys struct {
 	refreshToken []byte
 	signInCode   []byte
 	taskPayload  cipher.AEAD
+	// AttachmentURL signs download URLs.
+	AttachmentURL []byte
 }
 
 // DeriveKeys returns the keys of secret.
@@ -27,10 +29,11 @@ func DeriveKeys(secret string) (Keys, error) {
 		return Keys{}, fmt.Errorf("create task payload AEAD: %w", err)
 	}
 	return Keys{
-		accessToken:  computeMAC([]byte(secret), "access token"),
-		refreshToken: computeMAC([]byte(secret), "refresh token"),
-		signInCode:   computeMAC([]byte(secret), "sign-in code"),
-		taskPayload:  taskPayload,
+		accessToken:   computeMAC([]byte(secret), "access token"),
+		refreshToken:  computeMAC([]byte(secret), "refresh token"),
+		signInCode:    computeMAC([]byte(secret), "sign-in code"),
+		taskPayload:   taskPayload,
+		AttachmentURL: computeMAC([]byte(secret), "attachment URL"),
 	}, nil
 }
 

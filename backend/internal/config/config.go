@@ -100,6 +100,10 @@ type RateLimits struct {
 	MessageSend      Rate `env:"MESSAGE_SEND" envDefault:"10/5s"`
 	MessageEdit      Rate `env:"MESSAGE_EDIT" envDefault:"10/5s"`
 	Typing           Rate `env:"TYPING" envDefault:"5/5s"`
+	Reaction         Rate `env:"REACTION" envDefault:"30/10s"`
+	Search           Rate `env:"SEARCH" envDefault:"60/1m"`
+	AttachmentUpload Rate `env:"ATTACHMENT_UPLOAD" envDefault:"30/1m"`
+	ReadStateUpdate  Rate `env:"READ_STATE_UPDATE" envDefault:"100/10s"`
 
 	ServerChange  Rate `env:"SERVER_CHANGE" envDefault:"120/1m"`
 	IconUpload    Rate `env:"ICON_UPLOAD" envDefault:"10/1m"`

@@ -20,6 +20,7 @@ sql:
           session_ids: SessionIDs
           user_ids: UserIDs
           ids: IDs
+          mention_ids: MentionIDs
           other_ids: OtherIDs
           ringing_ids: RingingIDs
           channel_ids: ChannelIDs

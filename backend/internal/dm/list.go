@@ -17,7 +17,7 @@ func (s *Service) List(ctx context.Context, caller api.Caller) (api.DMThreadList
 	return api.DMThreadList{Items: threads}, err
 }
 
-// loadThreads returns the user's threads, or only threadID, in four queries.
+// loadThreads returns the user's threads, or only threadID, in a fixed number of queries.
 func (s *Service) loadThreads(ctx context.Context, userID uuid.UUID, threadID *uuid.UUID) ([]api.DMThread, error) {
 	rows, err := s.DB.ListThreads(ctx, database.ListThreadsParams{UserID: userID, ThreadID: threadID})
 	if err != nil {

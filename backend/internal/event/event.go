@@ -38,6 +38,10 @@ const (
 	NoticeNew         Name = "notice:new"
 	NoticeDelete      Name = "notice:delete"
 	TicketClosed      Name = "ticket:closed"
+
+	ReactionUpdate          Name = "reaction:update"
+	ReadStateUpdate         Name = "read-state:update"
+	NotificationLevelUpdate Name = "notification-level:update"
 )
 
 // Topic addresses a set of connections.

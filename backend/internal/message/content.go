@@ -8,10 +8,13 @@ import (
 	"fivestack/backend/internal/database"
 )
 
-func normalizeContent(input string) (string, error) {
+func normalizeContent(input string, attachmentCount int) (string, error) {
 	// Only white space is trimmed: some emoji, such as subdivision flags, end in a format character.
 	content := strings.TrimSpace(strings.ReplaceAll(input, "\r\n", "\n"))
 	if api.TrimInvisible(content) == "" {
+		if attachmentCount > 0 {
+			return "", nil
+		}
 		return "", api.NewError(api.ErrorCodeMessageEmpty, "content has no visible character")
 	}
 	if utf8.RuneCountInString(content) > api.MaxMessageLength {

@@ -12,19 +12,19 @@ import (
 	"fivestack/backend/internal/database"
 )
 
-// ListLatest returns the newest message of each channel that has one. The caller authorizes them.
+// ListLatest returns the newest message of each channel that has one. The channels have no server,
+// and the caller authorizes them.
 func (s *Service) ListLatest(ctx context.Context, channelIDs []uuid.UUID) (map[uuid.UUID]api.Message, error) {
 	rows, err := s.DB.ListLatestMessages(ctx, channelIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list latest messages: %w", err)
 	}
-	messages := map[uuid.UUID]api.Message{}
-	for _, row := range rows {
-		messages[row.Message.ChannelID] = convertMessage(row.Message, api.User{
-			ID: row.Message.AuthorID, Username: row.AuthorUsername, Appearance: api.Appearance(row.AuthorAppearance),
-		})
+	messages, err := s.describeAll(ctx, uuid.Nil, rows, map[uuid.UUID]profile{})
+	messagesByChannel := map[uuid.UUID]api.Message{}
+	for _, message := range messages {
+		messagesByChannel[message.ChannelID] = message
 	}
-	return messages, nil
+	return messagesByChannel, err
 }
 
 // CreateCallEntry adds the entry of a new call to its conversation. Publish it after the commit.

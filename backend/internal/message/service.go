@@ -1,97 +1,43 @@
 // Package message implements the history of text channels: sending, editing and deleting
-// messages, and typing notifications.
+// messages, their replies, mentions, reactions and notifications, search, and typing.
 package message
 
 import (
 	"context"
 	"fmt"
+	"log/slog"
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 
 	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/attachment"
 	"fivestack/backend/internal/audit"
 	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/event"
 	"fivestack/backend/internal/permission"
+	"fivestack/backend/internal/push"
 	"fivestack/backend/internal/ratelimit"
+	"fivestack/backend/internal/task"
 )
 
 var errMessageNotFound = api.NewError(api.ErrorCodeNotFound, "message not found")
 
 // Service implements messages.
 type Service struct {
-	DB            *database.DB
-	Clock         clockwork.Clock
-	Events        *event.Bus
-	Permissions   *permission.Service
-	SendLimiter   *ratelimit.Limiter
-	EditLimiter   *ratelimit.Limiter
-	TypingLimiter *ratelimit.Limiter
-}
-
-// List returns one page of a channel's messages, newest first.
-func (s *Service) List(
-	ctx context.Context, caller api.Caller, channelID uuid.UUID, cursor *string,
-) (api.MessagePage, error) {
-	channel, err := s.getTextChannel(ctx, caller, channelID)
-	if err != nil {
-		return api.MessagePage{}, err
-	}
-	beforeSequence, err := api.ParseCursor(cursor)
-	if err != nil {
-		return api.MessagePage{}, err
-	}
-	rows, err := s.DB.ListMessages(ctx, database.ListMessagesParams{
-		ChannelID: channelID, BeforeSequence: beforeSequence, RowLimit: api.PageRowLimit,
-	})
-	if err != nil {
-		return api.MessagePage{}, fmt.Errorf("list messages: %w", err)
-	}
-
-	rows, nextCursor := api.CutPage(rows, func(row database.ListMessagesRow) int64 { return row.Message.Sequence })
-	items := make([]api.Message, len(rows))
-	for index, row := range rows {
-		items[index] = convertMessage(row.Message, api.User{
-			ID: row.Message.AuthorID, Username: row.AuthorUsername, Appearance: api.Appearance(row.AuthorAppearance),
-		})
-	}
-	return api.MessagePage{Items: items, NextCursor: nextCursor}, s.addAuthorStyles(ctx, channel.ServerID, items)
-}
-
-// Send stores and publishes a message. A repeated client id returns the original message without
-// counting against the rate limit.
-func (s *Service) Send(ctx context.Context, caller api.Caller, request api.MessageSendRequest) (api.Message, error) {
-	channel, err := s.getTextChannel(ctx, caller, request.ChannelID)
-	if err != nil {
-		return api.Message{}, err
-	}
-	if original, err := s.getOriginal(ctx, caller, request.ClientID); !database.IsNoRows(err) {
-		return withAuthorStyle(original, channel.Viewer.MemberAccess), err
-	}
-	if err := channel.Require(api.PermissionSendMessages); err != nil {
-		return api.Message{}, err
-	}
-	content, err := normalizeContent(request.Content)
-	if err != nil {
-		return api.Message{}, err
-	}
-	if err := s.SendLimiter.Admit(ctx, caller.UserID.String()); err != nil {
-		return api.Message{}, err
-	}
-
-	stored, err := s.storeMessage(ctx, channel, database.CreateMessageParams{
-		ChannelID: channel.ID, AuthorID: caller.UserID, ClientID: request.ClientID, Content: content, Now: s.Clock.Now(),
-	})
-	if database.IsViolation(err, "messages_client_id_key") {
-		return s.getOriginal(ctx, caller, request.ClientID) // A concurrent retry stored it first.
-	}
-	if err != nil {
-		return api.Message{}, fmt.Errorf("create message: %w", err)
-	}
-	message := withAuthorStyle(convertMessage(stored, caller.ToUser()), channel.Viewer.MemberAccess)
-	s.Events.Publish(ctx, event.ChannelTopic(channel.ID), event.MessageNew, message)
-	return message, nil
+	DB              *database.DB
+	Clock           clockwork.Clock
+	Events          *event.Bus
+	Permissions     *permission.Service
+	Tasks           *task.Queue
+	Attachments     *attachment.Service
+	Notifications   *push.Service
+	Logger          *slog.Logger
+	SendLimiter     *ratelimit.Limiter
+	EditLimiter     *ratelimit.Limiter
+	TypingLimiter   *ratelimit.Limiter
+	ReactionLimiter *ratelimit.Limiter
+	SearchLimiter   *ratelimit.Limiter
 }
 
 // Edit replaces the content of one of the caller's messages. Identical content changes nothing,
@@ -109,25 +55,43 @@ func (s *Service) Edit(
 	if err := channel.Viewer.RequireUnmuted(); err != nil {
 		return api.Message{}, err
 	}
-	content, err := normalizeContent(update.Content)
+	content, err := normalizeContent(update.Content, stored.AttachmentCount)
 	if err != nil {
 		return api.Message{}, err
 	}
 	if content == stored.Content {
-		return withAuthorStyle(convertMessage(stored, caller.ToUser()), channel.Viewer.MemberAccess), nil
+		return s.describeOwn(ctx, caller, channel, stored)
 	}
 	if err := s.EditLimiter.Admit(ctx, caller.UserID.String()); err != nil {
 		return api.Message{}, err
 	}
 
-	stored, err = s.DB.EditMessage(ctx, database.EditMessageParams{ID: messageID, Content: content, Now: s.Clock.Now()})
+	mentionIDs, err := s.resolveMentions(ctx, channel, content)
+	if err != nil {
+		return api.Message{}, err
+	}
+	err = s.DB.Transact(ctx, func(tx *database.Queries) (err error) {
+		stored, err = tx.EditMessage(ctx, database.EditMessageParams{
+			ID: messageID, Content: content, MentionIDs: mentionIDs, Now: s.Clock.Now(),
+		})
+		if err != nil {
+			return err
+		}
+		if err := tx.DeleteMentions(ctx, database.DeleteMentionsParams{ChannelID: channelID, Sequence: stored.Sequence}); err != nil {
+			return err
+		}
+		return tx.CreateMentions(ctx, messageID)
+	})
 	if database.IsNoRows(err) {
 		return api.Message{}, errMessageNotFound // The message is deleted.
 	}
 	if err != nil {
 		return api.Message{}, fmt.Errorf("edit message: %w", err)
 	}
-	message := withAuthorStyle(convertMessage(stored, caller.ToUser()), channel.Viewer.MemberAccess)
+	message, err := s.describeOwn(ctx, caller, channel, stored)
+	if err != nil {
+		return api.Message{}, err
+	}
 	s.Events.Publish(ctx, event.ChannelTopic(channelID), event.MessageEdit, message)
 	return message, nil
 }
@@ -177,7 +141,7 @@ func (s *Service) NotifyTyping(ctx context.Context, caller api.Caller, request a
 	if err := s.TypingLimiter.Admit(ctx, caller.UserID.String()); err != nil {
 		return err
 	}
-	channel, err := s.getTextChannel(ctx, caller, request.ChannelID)
+	channel, err := s.Permissions.GetTextChannel(ctx, caller.UserID, request.ChannelID)
 	if err != nil {
 		return err
 	}
@@ -189,37 +153,25 @@ func (s *Service) NotifyTyping(ctx context.Context, caller api.Caller, request a
 	return nil
 }
 
-func (s *Service) getTextChannel(ctx context.Context, caller api.Caller, channelID uuid.UUID) (permission.Channel, error) {
-	channel, err := s.Permissions.GetChannel(ctx, caller.UserID, channelID)
-	if err == nil && api.ChannelType(channel.Type) == api.ChannelTypeVoice {
-		return channel, api.NewError(api.ErrorCodeInvalidRequest, "a %s channel has no messages", channel.Type)
-	}
-	return channel, err
-}
-
 func (s *Service) getMessage(
 	ctx context.Context, caller api.Caller, channelID, messageID uuid.UUID,
 ) (permission.Channel, database.Message, error) {
-	channel, err := s.getTextChannel(ctx, caller, channelID)
+	channel, err := s.Permissions.GetTextChannel(ctx, caller.UserID, channelID)
 	if err != nil {
 		return channel, database.Message{}, err
 	}
-	stored, err := s.DB.GetMessage(ctx, database.GetMessageParams{ID: messageID, ChannelID: channelID})
-	if database.IsNoRows(err) {
-		return channel, stored, errMessageNotFound
-	}
-	if err != nil {
-		return channel, stored, fmt.Errorf("get message: %w", err)
-	}
-	return channel, stored, nil
+	stored, err := s.getStored(ctx, channelID, messageID)
+	return channel, stored, err
 }
 
-func (s *Service) getOriginal(ctx context.Context, caller api.Caller, clientID uuid.UUID) (api.Message, error) {
-	stored, err := s.DB.GetMessageByClientID(ctx, database.GetMessageByClientIDParams{
-		AuthorID: caller.UserID, ClientID: clientID,
-	})
-	if err != nil {
-		return api.Message{}, fmt.Errorf("get message by client id: %w", err)
+// getStored also returns a deleted message. The caller authorizes the channel.
+func (s *Service) getStored(ctx context.Context, channelID, messageID uuid.UUID) (database.Message, error) {
+	stored, err := s.DB.GetMessage(ctx, database.GetMessageParams{ID: messageID, ChannelID: channelID})
+	if database.IsNoRows(err) {
+		return stored, errMessageNotFound
 	}
-	return convertMessage(stored, caller.ToUser()), nil
+	if err != nil {
+		return stored, fmt.Errorf("get message: %w", err)
+	}
+	return stored, nil
 }

@@ -11,7 +11,9 @@ import (
 	"fivestack/backend/internal/event"
 )
 
-var directTextPermissions = NewSet(api.PermissionSendMessages, api.PermissionAttachFiles, api.PermissionAddReactions)
+var directTextPermissions = NewSet(
+	api.PermissionSendMessages, api.PermissionAttachFiles, api.PermissionAddReactions, api.PermissionMentionEveryone,
+)
 
 // ErrUserUnavailable does not reveal whether a block or a setting is its cause.
 var ErrUserUnavailable = api.NewError(api.ErrorCodeUserUnavailable, "user does not accept this")

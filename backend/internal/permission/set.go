@@ -33,6 +33,7 @@ var namesByBit = []api.Permission{
 	api.PermissionManageNicknames,
 	api.PermissionAttachFiles,
 	api.PermissionAddReactions,
+	api.PermissionMentionEveryone,
 }
 
 var (
@@ -60,6 +61,7 @@ var (
 		api.PermissionSpeak,
 		api.PermissionAttachFiles,
 		api.PermissionAddReactions,
+		api.PermissionMentionEveryone,
 	)
 	withdrawnByMute = NewSet(api.PermissionSendMessages, api.PermissionAddReactions, api.PermissionSpeak)
 )

@@ -36,6 +36,7 @@ var permissionBySourceName = map[string]api.Permission{
 	"SEND_MESSAGES":         api.PermissionSendMessages,
 	"MANAGE_MESSAGES":       api.PermissionManageMessages,
 	"ATTACH_FILES":          api.PermissionAttachFiles,
+	"MENTION_EVERYONE":      api.PermissionMentionEveryone,
 	"CONNECT":               api.PermissionConnect,
 	"SPEAK":                 api.PermissionSpeak,
 	"CHANGE_NICKNAME":       api.PermissionChangeNickname,

@@ -11,6 +11,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/hibiken/asynq"
 	"github.com/jonboulle/clockwork"
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
@@ -145,4 +146,15 @@ func (b *Backend) WaitUntil(description string, condition func() bool) {
 		require.True(b.t, time.Now().Before(deadline), "timeout waiting until %s", description)
 		time.Sleep(pollInterval)
 	}
+}
+
+// WaitForIdleQueue waits until no task is pending or running.
+func (b *Backend) WaitForIdleQueue() {
+	b.t.Helper()
+	inspector := asynq.NewInspectorFromRedisClient(b.Redis)
+	b.WaitUntil("the task queue is idle", func() bool {
+		queue, err := inspector.GetQueueInfo(task.GetQueueName(b.Sandbox.KeyPrefix))
+		require.NoError(b.t, err)
+		return queue.Pending+queue.Active == 0
+	})
 }

@@ -28,7 +28,15 @@ WHERE m.channel_id = ANY(@channel_ids::uuid[])
 ORDER BY lower(u.username);
 
 -- name: AddThreadMembers :exec
-INSERT INTO channel_members (channel_id, user_id) SELECT @channel_id, unnest(@user_ids::uuid[]) ON CONFLICT DO NOTHING;
+-- The messages from before a member joined count as read.
+WITH added AS (
+    INSERT INTO channel_members (channel_id, user_id) SELECT @channel_id, unnest(@user_ids::uuid[])
+    ON CONFLICT DO NOTHING
+    RETURNING *
+)
+INSERT INTO read_states (user_id, channel_id, read_sequence)
+SELECT added.user_id, c.id, c.last_sequence FROM added JOIN channels c ON c.id = added.channel_id
+ON CONFLICT (user_id, channel_id) DO UPDATE SET read_sequence = excluded.read_sequence;
 
 -- name: RemoveThreadMember :exec
 DELETE FROM channel_members WHERE channel_id = @channel_id AND user_id = @user_id;

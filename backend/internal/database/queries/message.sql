@@ -1,13 +1,21 @@
 -- name: CreateMessage :one
 -- The channel's row lock is held until the commit, so sequences follow commit order. A repeated
--- client id fails the whole statement, which leaves no gap.
+-- client id fails the whole statement, which leaves no gap. Sending marks the channel as read.
 WITH channel AS (
     UPDATE channels SET last_sequence = last_sequence + 1
     WHERE channels.id = @channel_id
     RETURNING channels.id, last_sequence
+), read_state AS (
+    INSERT INTO read_states (user_id, channel_id, read_sequence)
+    SELECT @author_id, channel.id, channel.last_sequence FROM channel
+    ON CONFLICT (user_id, channel_id) DO UPDATE SET read_sequence = excluded.read_sequence
 )
-INSERT INTO messages (channel_id, sequence, author_id, client_id, content, call, created_at)
-SELECT channel.id, channel.last_sequence, @author_id, @client_id, @content, @call, @now FROM channel
+INSERT INTO messages (
+    channel_id, sequence, author_id, client_id, content, call, reply_to_id, mention_ids, attachment_count, created_at
+)
+SELECT channel.id, channel.last_sequence, @author_id, @client_id, @content, @call, @reply_to_id, @mention_ids,
+    @attachment_count, @now
+FROM channel
 RETURNING *;
 
 -- name: GetMessage :one
@@ -16,16 +24,33 @@ SELECT * FROM messages WHERE id = @id AND channel_id = @channel_id;
 -- name: GetMessageByClientID :one
 SELECT * FROM messages WHERE author_id = @author_id AND client_id = @client_id;
 
--- name: ListMessages :many
-SELECT sqlc.embed(m), author.username AS author_username, author.appearance AS author_appearance
-FROM messages m
-JOIN users author ON author.id = m.author_id
-WHERE m.channel_id = @channel_id AND m.sequence < @before_sequence AND m.deleted_at IS NULL
-ORDER BY m.sequence DESC
+-- name: ListMessagesByID :many
+SELECT * FROM messages WHERE id = ANY(@ids::uuid[]);
+
+-- name: ListOlderMessages :many
+SELECT * FROM messages
+WHERE channel_id = @channel_id AND sequence < @before_sequence AND deleted_at IS NULL
+ORDER BY sequence DESC
 LIMIT @row_limit;
 
+-- name: ListNewerMessages :many
+SELECT * FROM messages
+WHERE channel_id = @channel_id AND sequence > @after_sequence AND deleted_at IS NULL
+ORDER BY sequence
+LIMIT @row_limit;
+
+-- name: ListMessageUsers :many
+-- The users who left the server, and all users when server_id is nil, have no nickname or color.
+SELECT u.id, u.username, u.appearance, coalesce(style.nickname, '')::text AS nickname, coalesce(style.color, '')::text AS color
+FROM users u
+LEFT JOIN LATERAL (
+    SELECT a.nickname, a.color FROM member_access a WHERE a.server_id = @server_id AND a.user_id = u.id LIMIT 1
+) style ON true
+WHERE u.id = ANY(@user_ids::uuid[]);
+
 -- name: EditMessage :one
-UPDATE messages SET content = @content, revision = revision + 1, edited_at = @now::timestamptz
+UPDATE messages
+SET content = @content, mention_ids = @mention_ids, revision = revision + 1, edited_at = @now::timestamptz
 WHERE id = @id AND deleted_at IS NULL
 RETURNING *;
 
@@ -34,9 +59,8 @@ UPDATE messages SET content = '', deleted_at = @now::timestamptz
 WHERE id = @id AND deleted_at IS NULL;
 
 -- name: ListLatestMessages :many
-SELECT sqlc.embed(m), author.username AS author_username, author.appearance AS author_appearance
+SELECT m.*
 FROM messages m
-JOIN users author ON author.id = m.author_id
 WHERE m.id IN (
     SELECT (
         SELECT latest.id FROM messages latest
