@@ -1,9 +1,9 @@
 import { type Asset, launchImageLibrary } from 'react-native-image-picker';
 import type { PickedImage, PickImages } from '@shared/device/Pickers';
 
-export const pickImages: PickImages = async ({ selectionLimit, maxDimension }) => {
+export const pickImages: PickImages = async ({ selectionLimit, maxDimension, includesVideos }) => {
   const response = await launchImageLibrary({
-    mediaType: 'photo',
+    mediaType: includesVideos ? 'mixed' : 'photo',
     selectionLimit,
     maxWidth: maxDimension,
     maxHeight: maxDimension,

@@ -1,9 +1,9 @@
 import type { PickedImage, PickImages } from '@shared/device/Pickers';
 
-export const pickImages: PickImages = async ({ selectionLimit }) => {
+export const pickImages: PickImages = async ({ selectionLimit, includesVideos }) => {
   const input = document.createElement('input');
   input.type = 'file';
-  input.accept = 'image/*';
+  input.accept = includesVideos ? 'image/*,video/*' : 'image/*';
   input.multiple = selectionLimit > 1;
   await new Promise(resolve => {
     input.addEventListener('change', resolve);
@@ -15,7 +15,9 @@ export const pickImages: PickImages = async ({ selectionLimit }) => {
 };
 
 async function readImage(file: File): Promise<PickedImage> {
-  const { width, height } = await createImageBitmap(file);
+  const { width, height } = file.type.startsWith('video/')
+    ? { width: 0, height: 0 }
+    : await createImageBitmap(file);
   const { name, type, size } = file;
   return { uri: URL.createObjectURL(file), name, type, size, width, height, body: file };
 }

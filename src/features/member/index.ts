@@ -5,6 +5,7 @@ export {
   useOpenMemberSheet,
 } from './components/MemberSheetProvider';
 export { useMemberEvents } from './hooks/useMemberEvents';
+export { useMember } from './hooks/useMembers';
 export { MemberRolesScreen } from './screens/MemberRolesScreen/MemberRolesScreen';
 export { MembersScreen } from './screens/MembersScreen/MembersScreen';
 export { NicknameScreen } from './screens/NicknameScreen/NicknameScreen';

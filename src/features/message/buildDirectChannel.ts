@@ -12,6 +12,10 @@ export function buildDirectChannel(
     name,
     isPrivate: true,
     slowModeSec: 0,
-    permissions: ['viewChannel', 'sendMessages', 'attachFiles', 'addReactions'],
+    permissions: ['viewChannel', 'sendMessages', 'attachFiles', 'addReactions', 'mentionEveryone'],
   };
+}
+
+export function isThreadType(type: Schemas['ChannelType']): boolean {
+  return type === 'dm' || type === 'group';
 }

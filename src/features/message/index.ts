@@ -1,5 +1,6 @@
 export { buildDirectChannel } from './buildDirectChannel';
 export { Conversation } from './components/Conversation';
 export { MessagingProvider } from './components/MessagingProvider';
+export { formatMessagePreview } from './messagePreview';
 export { ChannelScreen } from './screens/ChannelScreen/ChannelScreen';
 export { persistedHistoryQuery } from './services/HistoryCache';

@@ -9,3 +9,16 @@ export function normalizeContent(input: string): string {
 export function getRemainingLength(content: string): number {
   return limits.messageLength - countCodePoints(content);
 }
+
+/** Returns the index in `text` at which the edit that produced it from `previousText` ended. */
+export function findEditEndIndex(previousText: string, text: string): number {
+  const maxSuffixLength = Math.min(previousText.length, text.length);
+  let suffixLength = 0;
+  while (
+    suffixLength < maxSuffixLength &&
+    text.at(-1 - suffixLength) === previousText.at(-1 - suffixLength)
+  ) {
+    suffixLength += 1;
+  }
+  return text.length - suffixLength;
+}

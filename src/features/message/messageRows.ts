@@ -10,16 +10,20 @@ export interface MessageRowModel {
   key: string;
   author: Schemas['User'];
   content: string;
+  mentions?: Schemas['Mentions'];
+  replyTo?: Schemas['ReplyPreview'];
+  attachments?: Schemas['Attachment'][];
   createdAt: string;
   /** Absent until the backend has stored the message. */
   message?: Schemas['Message'];
   /** The queued or failed operation that the row reflects. */
   entry?: OutboxEntry;
   isGroupStart: boolean;
+  isGroupEnd: boolean;
   isDayStart: boolean;
 }
 
-type UngroupedRow = Omit<MessageRowModel, 'isGroupStart' | 'isDayStart'>;
+type UngroupedRow = Omit<MessageRowModel, 'isGroupStart' | 'isGroupEnd' | 'isDayStart'>;
 
 /**
  * Combines the stored `messages` (newest first) with the channel's outbox `entries` (oldest first)
@@ -37,7 +41,26 @@ export function buildMessageRows(
       ({ key }) => !messages.some(message => getRowKey(message.author, message.clientId) === key),
     );
 
-  return [...storedRows, ...queuedRows].map((row, index, rows) => groupRow(row, rows[index - 1]));
+  return [...storedRows, ...queuedRows]
+    .map((row, index, rows) => groupRow(row, rows[index - 1]))
+    .map((row, index, rows) => ({ ...row, isGroupEnd: rows[index + 1]?.isGroupStart ?? true }));
+}
+
+/**
+ * Returns the first message by another user after the message `lastReadId`. Null means that no
+ * message was read. The result is undefined until the loaded rows reach that position.
+ */
+export function findFirstUnreadRow(
+  rows: readonly MessageRowModel[],
+  lastReadId: string | null | undefined,
+  currentUserId: string,
+  isStartLoaded: boolean,
+): MessageRowModel | undefined {
+  const lastReadIndex = rows.findIndex(({ message }) => message && message.id === lastReadId);
+  if (lastReadIndex < 0 && !(lastReadId === null && isStartLoaded)) {
+    return undefined;
+  }
+  return rows.slice(lastReadIndex + 1).find(({ author }) => author.id !== currentUserId);
 }
 
 function buildStoredRow(
@@ -46,24 +69,41 @@ function buildStoredRow(
 ): UngroupedRow[] {
   const entry = entries
     .filter(({ operation }) => operation.type !== 'send' && operation.messageId === message.id)
+    // A queued reaction is shown by its count, so only a failed one affects the row.
+    .filter(({ operation, failure }) => operation.type !== 'react' || failure)
     .at(-1);
   if (entry?.operation.type === 'delete' && !entry.failure) {
     return [];
   }
-  const { author, clientId, createdAt } = message;
-  const { content } = entry?.operation.type === 'edit' ? entry.operation : message;
-  return [{ key: getRowKey(author, clientId), author, content, createdAt, message, entry }];
+  const { author, clientId, createdAt, replyTo, attachments } = message;
+  const { content, mentions } = entry?.operation.type === 'edit' ? entry.operation : message;
+  return [
+    {
+      key: getRowKey(author, clientId),
+      author,
+      content,
+      mentions,
+      replyTo,
+      attachments,
+      createdAt,
+      message,
+      entry,
+    },
+  ];
 }
 
 function buildQueuedRow(entry: OutboxEntry, author: Schemas['User']): UngroupedRow[] {
   if (entry.operation.type !== 'send') {
     return [];
   }
-  const { content } = entry.operation;
-  return [{ key: getRowKey(author, entry.id), author, content, createdAt: entry.createdAt, entry }];
+  const { type: _type, ...body } = entry.operation;
+  return [{ key: getRowKey(author, entry.id), author, ...body, createdAt: entry.createdAt, entry }];
 }
 
-function groupRow(row: UngroupedRow, previous: UngroupedRow | undefined): MessageRowModel {
+function groupRow(
+  row: UngroupedRow,
+  previous: UngroupedRow | undefined,
+): Omit<MessageRowModel, 'isGroupEnd'> {
   if (!previous) {
     return { ...row, isGroupStart: true, isDayStart: true };
   }
@@ -72,6 +112,9 @@ function groupRow(row: UngroupedRow, previous: UngroupedRow | undefined): Messag
   const isDayStart = !isSameDay(date, previousDate);
   const isGroupStart =
     isDayStart ||
+    row.replyTo !== undefined ||
+    row.message?.call !== undefined ||
+    previous.message?.call !== undefined ||
     row.author.id !== previous.author.id ||
     date.getTime() - previousDate.getTime() > GROUP_INTERVAL_MS ||
     row.entry?.failure !== undefined ||

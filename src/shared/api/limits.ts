@@ -20,3 +20,12 @@ export const communityLimits: Schemas['CommunityLimits'] = {
   iconBytes: 10485760,
   banBatchSize: 100,
 };
+
+export const attachmentLimits: Pick<
+  Schemas['MessagingLimits'],
+  'attachmentBytes' | 'attachmentsPerMessage' | 'imagePixels'
+> = {
+  attachmentBytes: 26214400,
+  attachmentsPerMessage: 10,
+  imagePixels: 50000000,
+};

@@ -18,6 +18,8 @@ export interface PickedImage extends LocalFile {
 
 export interface ImagePickerOptions {
   selectionLimit: number;
+  /** Also offers videos. A video's `type` starts with `video/`, and `Image` cannot show its `uri`. */
+  includesVideos?: boolean;
   /** A phone scales a larger image down until both sides fit this many pixels. */
   maxDimension?: number;
 }

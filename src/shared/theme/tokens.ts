@@ -33,6 +33,7 @@ export const gradients = {
   primary: ['#B9CDFF', '#5B8FFF'],
   reward: ['#FFE7A0', '#FFB23E'],
   balance: ['#2436B0', '#7A3CBE'],
+  ownBubble: ['#345DD1', '#2A47B4'],
   celebration: ['#3B2FC4', '#1B1F7A', '#0C112E00'],
   call: ['#452485', '#1B1A6B', colors.background],
   voiceBar: ['#12434F', '#1E2A5A'],

@@ -1,39 +1,59 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { UploadTray, type Uploads } from '@features/attachment';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
+import { Touchable } from '@shared/components/Touchable';
 import type { StoredFormat } from '@shared/storage/StoredFormat';
 import { useStoredValue } from '@shared/storage/useStoredValue';
+import { isThreadType } from '../buildDirectChannel';
 import { useSlowModeSeconds } from '../hooks/useSlowModeSeconds';
 import { useTypingNotifier } from '../hooks/useTyping';
+import { type Draft, NO_MENTIONS } from '../mentions';
+import type { MessageText } from '../services/Outbox';
 import { MessageInput } from './MessageInput';
+import { ReplyBar } from './ReplyBar';
 import { SlowModeRing } from './SlowMode';
 
-const draftFormat: StoredFormat<string> = { name: 'draft', migrations: [] };
+const draftFormat: StoredFormat<Draft> = {
+  name: 'draft',
+  migrations: [text => ({ text, mentions: NO_MENTIONS })],
+};
+const EMPTY_DRAFT: Draft = { text: '', mentions: NO_MENTIONS };
 
 interface ComposerProps {
   channel: Schemas['Channel'];
   mutedUntil?: string;
-  onSend: (content: string) => void;
+  uploads: Uploads;
+  replyTo?: Schemas['ReplyPreview'];
+  onCancelReply: () => void;
+  onSend: (text: MessageText) => void;
 }
 
-export function Composer({ channel, mutedUntil, onSend }: ComposerProps): ReactElement {
+export function Composer({
+  channel,
+  mutedUntil,
+  uploads,
+  replyTo,
+  onCancelReply,
+  onSend,
+}: ComposerProps): ReactElement {
   const { t } = useTranslation();
-  const [draft = '', setDraft] = useStoredValue(draftFormat, channel.id);
+  const [draft = EMPTY_DRAFT, setDraft] = useStoredValue(draftFormat, channel.id);
   const { notifyTyping, resetTyping } = useTypingNotifier(channel.id);
   const slowModeSeconds = useSlowModeSeconds(channel);
 
-  function changeDraft(text: string): void {
-    setDraft(text);
-    if (text !== '') {
+  function changeDraft(nextDraft: Draft): void {
+    setDraft(nextDraft);
+    if (nextDraft.text !== '') {
       notifyTyping();
     }
   }
 
-  function sendDraft(content: string): void {
-    onSend(content);
+  function sendDraft(text: MessageText): void {
+    onSend(text);
     setDraft(undefined);
     resetTyping();
   }
@@ -53,18 +73,39 @@ export function Composer({ channel, mutedUntil, onSend }: ComposerProps): ReactE
     );
   }
   return (
-    <MessageInput
-      label={t('composer.placeholder', { name: channel.name })}
-      value={draft}
-      onChange={changeDraft}
-      submitIcon="send"
-      submitLabel={t('composer.send')}
-      onSubmit={sendDraft}
-      submitReplacement={
-        slowModeSeconds > 0 ? (
-          <SlowModeRing seconds={slowModeSeconds} totalSeconds={channel.slowModeSec} />
-        ) : undefined
-      }
-    />
+    <>
+      {replyTo && <ReplyBar reply={replyTo} onCancel={onCancelReply} />}
+      <UploadTray uploads={uploads} />
+      <MessageInput
+        channelId={channel.id}
+        label={t(isThreadType(channel.type) ? 'conversation.placeholder' : 'composer.placeholder', {
+          name: channel.name,
+        })}
+        draft={draft}
+        focusKey={replyTo?.id}
+        isEmptyAllowed={uploads.items.length > 0}
+        isSubmitDisabled={uploads.attachments.length < uploads.items.length}
+        leading={
+          channel.permissions.includes('attachFiles') && (
+            <Touchable
+              aria-label={t('attachment.add')}
+              onPress={uploads.pickFiles}
+              className="h-composer w-composer items-center justify-center rounded-pill bg-surface2"
+            >
+              <Icon name="plus" size={26} color="primary" />
+            </Touchable>
+          )
+        }
+        onChange={changeDraft}
+        submitIcon="send"
+        submitLabel={t('composer.send')}
+        onSubmit={sendDraft}
+        submitReplacement={
+          slowModeSeconds > 0 ? (
+            <SlowModeRing seconds={slowModeSeconds} totalSeconds={channel.slowModeSec} />
+          ) : undefined
+        }
+      />
+    </>
   );
 }

@@ -1,48 +1,102 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUploads } from '@features/attachment';
+import { useBlockedUserIds } from '@features/friend';
 import type { Schemas } from '@shared/api/types';
 import { ConfirmDialog } from '@shared/components/ConfirmDialog';
+import type { LatestSeenListener } from '../hooks/useLatestSeen';
+import { useMessageFocus } from '../hooks/useMessageFocus';
 import { useMessaging } from '../hooks/useMessaging';
+import { RowContext, type RowContextValue } from '../hooks/useRowContext';
+import { buildReplyPreview } from '../messagePreview';
 import type { MessageRowModel } from '../messageRows';
+import type { MessageText } from '../services/Outbox';
 import { Composer } from './Composer';
+import { EmojiSheet } from './EmojiPicker';
 import { MessageActionsSheet } from './MessageActionsSheet';
 import { MessageEditor } from './MessageEditor';
-import { MessageList } from './MessageList';
+import { MessageList, type MessageListHandle } from './MessageList';
 import { SlowModeLabel } from './SlowMode';
 import { TypingIndicator } from './TypingIndicator';
 
+const NO_ROLE_IDS: readonly string[] = [];
+
 interface EditedMessage {
   messageId: string;
-  content: string;
+  row: MessageRowModel;
 }
 
 interface ConversationProps {
   channel: Schemas['Channel'];
   mutedUntil?: string;
+  /** The user's roles in the channel's server. A message that mentions one is highlighted. */
+  ownRoleIds?: readonly string[];
+  /** Opens the history around this message and highlights it. */
+  focusedMessageId?: string;
+  /** The last read message, or null when none was read. "New" marks the next one by another user. */
+  firstUnreadAfterId?: string | null;
+  /** Called when the newest message is on a focused screen and the app is in the foreground. */
+  onLatestSeen?: LatestSeenListener;
 }
 
 /** The messages of a channel with their composer and actions. */
-export function Conversation({ channel, mutedUntil }: ConversationProps): ReactElement {
+export function Conversation({
+  channel,
+  mutedUntil,
+  ownRoleIds = NO_ROLE_IDS,
+  focusedMessageId,
+  firstUnreadAfterId,
+  onLatestSeen,
+}: ConversationProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { outbox } = useMessaging();
-  const listRef = useRef<FlashListRef<MessageRowModel>>(null);
+  const blockedUserIds = useBlockedUserIds();
+  const uploads = useUploads(channel.id);
+  const { anchorId, setAnchorId, highlightedId, setHighlightedId } =
+    useMessageFocus(focusedMessageId);
+  const listRef = useRef<MessageListHandle>(null);
   const [selectedRow, setSelectedRow] = useState<MessageRowModel | null>(null);
+  const [reactionTarget, setReactionTarget] = useState<Schemas['Message'] | null>(null);
+  const [replyTo, setReplyTo] = useState<Schemas['ReplyPreview']>();
   const [editedMessage, setEditedMessage] = useState<EditedMessage | null>(null);
   const [deletedMessageId, setDeletedMessageId] = useState<string | null>(null);
 
-  function sendMessage(content: string): void {
-    outbox.enqueue(channel.id, { type: 'send', content });
-    listRef.current?.scrollToEnd({ animated: false });
+  const canSend = channel.permissions.includes('sendMessages');
+  const canReact = channel.permissions.includes('addReactions');
+  const rowContext = useMemo(
+    (): RowContextValue => ({
+      channelType: channel.type,
+      canSend,
+      canReact,
+      ownRoleIds,
+      blockedUserIds,
+      highlightedMessageId: highlightedId,
+      onSelectRow: setSelectedRow,
+      onPickEmoji: setReactionTarget,
+    }),
+    [channel.type, canSend, canReact, ownRoleIds, blockedUserIds, highlightedId],
+  );
+
+  function sendMessage(text: MessageText): void {
+    const attachments = uploads.attachments.length > 0 ? uploads.attachments : undefined;
+    outbox.enqueue(channel.id, { type: 'send', ...text, replyTo, attachments });
+    uploads.clearUploads();
+    setReplyTo(undefined);
+    listRef.current?.showLatest();
   }
 
-  function saveEdit({ messageId, content: previousContent }: EditedMessage, content: string): void {
-    if (content !== previousContent) {
-      outbox.enqueue(channel.id, { type: 'edit', messageId, content });
+  function startReply(message: Schemas['Message']): void {
+    setEditedMessage(null);
+    setReplyTo(buildReplyPreview(message));
+  }
+
+  function saveEdit({ messageId, row }: EditedMessage, text: MessageText): void {
+    if (text.content !== row.content) {
+      outbox.enqueue(channel.id, { type: 'edit', messageId, ...text });
     }
     setEditedMessage(null);
   }
@@ -60,28 +114,52 @@ export function Conversation({ channel, mutedUntil }: ConversationProps): ReactE
       keyboardVerticalOffset={-bottom}
       style={{ flex: 1 }}
     >
-      <MessageList ref={listRef} channel={channel} onSelectRow={setSelectedRow} />
+      <RowContext value={rowContext}>
+        <MessageList
+          key={anchorId}
+          ref={listRef}
+          channel={channel}
+          anchorId={anchorId}
+          firstUnreadAfterId={firstUnreadAfterId}
+          onAnchorChange={setAnchorId}
+          onHighlight={setHighlightedId}
+          onLatestSeen={onLatestSeen}
+        />
+      </RowContext>
       <View className="px-3" style={{ paddingBottom: bottom + 10 }}>
         <TypingIndicator channelId={channel.id} trailing={<SlowModeLabel channel={channel} />} />
         {editedMessage ? (
           <MessageEditor
             key={editedMessage.messageId}
-            initialContent={editedMessage.content}
-            onSave={content => saveEdit(editedMessage, content)}
+            channelId={channel.id}
+            row={editedMessage.row}
+            onSave={text => saveEdit(editedMessage, text)}
             onCancel={() => setEditedMessage(null)}
           />
         ) : (
-          <Composer channel={channel} mutedUntil={mutedUntil} onSend={sendMessage} />
+          <Composer
+            channel={channel}
+            mutedUntil={mutedUntil}
+            uploads={uploads}
+            replyTo={replyTo}
+            onCancelReply={() => setReplyTo(undefined)}
+            onSend={sendMessage}
+          />
         )}
       </View>
       {selectedRow && (
         <MessageActionsSheet
           row={selectedRow}
           permissions={channel.permissions}
-          onEdit={messageId => setEditedMessage({ messageId, content: selectedRow.content })}
+          onReply={startReply}
+          onPickEmoji={setReactionTarget}
+          onEdit={messageId => setEditedMessage({ messageId, row: selectedRow })}
           onDelete={setDeletedMessageId}
           onClose={() => setSelectedRow(null)}
         />
+      )}
+      {reactionTarget && !selectedRow && (
+        <EmojiSheet message={reactionTarget} onClose={() => setReactionTarget(null)} />
       )}
       {deletedMessageId !== null && (
         <ConfirmDialog

@@ -24,7 +24,7 @@ export function DeliveryStatus({ entry }: { entry: OutboxEntry }): ReactElement 
   return (
     <View role="alert" aria-live="polite" className="flex-row gap-1.5 pb-1.5 pt-1">
       <Icon name="alert-circle" size={17} color="danger" />
-      <View className="flex-1">
+      <View className="shrink">
         <Text variant="labelSmall" color="danger">
           {t(`message.failed.${operation.type}`)}
         </Text>

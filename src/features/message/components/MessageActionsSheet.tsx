@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BlockAction } from '@features/friend';
 import { useOpenMemberSheet } from '@features/member';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
@@ -10,7 +11,10 @@ import { ListRow } from '@shared/components/ListRow';
 import { Sheet } from '@shared/components/Sheet';
 import { useCopyText } from '@shared/hooks/useCopyText';
 import { useMessaging } from '../hooks/useMessaging';
+import { decodeMentions, NO_MENTIONS } from '../mentions';
+import { formatMessagePreview } from '../messagePreview';
 import type { MessageRowModel } from '../messageRows';
+import { QuickReactions } from './EmojiPicker';
 import { MessageBody } from './MessageBody';
 
 interface Action {
@@ -22,6 +26,8 @@ interface Action {
 interface MessageActionsSheetProps {
   row: MessageRowModel;
   permissions: readonly Schemas['Permission'][];
+  onReply: (message: Schemas['Message']) => void;
+  onPickEmoji: (message: Schemas['Message']) => void;
   onEdit: (messageId: string) => void;
   onDelete: (messageId: string) => void;
   onClose: () => void;
@@ -30,6 +36,8 @@ interface MessageActionsSheetProps {
 export function MessageActionsSheet({
   row,
   permissions,
+  onReply,
+  onPickEmoji,
   onEdit,
   onDelete,
   onClose,
@@ -51,18 +59,25 @@ export function MessageActionsSheet({
       run: () => outbox.remove([entry.id]),
     });
   }
-  if (message && isOwn && permissions.includes('sendMessages')) {
+  const canRespond = message && !message.call && permissions.includes('sendMessages');
+  if (canRespond) {
+    actions.push({ icon: 'reply', label: t('reply.action'), run: () => onReply(message) });
+  }
+  if (canRespond && isOwn) {
     actions.push({
       icon: 'pencil-outline',
       label: t('message.edit'),
       run: () => onEdit(message.id),
     });
   }
-  actions.push({
-    icon: 'content-copy',
-    label: t('message.copy'),
-    run: () => copyText(row.content),
-  });
+  if (row.content !== '') {
+    actions.push({
+      icon: 'content-copy',
+      label: t('message.copy'),
+      run: () =>
+        copyText(decodeMentions(row.content, row.mentions ?? NO_MENTIONS, t('mention.unknown'))),
+    });
+  }
   if (openMemberSheet && !isOwn) {
     actions.push({
       icon: 'account-outline',
@@ -77,34 +92,48 @@ export function MessageActionsSheet({
       run: () => onDelete(message.id),
     });
   }
+  const content = row.content || formatMessagePreview(t, { ...row, call: message?.call });
 
   return (
     <Sheet onClose={onClose}>
       {close => (
         <>
           <View className="rounded-card bg-background px-4 py-3">
-            <MessageBody row={{ ...row, isGroupStart: true }} numberOfLines={3} />
+            <MessageBody row={{ ...row, content, isGroupStart: true }} numberOfLines={3} />
           </View>
-          <ActionGroup actions={actions} onDone={close} />
-          <ActionGroup isDestructive actions={destructiveActions} onDone={close} />
+          {message && !message.call && permissions.includes('addReactions') && (
+            <QuickReactions
+              message={message}
+              onDone={close}
+              onShowMore={() => onPickEmoji(message)}
+            />
+          )}
+          {actions.length > 0 && (
+            <ListGroup isNested>
+              <ActionRows actions={actions} onDone={close} />
+            </ListGroup>
+          )}
+          {(destructiveActions.length > 0 || !isOwn) && (
+            <ListGroup isNested>
+              <ActionRows isDestructive actions={destructiveActions} onDone={close} />
+              <BlockAction user={row.author} onDone={close} />
+            </ListGroup>
+          )}
         </>
       )}
     </Sheet>
   );
 }
 
-interface ActionGroupProps {
+interface ActionRowsProps {
   actions: readonly Action[];
   isDestructive?: boolean;
   onDone: () => void;
 }
 
-function ActionGroup({ actions, isDestructive, onDone }: ActionGroupProps): ReactElement | null {
-  if (actions.length === 0) {
-    return null;
-  }
+function ActionRows({ actions, isDestructive, onDone }: ActionRowsProps): ReactElement {
   return (
-    <ListGroup isNested>
+    <>
       {actions.map(({ icon, label, run }) => (
         <ListRow
           key={label}
@@ -118,6 +147,6 @@ function ActionGroup({ actions, isDestructive, onDone }: ActionGroupProps): Reac
           }}
         />
       ))}
-    </ListGroup>
+    </>
   );
 }

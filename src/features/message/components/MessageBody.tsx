@@ -6,6 +6,7 @@ import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { getNameColor } from '@shared/theme/nameColor';
 import type { MessageRowModel } from '../messageRows';
+import { MessageText } from './MessageText';
 
 const AVATAR_SIZE = 40;
 
@@ -48,19 +49,7 @@ export function MessageBody({ row, numberOfLines, children }: MessageBodyProps):
             </Text>
           </View>
         )}
-        <Text
-          testID="message-content"
-          color={row.entry ? 'textTertiary' : 'text'}
-          numberOfLines={numberOfLines}
-        >
-          {row.content}
-          {row.message?.editedAt !== undefined && (
-            <Text variant="caption" color="textTertiary">
-              {' '}
-              {t('message.edited')}
-            </Text>
-          )}
-        </Text>
+        <MessageText key={row.key} row={row} numberOfLines={numberOfLines} />
         {children}
       </View>
     </View>

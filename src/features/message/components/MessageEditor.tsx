@@ -4,21 +4,29 @@ import { View } from 'react-native';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { TextButton } from '@shared/components/TextButton';
+import { type Draft, decodeMentions, NO_MENTIONS } from '../mentions';
+import type { MessageRowModel } from '../messageRows';
+import type { MessageText } from '../services/Outbox';
 import { MessageInput } from './MessageInput';
 
 interface MessageEditorProps {
-  initialContent: string;
-  onSave: (content: string) => void;
+  channelId: string;
+  row: MessageRowModel;
+  onSave: (text: MessageText) => void;
   onCancel: () => void;
 }
 
 export function MessageEditor({
-  initialContent,
+  channelId,
+  row,
   onSave,
   onCancel,
 }: MessageEditorProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState(initialContent);
+  const [draft, setDraft] = useState((): Draft => {
+    const mentions = row.mentions ?? NO_MENTIONS;
+    return { text: decodeMentions(row.content, mentions, t('mention.unknown')), mentions };
+  });
   return (
     <>
       <View className="flex-row items-center gap-2 px-2">
@@ -29,10 +37,12 @@ export function MessageEditor({
         <TextButton label={t('common.cancel')} onPress={onCancel} />
       </View>
       <MessageInput
-        autoFocus
+        channelId={channelId}
+        focusKey={row.key}
+        isEmptyAllowed={Boolean(row.attachments?.length)}
         label={t('message.edit')}
-        value={text}
-        onChange={setText}
+        draft={draft}
+        onChange={setDraft}
         submitIcon="check"
         submitLabel={t('common.save')}
         onSubmit={onSave}

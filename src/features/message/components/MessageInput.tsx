@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { limits } from '@shared/api/limits';
@@ -9,41 +9,86 @@ import { Text } from '@shared/components/Text';
 import { inputColorProps, inputTextStyle } from '@shared/components/TextField';
 import { Touchable } from '@shared/components/Touchable';
 import { gradients, radii } from '@shared/theme/tokens';
-import { getRemainingLength, normalizeContent } from '../input';
+import { useMentionSuggestions } from '../hooks/useMentionSuggestions';
+import { findEditEndIndex, getRemainingLength, normalizeContent } from '../input';
+import {
+  collectMentions,
+  type Draft,
+  encodeMentions,
+  findMentionQuery,
+  NO_MENTIONS,
+} from '../mentions';
+import type { MessageText } from '../services/Outbox';
+import { MentionSuggestions } from './MentionSuggestions';
 
 /** The counter appears when fewer code points than this remain. */
 const COUNTER_THRESHOLD = 200;
 
 interface MessageInputProps {
+  channelId: string;
   label: string;
-  value: string;
-  onChange: (value: string) => void;
+  draft: Draft;
+  onChange: (draft: Draft) => void;
   submitIcon: IconName;
   submitLabel: string;
   /** Receives normalized content of a valid length. */
-  onSubmit: (content: string) => void;
-  autoFocus?: boolean;
+  onSubmit: (text: MessageText) => void;
+  /** The input takes the focus whenever this changes to a defined value. */
+  focusKey?: string;
+  isEmptyAllowed?: boolean;
+  isSubmitDisabled?: boolean;
+  /** Shown before the input. */
+  leading?: ReactNode;
   /** Shown instead of the submit button while submitting is blocked. */
   submitReplacement?: ReactElement;
 }
 
 export function MessageInput({
+  channelId,
   label,
-  value,
+  draft: { text, mentions },
   onChange,
   submitIcon,
   submitLabel,
   onSubmit,
-  autoFocus,
+  focusKey,
+  isEmptyAllowed = false,
+  isSubmitDisabled = false,
+  leading,
   submitReplacement,
 }: MessageInputProps): ReactElement {
   const { t } = useTranslation();
-  const content = normalizeContent(value);
+  const inputRef = useRef<TextInput>(null);
+  const [cursorIndex, setCursorIndex] = useState(0);
+  const mentionQuery = findMentionQuery(text, cursorIndex);
+  const suggestions = useMentionSuggestions(channelId, mentionQuery);
+  // A name that is typed in full is a mention too, once it has been suggested.
+  const knownMentions = [mentions, suggestions ?? NO_MENTIONS];
+  const draftMentions = collectMentions(text, knownMentions);
+  const content = normalizeContent(encodeMentions(text, draftMentions));
   const remainingLength = getRemainingLength(content);
-  const canSubmit = content !== '' && remainingLength >= 0;
+  const canSubmit = (content !== '' || isEmptyAllowed) && remainingLength >= 0 && !isSubmitDisabled;
+
+  useEffect(() => {
+    if (focusKey !== undefined) {
+      inputRef.current?.focus();
+    }
+  }, [focusKey]);
+
+  function changeText(nextText: string, nextCursorIndex: number): void {
+    setCursorIndex(nextCursorIndex);
+    onChange({ text: nextText, mentions: collectMentions(nextText, knownMentions) });
+  }
+
+  function insertMention(name: string): void {
+    const prefix = `${text.slice(0, text.lastIndexOf('@', cursorIndex - 1))}${name} `;
+    changeText(prefix + text.slice(cursorIndex), prefix.length);
+    inputRef.current?.focus();
+  }
 
   return (
     <View className="gap-1.5">
+      {suggestions && <MentionSuggestions suggestions={suggestions} onSelect={insertMention} />}
       {remainingLength < 0 && (
         <ErrorText>
           {t('composer.tooLong', { count: -remainingLength, limit: limits.messageLength })}
@@ -55,13 +100,14 @@ export function MessageInput({
         </Text>
       )}
       <View className="flex-row items-end gap-2">
+        {leading}
         <TextInput
+          ref={inputRef}
           {...inputColorProps}
           aria-label={label}
           placeholder={label}
-          value={value}
-          onChangeText={onChange}
-          autoFocus={autoFocus}
+          value={text}
+          onChangeText={nextText => changeText(nextText, findEditEndIndex(text, nextText))}
           multiline
           className="max-h-36 min-h-composer min-w-0 flex-1 rounded-cardLarge bg-surface2 px-4 py-3.5"
           style={inputTextStyle}
@@ -70,7 +116,7 @@ export function MessageInput({
           <Touchable
             aria-label={submitLabel}
             disabled={!canSubmit}
-            onPress={() => onSubmit(content)}
+            onPress={() => onSubmit({ content, mentions: draftMentions })}
             className="h-composer w-composer items-center justify-center rounded-pill bg-surface2"
           >
             {canSubmit && <Gradient colors={gradients.primary} angle={120} radius={radii.pill} />}

@@ -1,55 +1,137 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useCallback } from 'react';
+import {
+  type ReactElement,
+  type Ref,
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type NativeScrollEvent, View } from 'react-native';
+import { useCurrentUser } from '@shared/account/AccountContext';
 import { fetchNextPage } from '@shared/api/fetchNextPage';
 import type { Schemas } from '@shared/api/types';
 import { Banner } from '@shared/components/Banner';
 import { ListCell } from '@shared/components/ListCell';
 import { PageStatus } from '@shared/components/PageStatus';
 import { QueryView } from '@shared/components/QueryView';
-import { StateView } from '@shared/components/StateView';
-import { IconTile } from '@shared/components/Tile';
 import { useIsOffline } from '@shared/realtime/useIsOffline';
+import { type LatestSeenListener, useLatestSeen } from '../hooks/useLatestSeen';
 import { useMessageRows } from '../hooks/useMessageRows';
-import type { MessageRowModel } from '../messageRows';
+import { JumpContext } from '../hooks/useRowContext';
+import { findFirstUnreadRow, type MessageRowModel } from '../messageRows';
+import { ChannelStart } from './ChannelStart';
+import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 
 const STICK_TO_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const KEEP_POSITION = { startRenderingFromBottom: true };
+const ANCHOR_SCROLL_PARAMS = { viewOffset: -160 };
+/** "Jump to latest" appears this many viewport heights above the end. */
+const FAR_VIEWPORT_COUNT = 1.5;
 
-interface MessageListProps {
-  ref: Ref<FlashListRef<MessageRowModel>>;
-  channel: Schemas['Channel'];
-  onSelectRow: (row: MessageRowModel) => void;
+export interface MessageListHandle {
+  showLatest: () => void;
 }
 
-export function MessageList({ ref, channel, onSelectRow }: MessageListProps): ReactElement {
+interface MessageListProps {
+  ref: Ref<MessageListHandle>;
+  channel: Schemas['Channel'];
+  /** The message around which the history starts. Without it, it starts at the newest message. */
+  anchorId?: string;
+  firstUnreadAfterId?: string | null;
+  onAnchorChange: (messageId: string | undefined) => void;
+  onHighlight: (messageId: string) => void;
+  onLatestSeen?: LatestSeenListener;
+}
+
+/** Give it `anchorId` as its key: each anchor has its own scroll position. */
+export function MessageList({
+  ref,
+  channel,
+  anchorId,
+  firstUnreadAfterId,
+  onAnchorChange,
+  onHighlight,
+  onLatestSeen,
+}: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { query, rows } = useMessageRows(channel.id);
-  const renderRow = useCallback<ListRenderItem<MessageRowModel>>(
-    ({ item }) => <MessageRow row={item} onSelect={onSelectRow} />,
-    [onSelectRow],
+  const currentUser = useCurrentUser();
+  const listRef = useRef<FlashListRef<MessageRowModel>>(null);
+  const { query, rows } = useMessageRows(channel.id, anchorId);
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [visibleEndKey, setVisibleEndKey] = useState<string>();
+  const [initialIndex, setInitialIndex] = useState<number>();
+  if (anchorId && initialIndex === undefined && rows.length > 0) {
+    const anchorIndex = rows.findIndex(({ message }) => message?.id === anchorId);
+    // The page of a deleted anchor holds its neighbours.
+    setInitialIndex(anchorIndex < 0 ? Math.floor(rows.length / 2) : anchorIndex);
+  }
+
+  const isEndVisible = !query.hasPreviousPage && visibleEndKey === rows.at(-1)?.key;
+  useLatestSeen(
+    isEndVisible ? rows.findLast(row => row.message)?.message : undefined,
+    onLatestSeen,
   );
 
-  const channelStart = (
-    <StateView
-      illustration={<IconTile icon="pound" color="blue" size={56} />}
-      title={t('channel.startTitle', { name: channel.name })}
-      description={t(rows.length === 0 ? 'channel.emptyDescription' : 'channel.startDescription')}
-    />
+  function showLatest(): void {
+    if (anchorId) {
+      onAnchorChange(undefined);
+    } else {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  function jumpToMessage(messageId: string): void {
+    const index = rows.findIndex(({ message }) => message?.id === messageId);
+    onHighlight(messageId);
+    if (index < 0) {
+      onAnchorChange(messageId);
+    } else {
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
+    }
+  }
+
+  function trackScroll({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent): void {
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsFarFromEnd(distanceToEnd > layoutMeasurement.height * FAR_VIEWPORT_COUNT);
+  }
+
+  const firstUnreadKey = findFirstUnreadRow(
+    rows,
+    firstUnreadAfterId,
+    currentUser.id,
+    !query.hasNextPage,
+  )?.key;
+  const renderRow = useCallback<ListRenderItem<MessageRowModel>>(
+    ({ item }) => (
+      <MessageRow row={item} channelId={channel.id} isFirstUnread={item.key === firstUnreadKey} />
+    ),
+    [channel.id, firstUnreadKey],
   );
+
+  const channelStart = <ChannelStart channel={channel} isEmpty={rows.length === 0} />;
+  const newerPages = {
+    hasNextPage: query.hasPreviousPage,
+    isFetching: query.isFetching,
+    fetchNextPage: query.fetchPreviousPage,
+  };
 
   if (rows.length === 0 && !query.hasNextPage) {
     return (
       <View className="flex-1 justify-end overflow-hidden">
         <QueryView query={query}>{() => channelStart}</QueryView>
+        {anchorId !== undefined && query.isError && <JumpToLatestButton onPress={showLatest} />}
       </View>
     );
   }
+  const isPageError = query.isFetchNextPageError || query.isFetchPreviousPageError;
   return (
     <View className="flex-1">
-      {query.isError && !query.isFetchNextPageError && !isOffline && (
+      {query.isError && !isPageError && !isOffline && (
         <Banner
           icon="cloud-alert"
           title={t('channel.refreshFailedTitle')}
@@ -57,22 +139,34 @@ export function MessageList({ ref, channel, onSelectRow }: MessageListProps): Re
           action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
         />
       )}
-      <FlashList
-        ref={ref}
-        data={rows}
-        CellRendererComponent={ListCell}
-        keyExtractor={row => row.key}
-        getItemType={row => (row.isGroupStart ? 'groupStart' : 'continuation')}
-        renderItem={renderRow}
-        maintainVisibleContentPosition={STICK_TO_BOTTOM}
-        onStartReached={() => fetchNextPage(query)}
-        onStartReachedThreshold={1}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          query.data && !query.hasNextPage ? channelStart : <PageStatus query={query} />
-        }
-      />
+      <JumpContext value={jumpToMessage}>
+        <FlashList
+          ref={listRef}
+          data={rows}
+          CellRendererComponent={ListCell}
+          keyExtractor={row => row.key}
+          getItemType={row => (row.isGroupStart ? 'groupStart' : 'continuation')}
+          renderItem={renderRow}
+          initialScrollIndex={initialIndex}
+          initialScrollIndexParams={anchorId ? ANCHOR_SCROLL_PARAMS : undefined}
+          maintainVisibleContentPosition={query.hasPreviousPage ? KEEP_POSITION : STICK_TO_BOTTOM}
+          onStartReached={() => fetchNextPage(query)}
+          onStartReachedThreshold={anchorId ? 0.2 : 1}
+          onEndReached={() => fetchNextPage(newerPages)}
+          onEndReachedThreshold={0.2}
+          onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
+          onViewableItemsChanged={({ viewableItems }) =>
+            setVisibleEndKey(viewableItems.find(({ index }) => index === rows.length - 1)?.item.key)
+          }
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={
+            query.data && !query.hasNextPage ? channelStart : <PageStatus query={query} />
+          }
+          ListFooterComponent={<PageStatus query={newerPages} />}
+        />
+      </JumpContext>
+      {(isFarFromEnd || query.hasPreviousPage) && <JumpToLatestButton onPress={showLatest} />}
     </View>
   );
 }

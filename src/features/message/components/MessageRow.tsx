@@ -1,66 +1,139 @@
 import { clsx } from 'clsx';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import { AttachmentList } from '@features/attachment';
+import { useCurrentUser } from '@shared/account/AccountContext';
 import { Gradient } from '@shared/components/Gradient';
-import { Text } from '@shared/components/Text';
 import { useDevice } from '@shared/device/DeviceContext';
-import { formatDay } from '@shared/i18n/formatDay';
 import { colors } from '@shared/theme/tokens';
+import { isThreadType } from '../buildDirectChannel';
 import { useMessaging } from '../hooks/useMessaging';
+import { useRowContext } from '../hooks/useRowContext';
+import { isUserMentioned } from '../mentions';
 import type { MessageRowModel } from '../messageRows';
+import { CallEntry } from './CallEntry';
 import { DeliveryStatus } from './DeliveryStatus';
 import { MessageBody } from './MessageBody';
+import { MessageBubble } from './MessageBubble';
+import { ReactionBar } from './ReactionBar';
+import { ReplyPreview } from './ReplyPreview';
+import { BlockedMessage, DayMarker, UnreadMarker } from './RowMarkers';
 
 const FAILED_TINT = [`${colors.dangerFill}33`, `${colors.dangerFill}0D`];
+const MENTION_TINT = [`${colors.primaryStrong}33`, `${colors.primaryStrong}0D`];
+const FOCUS_TINT = [`${colors.currency}2E`, `${colors.currency}0D`];
 const LONG_PRESS_DELAY_MS = 300;
 
 interface MessageRowProps {
   row: MessageRowModel;
-  onSelect: (row: MessageRowModel) => void;
+  channelId: string;
+  isFirstUnread: boolean;
 }
 
-function MessageRowView({ row, onSelect }: MessageRowProps): ReactElement {
+function MessageRowView({ row, channelId, isFirstUnread }: MessageRowProps): ReactElement {
+  const { blockedUserIds } = useRowContext();
+  // The list recycles this component, so the state names the row that it applies to.
+  const [revealedKey, setRevealedKey] = useState<string>();
+  const isCollapsed = blockedUserIds.includes(row.author.id) && revealedKey !== row.key;
+  return (
+    <View>
+      {row.isDayStart && <DayMarker date={new Date(row.createdAt)} />}
+      {isFirstUnread && <UnreadMarker date={new Date(row.createdAt)} />}
+      {isCollapsed ? (
+        <BlockedMessage onShow={() => setRevealedKey(row.key)} />
+      ) : (
+        <ExpandedRow
+          row={isFirstUnread || revealedKey === row.key ? { ...row, isGroupStart: true } : row}
+          channelId={channelId}
+        />
+      )}
+    </View>
+  );
+}
+
+function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
+  const currentUser = useCurrentUser();
   const { outbox } = useMessaging();
-  const { entry } = row;
+  const { channelType, ownRoleIds, highlightedMessageId, onSelectRow } = useRowContext();
+  const { entry, message, attachments, replyTo } = row;
+  const isMentioned =
+    message && channelType !== 'dm' && isUserMentioned(message, currentUser.id, ownRoleIds);
 
   function selectRow(): void {
     device.triggerHaptic('impact');
-    onSelect(row);
+    onSelectRow(row);
+  }
+
+  function renderContent(): ReactElement {
+    if (message?.call) {
+      return <CallEntry message={message} call={message.call} />;
+    }
+    const details = (
+      <>
+        {attachments && (
+          <AttachmentList channelId={channelId} attachments={attachments} onLongPress={selectRow} />
+        )}
+        {message && <ReactionBar message={message} />}
+        {entry && <DeliveryStatus entry={entry} />}
+      </>
+    );
+    if (isThreadType(channelType)) {
+      return <MessageBubble row={row}>{details}</MessageBubble>;
+    }
+    return (
+      <>
+        {replyTo && (
+          <View className="flex-row gap-1 pl-5">
+            <View className="mt-3 w-7 rounded-tl-tag border-l-2 border-t-2 border-surface4" />
+            <ReplyPreview reply={replyTo} />
+          </View>
+        )}
+        <MessageBody row={row}>{details}</MessageBody>
+      </>
+    );
   }
 
   return (
-    <View>
-      {row.isDayStart && (
-        <View className="mb-1 mt-3 self-center rounded-pill bg-surface1 px-3 py-1">
-          <Text role="heading" variant="caption" color="textTertiary">
-            {formatDay(t, new Date(row.createdAt))}
-          </Text>
+    <Pressable
+      testID="message-row"
+      accessibilityActions={[{ name: 'longpress', label: t('message.actions') }]}
+      accessibilityHint={isMentioned ? t('mention.mentionsYou') : undefined}
+      // As one accessibility element, the row would hide its controls from VoiceOver.
+      accessible={!(message?.call ?? replyTo ?? attachments?.length ?? message?.reactions)}
+      onAccessibilityAction={selectRow}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      onLongPress={selectRow}
+      onPress={entry?.failure && (() => outbox.retry(entry.id))}
+      className={clsx(
+        'px-4 pb-0.5 active:bg-surface1',
+        row.isGroupStart ? 'mt-1 pt-1.5' : 'pt-0.5',
+      )}
+    >
+      {entry?.failure && <Gradient colors={FAILED_TINT} angle={90} />}
+      {isMentioned && (
+        <View
+          testID="mention-highlight"
+          className="pointer-events-none absolute inset-0 border-l-[3px] border-primary"
+        >
+          <Gradient colors={MENTION_TINT} angle={90} />
         </View>
       )}
-      <Pressable
-        testID="message-row"
-        accessibilityActions={[{ name: 'longpress', label: t('message.actions') }]}
-        onAccessibilityAction={selectRow}
-        delayLongPress={LONG_PRESS_DELAY_MS}
-        onLongPress={selectRow}
-        onPress={entry?.failure && (() => outbox.retry(entry.id))}
-        className={clsx(
-          'px-4 pb-0.5 active:bg-surface1',
-          row.isGroupStart ? 'mt-1 pt-1.5' : 'pt-0.5',
-        )}
-      >
-        {entry?.failure && <Gradient colors={FAILED_TINT} angle={90} />}
-        <MessageBody row={row}>{entry && <DeliveryStatus entry={entry} />}</MessageBody>
-      </Pressable>
-    </View>
+      {message && message.id === highlightedMessageId && (
+        <View testID="focus-highlight" className="pointer-events-none absolute inset-0">
+          <Gradient colors={FOCUS_TINT} angle={90} />
+        </View>
+      )}
+      {renderContent()}
+    </Pressable>
   );
 }
 
 export const MessageRow = memo(
   MessageRowView,
-  (previous, next) => previous.onSelect === next.onSelect && shallow(previous.row, next.row),
+  (previous, next) =>
+    previous.isFirstUnread === next.isFirstUnread && shallow(previous.row, next.row),
 );

@@ -35,6 +35,9 @@ export function MessagingProvider({ children }: { children: ReactNode }): ReactE
   });
   useRealtimeEvent('message:edit', message => historyCache.editMessage(message));
   useRealtimeEvent('message:delete', deletion => historyCache.deleteMessage(deletion));
+  useRealtimeEvent('reaction:update', change =>
+    historyCache.changeReactions(change, change.userId === currentUser.id),
+  );
   useRealtimeEvent('typing', typing => {
     if (typing.user.id !== currentUser.id) {
       typingTracker.add(typing);

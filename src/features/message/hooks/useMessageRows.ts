@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAccountScope, useCurrentUser } from '@shared/account/AccountContext';
 import { buildMessageRows, type MessageRowModel } from '../messageRows';
 import { type History, listMessages } from '../services/history';
-import { getHistoryKey } from '../services/HistoryCache';
+import { getHistoryKey, getWindowKeyPrefix } from '../services/HistoryCache';
 import { useMessaging } from './useMessaging';
 
 interface MessageRows {
@@ -13,8 +13,17 @@ interface MessageRows {
   rows: MessageRowModel[];
 }
 
-/** The history of a channel, followed by the user's queued messages. */
-export function useMessageRows(channelId: string): MessageRows {
+interface PageParameters {
+  cursor?: string;
+  after?: string;
+  around?: string;
+}
+
+/**
+ * The history of a channel, followed by the user's queued messages. With `anchorId` it starts
+ * around that message, and the previous pages of the query are the newer ones.
+ */
+export function useMessageRows(channelId: string, anchorId?: string): MessageRows {
   const { http } = useAccountScope();
   const { historyCache, outbox } = useMessaging();
   const currentUser = useCurrentUser();
@@ -22,16 +31,25 @@ export function useMessageRows(channelId: string): MessageRows {
   // A refetch loads the newest page and follows its cursor for as many pages as were cached,
   // so the result has no gap and reflects the edits and deletions that were missed.
   const query: UseInfiniteQueryResult<History> = useInfiniteQuery({
-    queryKey: getHistoryKey(channelId),
-    queryFn: ({ pageParam: cursor }) =>
-      http('get', '/channels/{channelId}/messages', { path: { channelId }, query: { cursor } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
+    queryKey: anchorId ? [...getWindowKeyPrefix(channelId), anchorId] : getHistoryKey(channelId),
+    queryFn: ({ pageParam }) =>
+      http('get', '/channels/{channelId}/messages', { path: { channelId }, query: pageParam }),
+    initialPageParam: { around: anchorId } as PageParameters,
+    getNextPageParam: ({ nextCursor }): PageParameters | undefined =>
+      nextCursor === undefined ? undefined : { cursor: nextCursor },
+    getPreviousPageParam: ({ newerCursor }): PageParameters | undefined =>
+      newerCursor === undefined ? undefined : { after: newerCursor },
+    gcTime: anchorId ? 0 : Infinity,
   });
+  const isEndLoaded = !anchorId || (query.data !== undefined && !query.hasPreviousPage);
   const messages = useMemo(() => (query.data ? listMessages(query.data) : []), [query.data]);
   const entries = useStore(
     outbox.store,
-    useShallow(allEntries => allEntries.filter(entry => entry.channelId === channelId)),
+    useShallow(allEntries =>
+      allEntries.filter(
+        entry => entry.channelId === channelId && (isEndLoaded || entry.operation.type !== 'send'),
+      ),
+    ),
   );
 
   // A send can be stored although its acknowledgement and its event were both lost.

@@ -2,7 +2,15 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Schemas } from '@shared/api/types';
 import { updateCachedQuery } from '@shared/api/updateCachedQuery';
 import type { PersistedQuery } from '@shared/storage/persistQueries';
-import { type History, insertMessage, removeMessage, replaceMessage, trimHistory } from './history';
+import {
+  eraseReplyPreview,
+  type History,
+  insertMessage,
+  removeMessage,
+  replaceMessage,
+  trimHistory,
+  updateReactions,
+} from './history';
 
 /** The number of messages kept for a channel that is not open. */
 const RETAINED_MESSAGE_COUNT = 100;
@@ -11,6 +19,11 @@ const HISTORY_KEY_PREFIX = ['messages'];
 
 export function getHistoryKey(channelId: string): QueryKey {
   return [...HISTORY_KEY_PREFIX, channelId];
+}
+
+/** The prefix of the histories that start around one message. They are not persisted. */
+export function getWindowKeyPrefix(channelId: string): QueryKey {
+  return ['messageWindows', channelId];
 }
 
 export const persistedHistoryQuery: PersistedQuery<History> = {
@@ -25,12 +38,18 @@ export class HistoryCache {
 
   constructor(private readonly queryClient: QueryClient) {}
 
-  addMessage(message: Schemas['Message']): void {
+  addMessage(received: Schemas['Message']): void {
+    const originalId = received.replyTo?.id;
+    const message =
+      originalId !== undefined && this.deletedIds.has(originalId)
+        ? eraseReplyPreview(received, originalId)
+        : received;
     const { channelId } = message;
     if (message.deletedAt !== undefined || this.deletedIds.has(message.id)) {
       this.deleteMessage(message);
       return;
     }
+    this.updateWindows(channelId, history => insertMessage(history, message));
     const query = this.queryClient.getQueryCache().find({ queryKey: getHistoryKey(channelId) });
     if (query && (query.isActive() || query.state.fetchStatus !== 'idle')) {
       this.updateHistory(channelId, history => insertMessage(history, message));
@@ -43,17 +62,40 @@ export class HistoryCache {
   }
 
   editMessage(message: Schemas['Message']): void {
-    this.updateHistory(message.channelId, history => replaceMessage(history, message));
+    this.updateAllHistories(message.channelId, history => replaceMessage(history, message));
+  }
+
+  /** `isOwn` tells whether the signed-in user made `change`. */
+  changeReactions(change: Schemas['ReactionChange'], isOwn: boolean): void {
+    const state = {
+      reactions: change.reactions,
+      ownReactions: isOwn ? change.userReactions : undefined,
+    };
+    this.updateAllHistories(change.channelId, history =>
+      updateReactions(history, change.messageId, state),
+    );
   }
 
   deleteMessage({ id, channelId }: Schemas['MessageDeletion']): void {
     this.deletedIds.add(id);
-    this.updateHistory(channelId, history => removeMessage(history, id));
+    this.updateAllHistories(channelId, history => removeMessage(history, id));
   }
 
   /** Drops the older pages of a channel that was closed, so that revalidating it is one request. */
   releaseOlderPages(channelId: string): void {
     this.updateHistory(channelId, history => trimHistory(history, RETAINED_MESSAGE_COUNT));
+  }
+
+  private updateAllHistories(channelId: string, update: (history: History) => History): void {
+    this.updateHistory(channelId, update);
+    this.updateWindows(channelId, update);
+  }
+
+  private updateWindows(channelId: string, update: (history: History) => History): void {
+    const queries = this.queryClient
+      .getQueryCache()
+      .findAll({ queryKey: getWindowKeyPrefix(channelId) });
+    queries.forEach(({ queryKey }) => updateCachedQuery(this.queryClient, queryKey, update));
   }
 
   private updateHistory(channelId: string, update: (history: History) => History): void {

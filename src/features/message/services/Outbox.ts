@@ -1,15 +1,36 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Failure, getFailure, isTransientFailure } from '@shared/api/RequestError';
+import type { Schemas } from '@shared/api/types';
 
 const MAX_ATTEMPT_COUNT = 3;
 const RETRY_DELAY_MS = 1000;
 /** A longer slow mode delay fails the entry, so that it does not hold up edits and deletions. */
 const MAX_SLOW_MODE_WAIT_MS = 30_000;
 
+export interface MessageText {
+  content: string;
+  /** The names of the mentions in `content`, shown until the backend has resolved them. */
+  mentions?: Schemas['Mentions'];
+}
+
+export interface SendOperation extends MessageText {
+  type: 'send';
+  replyTo?: Schemas['ReplyPreview'];
+  attachments?: Schemas['Attachment'][];
+}
+
+export interface ReactOperation {
+  type: 'react';
+  messageId: string;
+  emoji: string;
+  isAdded: boolean;
+}
+
 export type Operation =
-  | { type: 'send'; content: string }
-  | { type: 'edit'; messageId: string; content: string }
-  | { type: 'delete'; messageId: string };
+  | SendOperation
+  | ({ type: 'edit'; messageId: string } & MessageText)
+  | { type: 'delete'; messageId: string }
+  | ReactOperation;
 
 export interface OutboxEntry {
   /** For a send, this is the message's client id. */
@@ -33,7 +54,7 @@ export interface OutboxDependencies {
   sleep: (durationMs: number) => Promise<void>;
 }
 
-/** The persistent queue of sends, edits and deletions. Each channel's entries go out in order. */
+/** The persistent queue of sends, edits, deletions and reactions. Each channel's entries go out in order. */
 export class Outbox {
   readonly store: StoreApi<readonly OutboxEntry[]>;
   private readonly drainingChannelIds = new Set<string>();
@@ -57,7 +78,7 @@ export class Outbox {
     // A newer change of a message supersedes a failed one, which a retry would otherwise restore.
     const entries = this.store
       .getState()
-      .filter(other => !(other.failure && changesSameMessage(other.operation, operation)));
+      .filter(other => !(other.failure && isSuperseded(other.operation, operation)));
     this.setEntries([...entries, entry]);
     this.drain();
   }
@@ -141,6 +162,12 @@ export class Outbox {
   }
 }
 
-function changesSameMessage(first: Operation, second: Operation): boolean {
-  return first.type !== 'send' && second.type !== 'send' && first.messageId === second.messageId;
+function isSuperseded(older: Operation, newer: Operation): boolean {
+  if (older.type === 'send' || newer.type === 'send' || older.messageId !== newer.messageId) {
+    return false;
+  }
+  if (older.type === 'react') {
+    return newer.type === 'delete' || (newer.type === 'react' && newer.emoji === older.emoji);
+  }
+  return newer.type !== 'react';
 }

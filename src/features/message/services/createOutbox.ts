@@ -15,7 +15,13 @@ export function createOutbox(
 ): Outbox {
   async function deliverEntry({ id, channelId, operation }: OutboxEntry): Promise<void> {
     if (operation.type === 'send') {
-      const request = { channelId, clientId: id, content: operation.content };
+      const request = {
+        channelId,
+        clientId: id,
+        content: operation.content,
+        replyToId: operation.replyTo?.id,
+        attachmentIds: operation.attachments?.map(attachment => attachment.id),
+      };
       historyCache.addMessage(await realtime.request('message:send', request));
       return;
     }
@@ -24,6 +30,13 @@ export function createOutbox(
     if (operation.type === 'edit') {
       const body = { content: operation.content };
       historyCache.editMessage(await http('patch', route, { path, body }));
+    } else if (operation.type === 'react') {
+      const change = await http(
+        operation.isAdded ? 'put' : 'delete',
+        `${route}/reactions/{emoji}`,
+        { path: { ...path, emoji: operation.emoji } },
+      );
+      historyCache.changeReactions(change, true);
     } else {
       await http('delete', route, { path });
       historyCache.deleteMessage({ id: operation.messageId, channelId });

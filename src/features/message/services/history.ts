@@ -2,9 +2,10 @@ import type { InfiniteData } from '@tanstack/react-query';
 import type { Schemas } from '@shared/api/types';
 
 type Message = Schemas['Message'];
+type ReactionState = Pick<Message, 'reactions' | 'ownReactions'>;
 
 /** The loaded pages of one channel. Pages and their items are ordered newest first. */
-export type History = InfiniteData<Schemas['MessagePage'], string | undefined>;
+export type History = InfiniteData<Schemas['MessagePage']>;
 
 export function listMessages(history: History): Message[] {
   return history.pages.flatMap(page => page.items);
@@ -15,6 +16,9 @@ export function insertMessage(history: History, message: Message): History {
   if (history.pages.some(page => page.items.some(({ id }) => id === message.id))) {
     return replaceMessage(history, message);
   }
+  if (history.pages[0]?.newerCursor !== undefined) {
+    return history;
+  }
   // No page matches a message older than the loaded range: it arrives with its own page.
   const pageIndex = history.pages.findIndex(
     ({ nextCursor }) => nextCursor === undefined || Number(nextCursor) < message.sequence,
@@ -24,17 +28,82 @@ export function insertMessage(history: History, message: Message): History {
   );
 }
 
-/** Replaces an earlier revision of `message`. */
+/** Replaces an earlier revision of `message`, and its text in the replies to it. */
 export function replaceMessage(history: History, message: Message): History {
+  const isOutdated = listMessages(history).some(
+    ({ id, revision }) => id === message.id && revision >= message.revision,
+  );
+  if (isOutdated) {
+    return history;
+  }
+  const { content, mentions } = message;
   return mapItems(history, items =>
     items.map(item =>
-      item.id === message.id && item.revision < message.revision ? message : item,
+      item.id === message.id
+        ? mergeReactions(
+            {
+              ...message,
+              replyTo: item.replyTo,
+              reactions: item.reactions,
+              ownReactions: item.ownReactions,
+            },
+            message,
+          )
+        : updateReplyPreview(item, message.id, { content, mentions }),
     ),
   );
 }
 
+/** Removes a message, and its text from the replies to it. */
 export function removeMessage(history: History, messageId: string): History {
-  return mapItems(history, items => items.filter(({ id }) => id !== messageId));
+  return mapItems(history, items =>
+    items.filter(({ id }) => id !== messageId).map(item => eraseReplyPreview(item, messageId)),
+  );
+}
+
+export function eraseReplyPreview(message: Message, deletedId: string): Message {
+  return updateReplyPreview(message, deletedId, {
+    content: '',
+    mentions: undefined,
+    attachmentCount: 0,
+    isDeleted: true,
+  });
+}
+
+function updateReplyPreview(
+  message: Message,
+  originalId: string,
+  change: Partial<Schemas['ReplyPreview']>,
+): Message {
+  const { replyTo } = message;
+  return replyTo?.id === originalId && !replyTo.isDeleted
+    ? { ...message, replyTo: { ...replyTo, ...change } }
+    : message;
+}
+
+export function updateReactions(
+  history: History,
+  messageId: string,
+  state: ReactionState,
+): History {
+  return mapItems(history, items =>
+    items.map(item => (item.id === messageId ? mergeReactions(item, state) : item)),
+  );
+}
+
+function mergeReactions(message: Message, { reactions, ownReactions }: ReactionState): Message {
+  return {
+    ...message,
+    reactions: selectNewer(message.reactions, reactions),
+    ownReactions: selectNewer(message.ownReactions, ownReactions),
+  };
+}
+
+function selectNewer<Value extends { version: number }>(
+  current?: Value,
+  candidate?: Value,
+): Value | undefined {
+  return (candidate?.version ?? 0) > (current?.version ?? 0) ? candidate : current;
 }
 
 /** Keeps the newest `messageCount` messages, as one page. */

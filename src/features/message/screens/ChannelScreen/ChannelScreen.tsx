@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MemberSheetProvider } from '@features/member';
+import { MemberSheetProvider, useMember } from '@features/member';
 import { useServer } from '@features/server';
+import { useCurrentUser } from '@shared/account/AccountContext';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
@@ -17,6 +18,7 @@ export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
   const { t } = useTranslation();
   const { serverId, channelId } = route.params;
   const server = useServer(serverId);
+  const ownMember = useMember(serverId, useCurrentUser().id);
   const channel = server.data?.channels.find(({ id }) => id === channelId);
 
   return (
@@ -38,6 +40,7 @@ export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
                   key={channel.id}
                   channel={channel}
                   mutedUntil={loadedServer.mutedUntil}
+                  ownRoleIds={ownMember.data?.member.roleIds}
                 />
               </MemberSheetProvider>
             ) : (

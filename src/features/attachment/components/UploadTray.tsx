@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { ErrorText } from '@shared/components/ErrorText';
+import { Icon } from '@shared/components/Icon';
+import { Text } from '@shared/components/Text';
+import { Touchable } from '@shared/components/Touchable';
+import { describeFailure } from '@shared/i18n/describeFailure';
+import type { Upload, Uploads } from '../hooks/useUploads';
+
+/** The files that wait above the composer. */
+export function UploadTray({ uploads }: { uploads: Uploads }): ReactElement | null {
+  const { t } = useTranslation();
+  const failure = uploads.items.find(item => item.failure)?.failure;
+  if (uploads.items.length === 0) {
+    return null;
+  }
+  return (
+    <View className="gap-1.5 pb-2">
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+      >
+        {uploads.items.map(upload => (
+          <UploadTile
+            key={upload.id}
+            upload={upload}
+            onRetry={() => uploads.retryUpload(upload)}
+            onRemove={() => uploads.removeUpload(upload.id)}
+          />
+        ))}
+      </ScrollView>
+      {failure && <ErrorText>{describeFailure(t, failure)}</ErrorText>}
+    </View>
+  );
+}
+
+interface UploadTileProps {
+  upload: Upload;
+  onRetry: () => void;
+  onRemove: () => void;
+}
+
+function UploadTile({ upload, onRetry, onRemove }: UploadTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { file, attachment, failure } = upload;
+  const { name } = file;
+  const percent = Math.round(upload.progress * 100);
+  return (
+    <View className="mr-2 h-24 w-24 items-center justify-center overflow-hidden rounded-input bg-surface2">
+      {file.type.startsWith('video/') ? (
+        <Icon name="movie-play-outline" size={32} color="primary" />
+      ) : (
+        <Image source={{ uri: file.uri }} style={StyleSheet.absoluteFill} />
+      )}
+      {failure && (
+        <Touchable
+          aria-label={t('attachment.retry', { name })}
+          onPress={onRetry}
+          className="absolute inset-0 items-center justify-end bg-scrim pb-2.5"
+        >
+          <Icon name="refresh" color="danger" />
+          <Text variant="labelSmall" color="danger">
+            {t('common.retry')}
+          </Text>
+        </Touchable>
+      )}
+      {!failure && !attachment && (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('attachment.uploading', { name })}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          className="absolute inset-0 justify-end bg-scrim p-2.5"
+        >
+          <View className="h-1.5 overflow-hidden rounded-pill bg-surface4">
+            <View className="h-full bg-primary" style={{ width: `${percent}%` }} />
+          </View>
+        </View>
+      )}
+      <Touchable
+        aria-label={t('attachment.remove', { name })}
+        onPress={onRemove}
+        className="absolute right-0 top-0 h-touch w-touch items-end p-1.5"
+      >
+        <View className="h-6 w-6 items-center justify-center rounded-pill bg-surface0">
+          <Icon name="close" size={16} color="text" />
+        </View>
+      </Touchable>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { AttachmentList } from './components/AttachmentList';
+export { UploadTray } from './components/UploadTray';
+export { type Uploads, useUploads } from './hooks/useUploads';

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@shared/components/Icon';
+import { Text } from '@shared/components/Text';
+import { Touchable } from '@shared/components/Touchable';
+import { shadows } from '@shared/theme/tokens';
+
+export function JumpToLatestButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      onPress={onPress}
+      className="absolute bottom-2 right-3 min-h-touch flex-row items-center gap-1.5 rounded-pill bg-surface3 px-4"
+      style={{ boxShadow: shadows.floating }}
+    >
+      <Icon name="arrow-down" size={18} color="primary" />
+      <Text variant="labelSmall">{t('message.jumpToLatest')}</Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '@shared/api/types';
+import { Icon } from '@shared/components/Icon';
+import { IconButton } from '@shared/components/IconButton';
+import { Text } from '@shared/components/Text';
+import { formatReplyPreview } from '../messagePreview';
+
+interface ReplyBarProps {
+  reply: Schemas['ReplyPreview'];
+  onCancel: () => void;
+}
+
+export function ReplyBar({ reply, onCancel }: ReplyBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="mb-2 flex-row items-center gap-2.5 rounded-card bg-surface1 py-1 pl-4 pr-1">
+      <Icon name="reply" size={20} color="primary" />
+      <View className="flex-1">
+        <Text variant="labelSmall" color="primary" numberOfLines={1}>
+          {t('reply.replyingTo', { name: reply.authorNickname ?? reply.author.username })}
+        </Text>
+        <Text variant="bodySmall" color="textTertiary" numberOfLines={1}>
+          {formatReplyPreview(t, reply)}
+        </Text>
+      </View>
+      <IconButton icon="close" color="textSecondary" label={t('reply.cancel')} onPress={onCancel} />
+    </View>
+  );
+}
