@@ -1,5 +1,5 @@
 import { buildMessage, currentUser } from '@test/factories';
-import { buildMessageRows } from './messageRows';
+import { buildMessageRows, findFirstUnreadRow } from './messageRows';
 
 function buildEntry(operation, overrides = {}) {
   const createdAt = '2027-01-01T12:00:00Z';
@@ -68,4 +68,18 @@ test.each([
   const rows = buildMessageRows([buildMessage(2, overrides), buildMessage(1)], [], currentUser);
 
   expect(rows[1]?.isGroupStart).toBe(expectedGroupStart);
+});
+
+test('finds the first unread message by another user', () => {
+  const author = { id: 'other-user', username: 'other' };
+  const messages = [
+    buildMessage(3, { author }),
+    buildMessage(2, { author: currentUser }),
+    buildMessage(1, { author }),
+  ];
+  const rows = buildMessageRows(messages, [], currentUser);
+
+  expect(findFirstUnreadRow(rows, buildMessage(1).id, currentUser.id, true)?.content).toBe(
+    'message 3',
+  );
 });

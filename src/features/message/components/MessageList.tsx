@@ -30,6 +30,7 @@ const KEEP_POSITION = { startRenderingFromBottom: true };
 const ANCHOR_SCROLL_PARAMS = { viewOffset: -160 };
 /** "Jump to latest" appears this many viewport heights above the end. */
 const FAR_VIEWPORT_COUNT = 1.5;
+const AT_END_DISTANCE = 40;
 
 export interface MessageListHandle {
   showLatest: () => void;
@@ -60,6 +61,7 @@ export function MessageList({
   const isOffline = useIsOffline();
   const currentUser = useCurrentUser();
   const listRef = useRef<FlashListRef<MessageRowModel>>(null);
+  const isAtEndRef = useRef(false);
   const { query, rows } = useMessageRows(channel.id, anchorId);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const [visibleEndKey, setVisibleEndKey] = useState<string>();
@@ -97,7 +99,15 @@ export function MessageList({
 
   function trackScroll({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent): void {
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    isAtEndRef.current = distanceToEnd < AT_END_DISTANCE && !query.hasPreviousPage;
     setIsFarFromEnd(distanceToEnd > layoutMeasurement.height * FAR_VIEWPORT_COUNT);
+  }
+
+  /** Keeps the newest message visible when the keyboard or the composer takes more room. */
+  function keepEndVisible(): void {
+    if (isAtEndRef.current) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
   }
 
   const firstUnreadKey = findFirstUnreadRow(
@@ -130,7 +140,7 @@ export function MessageList({
   }
   const isPageError = query.isFetchNextPageError || query.isFetchPreviousPageError;
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={keepEndVisible}>
       {query.isError && !isPageError && !isOffline && (
         <Banner
           icon="cloud-alert"

@@ -109,7 +109,8 @@ function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>)
       onLongPress={selectRow}
       onPress={entry?.failure && (() => outbox.retry(entry.id))}
       className={clsx(
-        'px-4 pb-0.5 active:bg-surface1',
+        'px-4 active:bg-surface1',
+        isMentioned ? 'pb-2' : 'pb-0.5',
         row.isGroupStart ? 'mt-1 pt-1.5' : 'pt-0.5',
       )}
     >

@@ -27,6 +27,7 @@ export function useMessageRows(channelId: string, anchorId?: string): MessageRow
   const { http } = useAccountScope();
   const { historyCache, outbox } = useMessaging();
   const currentUser = useCurrentUser();
+  const initialPageParam: PageParameters = { around: anchorId };
 
   // A refetch loads the newest page and follows its cursor for as many pages as were cached,
   // so the result has no gap and reflects the edits and deletions that were missed.
@@ -34,7 +35,7 @@ export function useMessageRows(channelId: string, anchorId?: string): MessageRow
     queryKey: anchorId ? [...getWindowKeyPrefix(channelId), anchorId] : getHistoryKey(channelId),
     queryFn: ({ pageParam }) =>
       http('get', '/channels/{channelId}/messages', { path: { channelId }, query: pageParam }),
-    initialPageParam: { around: anchorId } as PageParameters,
+    initialPageParam,
     getNextPageParam: ({ nextCursor }): PageParameters | undefined =>
       nextCursor === undefined ? undefined : { cursor: nextCursor },
     getPreviousPageParam: ({ newerCursor }): PageParameters | undefined =>

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { createQueryClient } from '@shared/api/queryClient';
 import { buildMessage } from '@test/factories';
 import { createFakeDevice } from '@test/fakes/createFakeDevice';
+import { buildReplyPreview } from '../messagePreview';
 import { type History, listMessages } from './history';
 import { getHistoryKey, HistoryCache } from './HistoryCache';
 
@@ -17,6 +18,16 @@ function createCache(sequences: number[], nextCursor?: string) {
     cache: new HistoryCache(queryClient),
     getHistory,
     listSequences: () => listMessages(getHistory()).map(({ sequence }) => sequence),
+  };
+}
+
+function buildReactionChange(version: number) {
+  return {
+    channelId: 'channel-1',
+    messageId: buildMessage(1).id,
+    reactions: { version, counts: [{ emoji: '🔥', count: version }] },
+    userId: 'user-1',
+    userReactions: { version, emojis: ['🔥'] },
   };
 }
 
@@ -78,4 +89,38 @@ test('keeps the newest 100 messages of a closed channel, with a cursor to the re
   }
 
   expect(getHistory().pages).toMatchObject([{ items: { length: 100 }, nextCursor: '31' }]);
+});
+
+test('keeps the newest reactions, whatever the arrival order', () => {
+  fc.assert(
+    fc.property(fc.array(fc.integer({ min: 1, max: 9 }), { minLength: 1 }), versions => {
+      const { cache, getHistory } = createCache([1]);
+
+      versions.forEach(version => cache.changeReactions(buildReactionChange(version), false));
+
+      expect(listMessages(getHistory())[0]?.reactions?.version).toBe(Math.max(...versions));
+    }),
+    { seed: 1 },
+  );
+});
+
+test('keeps the reactions of an edited message', () => {
+  const { cache, getHistory } = createCache([1]);
+  cache.changeReactions(buildReactionChange(1), true);
+
+  cache.editMessage(buildMessage(1, { revision: 1 }));
+
+  expect(listMessages(getHistory())[0]).toMatchObject({
+    revision: 1,
+    ownReactions: { emojis: ['🔥'] },
+  });
+});
+
+test('erases the text of a deleted message from its replies', () => {
+  const { cache, getHistory } = createCache([1]);
+  cache.addMessage(buildMessage(2, { replyTo: buildReplyPreview(buildMessage(1)) }));
+
+  cache.deleteMessage(buildMessage(1));
+
+  expect(listMessages(getHistory())).toMatchObject([{ replyTo: { content: '', isDeleted: true } }]);
 });
