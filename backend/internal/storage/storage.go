@@ -50,7 +50,9 @@ func NewBucket(settings config.S3, tasks *task.Queue) (*Bucket, error) {
 
 // Put streams size bytes of content to the object key.
 func (b *Bucket) Put(ctx context.Context, key string, content io.Reader, size int64, contentType string) error {
-	_, err := b.client.PutObject(ctx, b.name, key, content, size, minio.PutObjectOptions{ContentType: contentType})
+	// A multipart upload would hold its parts in memory.
+	options := minio.PutObjectOptions{ContentType: contentType, DisableMultipart: true}
+	_, err := b.client.PutObject(ctx, b.name, key, content, size, options)
 	if err != nil {
 		return fmt.Errorf("put object: %w", err)
 	}

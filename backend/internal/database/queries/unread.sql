@@ -23,8 +23,11 @@ SELECT
             )) AS target (id)
             CROSS JOIN LATERAL (
                 SELECT mm.sequence FROM message_mentions mm
-                WHERE mm.channel_id = c.id AND mm.target_id = target.id AND mm.sequence > state.read_sequence
-                    AND mm.author_id <> ALL(blocked.ids)
+                -- BETWEEN keeps target_id in the ordering, which only the primary key provides. With
+                -- equality, the planner can scan all mentions for a target that has none.
+                WHERE mm.channel_id = c.id AND mm.target_id BETWEEN target.id AND target.id
+                    AND mm.sequence > state.read_sequence AND mm.author_id <> ALL(blocked.ids)
+                ORDER BY mm.target_id, mm.sequence
                 LIMIT @max_count::integer
             ) counted
         )
