@@ -8,7 +8,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, View } from 'react-native';
+import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { fetchNextPage } from '@shared/api/fetchNextPage';
 import type { Schemas } from '@shared/api/types';
@@ -20,6 +20,7 @@ import { useIsOffline } from '@shared/realtime/useIsOffline';
 import { type LatestSeenListener, useLatestSeen } from '../hooks/useLatestSeen';
 import { useMessageRows } from '../hooks/useMessageRows';
 import { JumpContext } from '../hooks/useRowContext';
+import { useScrollPosition } from '../hooks/useScrollPosition';
 import { findFirstUnreadRow, type MessageRowModel } from '../messageRows';
 import { ChannelStart } from './ChannelStart';
 import { JumpToLatestButton } from './JumpToLatestButton';
@@ -28,9 +29,6 @@ import { MessageRow } from './MessageRow';
 const STICK_TO_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 const KEEP_POSITION = { startRenderingFromBottom: true };
 const ANCHOR_SCROLL_PARAMS = { viewOffset: -160 };
-/** "Jump to latest" appears this many viewport heights above the end. */
-const FAR_VIEWPORT_COUNT = 1.5;
-const AT_END_DISTANCE = 40;
 
 export interface MessageListHandle {
   showLatest: () => void;
@@ -61,10 +59,8 @@ export function MessageList({
   const isOffline = useIsOffline();
   const currentUser = useCurrentUser();
   const listRef = useRef<FlashListRef<MessageRowModel>>(null);
-  const isAtEndRef = useRef(false);
   const { query, rows } = useMessageRows(channel.id, anchorId);
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
-  const [visibleEndKey, setVisibleEndKey] = useState<string>();
+  const { isAtEnd, isFarFromEnd, listProps } = useScrollPosition(listRef, !anchorId);
   const [initialIndex, setInitialIndex] = useState<number>();
   if (anchorId && initialIndex === undefined && rows.length > 0) {
     const anchorIndex = rows.findIndex(({ message }) => message?.id === anchorId);
@@ -72,7 +68,7 @@ export function MessageList({
     setInitialIndex(anchorIndex < 0 ? Math.floor(rows.length / 2) : anchorIndex);
   }
 
-  const isEndVisible = !query.hasPreviousPage && visibleEndKey === rows.at(-1)?.key;
+  const isEndVisible = !query.hasPreviousPage && isAtEnd;
   useLatestSeen(
     isEndVisible ? rows.findLast(row => row.message)?.message : undefined,
     onLatestSeen,
@@ -94,19 +90,6 @@ export function MessageList({
       onAnchorChange(messageId);
     } else {
       void listRef.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
-    }
-  }
-
-  function trackScroll({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent): void {
-    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    isAtEndRef.current = distanceToEnd < AT_END_DISTANCE && !query.hasPreviousPage;
-    setIsFarFromEnd(distanceToEnd > layoutMeasurement.height * FAR_VIEWPORT_COUNT);
-  }
-
-  /** Keeps the newest message visible when the keyboard or the composer takes more room. */
-  function keepEndVisible(): void {
-    if (isAtEndRef.current) {
-      listRef.current?.scrollToEnd({ animated: false });
     }
   }
 
@@ -140,7 +123,7 @@ export function MessageList({
   }
   const isPageError = query.isFetchNextPageError || query.isFetchPreviousPageError;
   return (
-    <View className="flex-1" onLayout={keepEndVisible}>
+    <View className="flex-1">
       {query.isError && !isPageError && !isOffline && (
         <Banner
           icon="cloud-alert"
@@ -151,6 +134,7 @@ export function MessageList({
       )}
       <JumpContext value={jumpToMessage}>
         <FlashList
+          {...listProps}
           ref={listRef}
           data={rows}
           CellRendererComponent={ListCell}
@@ -164,10 +148,6 @@ export function MessageList({
           onStartReachedThreshold={anchorId ? 0.2 : 1}
           onEndReached={() => fetchNextPage(newerPages)}
           onEndReachedThreshold={0.2}
-          onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
-          onViewableItemsChanged={({ viewableItems }) =>
-            setVisibleEndKey(viewableItems.find(({ index }) => index === rows.length - 1)?.item.key)
-          }
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={
