@@ -11,6 +11,7 @@ export async function prepareApp() {
   const backend = await startStubBackend();
   const device = createFakeDevice();
   backend.setRoute('GET /me', buildCredentials().account);
+  backend.setRoute('GET /me/read-states', { channels: [], servers: [] });
   for (const path of ['/servers', '/relationships', '/dms']) {
     backend.setRoute(`GET ${path}`, { items: [] });
   }

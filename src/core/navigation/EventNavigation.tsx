@@ -2,14 +2,19 @@ import { useCallEvents } from '@features/call';
 import { useMatchEvents } from '@features/matchmaking';
 import { useNotifications } from '@features/notification';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+import { useMessageNotifications } from './useMessageNotifications';
 
 /** Opens the screens that events and notifications lead to. */
 export function EventNavigation(): null {
   const navigation = useStackNavigation();
+  const { isConversationOpen, openConversation } = useMessageNotifications();
   useCallEvents();
   useMatchEvents();
   useNotifications({
-    isRedundant: ({ data }) => data.type === 'match:found' || data.type === 'call',
+    isRedundant: ({ data }) =>
+      data.type === 'match:found' ||
+      data.type === 'call' ||
+      (data.type === 'message' && isConversationOpen(data)),
     onOpen: ({ data }) => {
       if (data.type === 'match:found' && data.matchId !== undefined) {
         navigation.navigate(
@@ -19,6 +24,8 @@ export function EventNavigation(): null {
         );
       } else if (data.type === 'call' && data.channelId !== undefined) {
         navigation.navigate('Call', { channelId: data.channelId }, { pop: true });
+      } else if (data.type === 'message') {
+        void openConversation(data);
       } else if (data.type === 'match:expired') {
         navigation.navigate('Tabs', { screen: 'TeamUp' }, { pop: true });
       }

@@ -11,6 +11,7 @@ import {
 import { GamePickerScreen, MatchChatScreen, MatchRoomScreen } from '@features/matchmaking';
 import { ChannelScreen } from '@features/message';
 import { NoticeDialog } from '@features/moderation';
+import { SearchScreen } from '@features/search';
 import {
   CreateServerScreen,
   InvitePeopleScreen,
@@ -57,6 +58,7 @@ export function SignedInNavigator({
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Channel" component={ChannelScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="CreateServer" component={CreateServerScreen} />
       <Stack.Screen name="JoinServer" component={JoinServerScreen} />
       <Stack.Screen

@@ -3,6 +3,8 @@ import { clsx } from 'clsx';
 import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useThreads } from '@features/thread';
+import { describeUnread, UnreadBadge, useChannelsUnread, useServerUnread } from '@features/unread';
 import { Icon, type IconName } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
@@ -23,6 +25,19 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const activityBar = useContext(ActivityBarContext);
   const bottom = useFloatingBarOffset();
+  const threadIds = useThreads(threads => threads.map(({ id }) => id)).data ?? [];
+  const serversUnread = useServerUnread();
+  const threadsUnread = useChannelsUnread(threadIds);
+  const badges: Partial<Record<keyof TabRoutes, { count: number; description?: string }>> = {
+    Home: {
+      count: serversUnread.mentionCount,
+      description: describeUnread(t, serversUnread, 'mentions'),
+    },
+    Messages: {
+      count: threadsUnread.mentionCount,
+      description: describeUnread(t, threadsUnread, 'messages'),
+    },
+  };
 
   return (
     <View className="absolute inset-x-floatingInset gap-2" style={{ bottom }}>
@@ -41,6 +56,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               key={route.key}
               role="tab"
               aria-selected={isActive}
+              aria-valuetext={badges[name]?.description}
               onPress={() => navigation.navigate(name)}
               className={clsx(
                 'flex-1 items-center justify-center gap-0.5 rounded-pill',
@@ -60,6 +76,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               >
                 {t(`tabs.${name}`)}
               </Text>
+              <UnreadBadge
+                count={badges[name]?.count ?? 0}
+                className="absolute left-1/2 top-0 ml-0.5 border-2 border-surface3"
+              />
             </Touchable>
           );
         })}

@@ -4,6 +4,7 @@ import { persistedRelationshipsQuery } from '@features/friend';
 import { persistedThreadsQuery } from '@features/thread';
 import { persistedHistoryQuery } from '@features/message';
 import { persistedServerQueries } from '@features/server';
+import { persistedUnreadQuery } from '@features/unread';
 import type { AccountScope } from '@shared/account/AccountContext';
 import { createQueryClient, revalidateQueries } from '@shared/api/queryClient';
 import type { Device } from '@shared/device/Device';
@@ -21,6 +22,7 @@ const PERSISTED_QUERIES: readonly PersistedQuery[] = [
   persistedHistoryQuery,
   persistedRelationshipsQuery,
   persistedThreadsQuery,
+  persistedUnreadQuery,
 ];
 
 export interface AccountRuntime {

@@ -3,6 +3,7 @@ import { useThreadEvents } from '@features/thread';
 import { useQuestEvents } from '@features/quest';
 import { useMemberEvents } from '@features/member';
 import { useServerEvents } from '@features/server';
+import { useUnreadEvents } from '@features/unread';
 import { useAccountSync } from '@features/user';
 
 /** Mounts, once per account, the subscriptions of features that have no provider. */
@@ -13,5 +14,6 @@ export function AccountSubscriptions(): null {
   useQuestEvents();
   useServerEvents();
   useMemberEvents();
+  useUnreadEvents();
   return null;
 }

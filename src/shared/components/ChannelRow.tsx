@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
+import { fonts } from '@shared/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,24 +18,43 @@ export const channelIcons: Record<Schemas['ChannelType'], IconName> = {
 
 interface ChannelRowProps {
   channel: Schemas['Channel'];
+  isUnread?: boolean;
+  /** Announced by screen readers after the name. */
+  statusDescription?: string;
+  trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function ChannelRow({ channel, onPress }: ChannelRowProps): ReactElement {
+export function ChannelRow({
+  channel,
+  isUnread = false,
+  statusDescription,
+  trailing,
+  onPress,
+}: ChannelRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Touchable
       aria-label={t(channel.type === 'voice' ? 'channel.label.voice' : 'channel.label.text', {
         name: channel.name,
       })}
+      aria-valuetext={statusDescription}
       onPress={onPress}
       className="mx-2 min-h-touch flex-row items-center gap-2.5 rounded-control px-2.5 active:bg-surface3"
     >
-      <Icon name={channelIcons[channel.type]} color="textTertiary" />
-      <Text variant="labelLarge" color="textSecondary" numberOfLines={1} className="flex-1">
+      {isUnread && <View className="absolute -left-2 h-2.5 w-1 rounded-r-tag bg-text" />}
+      <Icon name={channelIcons[channel.type]} color={isUnread ? 'text' : 'textTertiary'} />
+      <Text
+        variant="labelLarge"
+        color={isUnread ? 'text' : 'textTertiary'}
+        numberOfLines={1}
+        className="flex-1"
+        style={isUnread && { fontFamily: fonts.bodySemiBold }}
+      >
         {channel.name}
       </Text>
       {channel.isPrivate && <Icon name="lock" size={16} color="textTertiary" />}
+      {trailing}
     </Touchable>
   );
 }

@@ -8,10 +8,11 @@ import { inputColorProps, inputTextStyle } from './TextField';
 interface SearchFieldProps {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChange: (value: string) => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, autoFocus, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="min-h-composer flex-row items-center gap-2.5 rounded-input bg-surface2 pl-3.5">
@@ -22,6 +23,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

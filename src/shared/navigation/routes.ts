@@ -4,6 +4,9 @@ import type { Schemas } from '@shared/api/types';
 
 type MemberParams = { serverId: string; user: Schemas['User'] };
 
+/** A whole server, or one DM or group. */
+export type SearchScope = { serverId: string } | { channelId: string };
+
 export type TabRoutes = {
   Home: undefined;
   Messages: undefined;
@@ -49,9 +52,10 @@ export type StackRoutes = {
   TicketSettings: { serverId: string };
   ImportServer: undefined;
   ImportPreview: { link: string; summary: Schemas['ImportSummary'] };
-  Channel: { serverId: string; channelId: string };
+  Channel: { serverId: string; channelId: string; focusedMessageId?: string };
+  Search: SearchScope;
   Friends: undefined;
-  DirectMessage: { channelId: string };
+  DirectMessage: { channelId: string; focusedMessageId?: string };
   ThreadDetails: { channelId: string };
   PickFriends: { groupId?: string };
   Call: { channelId: string };

@@ -7,6 +7,7 @@ import { buildDirectChannel, Conversation } from '@features/message';
 import { getThreadName, listOtherMembers, ThreadAvatar, useThread } from '@features/thread';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
+import { IconButton } from '@shared/components/IconButton';
 import { MissingState } from '@shared/components/MissingState';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
@@ -17,7 +18,10 @@ import { Touchable } from '@shared/components/Touchable';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
-export function DirectMessageScreen({ route }: ScreenProps<'DirectMessage'>): ReactElement {
+export function DirectMessageScreen({
+  navigation,
+  route,
+}: ScreenProps<'DirectMessage'>): ReactElement {
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
   const query = useThread(route.params.channelId);
@@ -29,7 +33,21 @@ export function DirectMessageScreen({ route }: ScreenProps<'DirectMessage'>): Re
 
   return (
     <Screen surface="surface1">
-      <ScreenHeader actions={thread && canCall && <CallButtons thread={thread} />}>
+      <ScreenHeader
+        actions={
+          thread && (
+            <>
+              <IconButton
+                icon="magnify"
+                color="textSecondary"
+                label={t('search.title')}
+                onPress={() => navigation.navigate('Search', { channelId: thread.id })}
+              />
+              {canCall && <CallButtons thread={thread} />}
+            </>
+          )
+        }
+      >
         {thread && <ThreadTitle thread={thread} presence={relationship?.presence} />}
       </ScreenHeader>
       <OfflineBanner description={t('offline.savedMessages')} />

@@ -9,6 +9,7 @@ import {
   useThread,
   useThreadActions,
 } from '@features/thread';
+import { NotificationLevelRow } from '@features/unread';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { limits } from '@shared/api/limits';
 import type { Schemas } from '@shared/api/types';
@@ -55,6 +56,9 @@ function ThreadDetails({ thread }: { thread: Schemas['DMThread'] }): ReactElemen
         </Text>
       </View>
       {thread.isGroup && <GroupNameForm key={thread.name} thread={thread} />}
+      <ListGroup>
+        <NotificationLevelRow target={{ type: 'thread', id: thread.id }} />
+      </ListGroup>
       <ListGroup title={t('server.memberCount', { count: thread.members.length })}>
         {thread.members.map(user => (
           <View key={user.id} className="min-h-header flex-row items-center gap-3.5 px-4">

@@ -3,8 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBlockedUserIds } from '@features/friend';
 import { getThreadName, ThreadAvatar } from '@features/thread';
+import {
+  describeUnread,
+  UnreadBadge,
+  useChannelsUnread,
+  useNotificationLevel,
+} from '@features/unread';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
+import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { describeCall } from '@shared/i18n/describeCall';
@@ -16,6 +23,8 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
   const navigation = useStackNavigation();
   const currentUser = useCurrentUser();
   const blockedUserIds = useBlockedUserIds();
+  const unread = useChannelsUnread([thread.id]);
+  const isSilenced = useNotificationLevel(thread.id) === 'none';
   const date = new Date(thread.lastActivityAt);
 
   function describeLastMessage(): string {
@@ -40,22 +49,36 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
 
   return (
     <Touchable
+      aria-valuetext={isSilenced ? t('unread.silenced') : describeUnread(t, unread, 'messages')}
       onPress={() => navigation.navigate('DirectMessage', { channelId: thread.id })}
       className="min-h-[72px] flex-row items-center gap-3.5 px-4 active:bg-surface1"
     >
       <ThreadAvatar thread={thread} size={50} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-baseline gap-2">
-          <Text variant="titleSmall" numberOfLines={1} className="flex-1">
+          <Text
+            variant="titleSmall"
+            color={unread.isUnread ? 'text' : 'textSecondary'}
+            numberOfLines={1}
+            className="flex-1"
+          >
             {getThreadName(thread, currentUser.id)}
           </Text>
-          <Text variant="caption" color="textTertiary">
+          <Text variant="caption" color={unread.isUnread ? 'primary' : 'textTertiary'}>
             {t(isSameDay(date, new Date()) ? 'time.time' : 'time.shortDate', { date })}
           </Text>
         </View>
-        <Text color="textTertiary" numberOfLines={1}>
-          {describeLastMessage()}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text
+            color={unread.isUnread ? 'text' : 'textTertiary'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {describeLastMessage()}
+          </Text>
+          {isSilenced && <Icon name="bell-off-outline" size={18} color="textTertiary" />}
+          <UnreadBadge count={unread.mentionCount} />
+        </View>
       </View>
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { NotificationLevelButton } from '@features/unread';
 import type { Schemas } from '@shared/api/types';
 import { BannerArt } from '@shared/components/BannerArt';
 import { Icon } from '@shared/components/Icon';
@@ -16,7 +17,17 @@ export function ServerHeader({ server }: { server: Schemas['Server'] }): ReactEl
   return (
     <View>
       <BannerArt id={server.id} fadeColor="surface1" />
-      <View className="h-[76px] flex-row justify-end p-2">
+      <View className="h-[76px] flex-row justify-end gap-1.5 p-2">
+        <NotificationLevelButton
+          target={{ type: 'server', id: server.id }}
+          className="bg-surface0/60"
+        />
+        <IconButton
+          icon="magnify"
+          label={t('search.title')}
+          onPress={() => navigation.navigate('Search', { serverId: server.id })}
+          className="bg-surface0/60"
+        />
         {server.permissions.includes('createInvite') && (
           <IconButton
             icon="account-plus"

@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { describeUnread, UnreadBadge, useServerUnread } from '@features/unread';
 import { ServerVoiceBadge } from '@features/voice';
 import type { Schemas } from '@shared/api/types';
 import { Avatar } from '@shared/components/Avatar';
@@ -31,18 +33,11 @@ export function ServerRail({ servers, selectedId, onSelect }: ServerRailProps): 
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom }}
         renderItem={({ item: server }) => (
-          <Touchable
-            aria-label={server.name}
-            aria-selected={server.id === selectedId}
+          <RailServer
+            server={server}
+            isSelected={server.id === selectedId}
             onPress={() => onSelect(server.id)}
-            className={RAIL_ITEM_CLASSES}
-          >
-            {server.id === selectedId && (
-              <View className="absolute left-0 h-9 w-1 rounded-r-tag bg-text" />
-            )}
-            <Avatar id={server.id} name={server.name} imageUrl={server.iconUrl} size={48} />
-            <ServerVoiceBadge serverId={server.id} />
-          </Touchable>
+          />
         )}
         ListFooterComponent={
           <>
@@ -65,6 +60,41 @@ export function ServerRail({ servers, selectedId, onSelect }: ServerRailProps): 
         }
       />
     </View>
+  );
+}
+
+interface RailServerProps {
+  server: Schemas['ServerSummary'];
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function RailServer({ server, isSelected, onPress }: RailServerProps): ReactElement {
+  const { t } = useTranslation();
+  const unread = useServerUnread(server.id);
+  return (
+    <Touchable
+      aria-label={server.name}
+      aria-selected={isSelected}
+      aria-valuetext={describeUnread(t, unread, 'mentions')}
+      onPress={onPress}
+      className={RAIL_ITEM_CLASSES}
+    >
+      {(isSelected || unread.isUnread) && (
+        <View
+          className={clsx(
+            'absolute left-0 w-1 rounded-r-tag bg-text',
+            isSelected ? 'h-9' : 'h-2.5',
+          )}
+        />
+      )}
+      <Avatar id={server.id} name={server.name} imageUrl={server.iconUrl} size={48} />
+      <ServerVoiceBadge serverId={server.id} />
+      <UnreadBadge
+        count={unread.mentionCount}
+        className="absolute bottom-0 right-1 border-2 border-surface0"
+      />
+    </Touchable>
   );
 }
 
