@@ -53,9 +53,11 @@ export function mergeReadState(cached: ReadState | undefined, received: ReadStat
   if (!cached) {
     return received;
   }
-  return received.lastSequence < cached.lastSequence
-    ? applyRead(cached, received.readSequence)
-    : applyRead(received, cached.readSequence);
+  if (received.lastSequence >= cached.lastSequence) {
+    return applyRead(received, cached.readSequence);
+  }
+  const mentionCount = Math.max(cached.mentionCount, received.mentionCount);
+  return applyRead({ ...cached, mentionCount }, received.readSequence);
 }
 
 /** A role mention gives true, because the event does not list the members of the role. */

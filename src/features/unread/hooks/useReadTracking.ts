@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { hasUnreadMessages } from '../readState';
 import { useUnreadCache, useUnreadIndex } from './useUnread';
+
+const MIN_MARK_INTERVAL_MS = 1000;
 
 interface ReadTracking {
   /** The read sequence when the screen opened, or undefined when nothing was unread. */
@@ -30,18 +32,30 @@ export function useReadTracking(channelId: string): ReadTracking {
   });
   const [initial, setInitial] = useState<Pick<ReadTracking, 'unreadAfterSequence'>>();
   const [seenSequence, setSeenSequence] = useState(0);
+  const markedAtMs = useRef(0);
 
   // A launch from a notification opens the screen while the stored state is being revalidated.
   if (!initial && !isFetching) {
     setInitial({ unreadAfterSequence });
   }
 
-  const canMarkRead = initial !== undefined && isFocused && !isInBackground;
+  const markRead = useEffectEvent(() => {
+    markedAtMs.current = Date.now();
+    cache.markRead(channelId, seenSequence);
+  });
+
+  const canMarkRead = initial !== undefined && seenSequence > 0 && isFocused && !isInBackground;
   useEffect(() => {
-    if (canMarkRead) {
-      cache.markRead(channelId, seenSequence);
+    if (!canMarkRead) {
+      return undefined;
     }
-  }, [cache, canMarkRead, channelId, seenSequence]);
+    const delayMs = Math.max(0, markedAtMs.current + MIN_MARK_INTERVAL_MS - Date.now());
+    const timer = setTimeout(() => markRead(), delayMs);
+    return () => clearTimeout(timer);
+  }, [canMarkRead, seenSequence]);
+
+  // Flushes a throttled read when the screen stops being visible.
+  useEffect(() => (canMarkRead ? () => markRead() : undefined), [canMarkRead]);
 
   return { unreadAfterSequence: initial?.unreadAfterSequence, reportSeen: setSeenSequence };
 }

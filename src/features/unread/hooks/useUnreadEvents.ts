@@ -29,7 +29,10 @@ export function useUnreadEvents(): void {
     }
   });
   useRealtimeEvent('message:delete', ({ channelId }) => refetchIfUnread(channelId));
-  useRealtimeEvent('read-state:update', state => cache.mergeState(state));
+  useRealtimeEvent('read-state:update', state => {
+    cache.mergeState(state);
+    refetchIfUnread(state.channelId);
+  });
   useRealtimeEvent('message:delete-bulk', refetchIndex);
   useRealtimeEvent('notification-level:update', refetchIndex);
   // These events change which channels the user can view, or whose messages count.

@@ -1,0 +1,148 @@
+import { ApiUser } from './support/ApiUser';
+import { createCommunity } from './support/createCommunity';
+import { createDirectMessage } from './support/createDirectMessage';
+import { expect, test } from './support/fixtures';
+import type { Phone } from './support/Phone';
+
+const STATUS = 'aria-valuetext';
+
+function getChannelRow(phone: Phone) {
+  return phone.getButton('general, text channel');
+}
+
+async function openWithUnreadMessage(openPhone) {
+  const community = await createCommunity();
+  await community.owner.sendMessage(community.channelId, 'gg');
+  const phone: Phone = await openPhone({ user: community.member });
+  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, 'Unread');
+  return { ...community, phone };
+}
+
+async function readChannel(phone: Phone) {
+  await phone.openChannel();
+  await expect(phone.getText('gg')).toBeVisible();
+  await phone.getButton('Back').click();
+}
+
+test('a mention is counted on the channel, the server and the tab', async ({ openPhone }) => {
+  const { phone, owner, member, channelId } = await openWithUnreadMessage(openPhone);
+
+  await owner.sendMessage(channelId, `<@${member.id}> ready?`);
+
+  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, '1 mention');
+  await expect(phone.getButton('Squad')).toHaveAttribute(STATUS, '1 mention');
+  await expect(phone.page.getByRole('tab', { name: 'Home' })).toHaveAttribute(STATUS, '1 mention');
+});
+
+test('reading a channel clears its badge on both devices', async ({ openPhone }) => {
+  const { phone, member } = await openWithUnreadMessage(openPhone);
+  const secondPhone = await openPhone({
+    user: await ApiUser.signIn(`${member.username}@example.com`),
+  });
+  await expect(getChannelRow(secondPhone)).toHaveAttribute(STATUS, 'Unread');
+
+  await readChannel(phone);
+
+  await expect(getChannelRow(phone)).not.toHaveAttribute(STATUS);
+  await expect(getChannelRow(secondPhone)).not.toHaveAttribute(STATUS);
+});
+
+test('the New marker stays until the channel is opened again', async ({ openPhone }) => {
+  const { phone, owner, member, channelId } = await openWithUnreadMessage(openPhone);
+  await readChannel(phone);
+  const { sequence } = await owner.sendMessage(channelId, 'one more?');
+  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, 'Unread');
+
+  await phone.openChannel();
+  await expect
+    .poll(() => member.call('GET', `/channels/${channelId}/read-state`))
+    .toMatchObject({ readSequence: sequence });
+  await expect(phone.getText('New')).toBeVisible();
+
+  await phone.getButton('Back').click();
+  await phone.openChannel();
+  await expect(phone.getText('New')).toBeHidden();
+});
+
+test('a badge survives a launch without a connection', async ({ openPhone }) => {
+  const { phone } = await openWithUnreadMessage(openPhone);
+  // Queries are stored 500 ms after their last change.
+  await phone.page.waitForTimeout(1000);
+
+  await phone.faults.cutConnection();
+  await phone.page.reload();
+
+  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, 'Unread');
+});
+
+test('a read without a connection is sent after reconnecting', async ({ openPhone }) => {
+  const { phone, owner, member, channelId } = await openWithUnreadMessage(openPhone);
+  await readChannel(phone);
+  const { sequence } = await owner.sendMessage(channelId, 'one more?');
+  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, 'Unread');
+
+  await phone.faults.cutConnection();
+  await readChannel(phone);
+  await expect(getChannelRow(phone)).not.toHaveAttribute(STATUS);
+  phone.faults.restoreConnection();
+
+  await expect
+    .poll(() => member.call('GET', `/channels/${channelId}/read-state`), { timeout: 20_000 })
+    .toMatchObject({ readSequence: sequence });
+});
+
+test('deleting the only unread message clears the badge', async ({ openPhone }) => {
+  const { phone, owner, channelId } = await openWithUnreadMessage(openPhone);
+  const { items } = await owner.call('GET', `/channels/${channelId}/messages`);
+
+  await owner.call('DELETE', `/channels/${channelId}/messages/${items[0].id}`);
+
+  await expect(getChannelRow(phone)).not.toHaveAttribute(STATUS);
+});
+
+test('a DM counts its messages until it is read', async ({ openPhone }) => {
+  const { phone, owner, member } = await openWithUnreadMessage(openPhone);
+  const tab = phone.page.getByRole('tab', { name: 'Messages' });
+  const channelId = await createDirectMessage(owner, member);
+
+  await owner.sendMessage(channelId, 'hey');
+  await owner.sendMessage(channelId, 'duo?');
+  await expect(tab).toHaveAttribute(STATUS, '2 unread messages');
+
+  await tab.click();
+  await phone.getButton(/duo\?/).click();
+  await expect(phone.getText('hey')).toBeVisible();
+  await phone.getButton('Back').click();
+  await expect(tab).not.toHaveAttribute(STATUS);
+});
+
+test('a server at level none neither notifies nor shows a badge', async ({ openPhone }) => {
+  const { phone, owner, member, channelId } = await openWithUnreadMessage(openPhone);
+  await phone.getButton('Server notifications').click();
+  await phone.page.getByRole('radio', { name: 'Nothing' }).click();
+  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, 'Notifications off');
+
+  await owner.sendMessage(channelId, `<@${member.id}> silenced mention`);
+  // The later notification of a DM shows that the mention has been processed.
+  await owner.sendMessage(await createDirectMessage(owner, member), 'later DM');
+  const listNotifications = () =>
+    phone.faults.receivedFrames.filter(frame => frame.includes('["notification",'));
+
+  await expect.poll(listNotifications).toEqual([expect.stringContaining('later DM')]);
+  await expect(phone.getButton('Squad')).not.toHaveAttribute(STATUS);
+});
+
+test('a channel at level all announces a message without a mention', async ({ openPhone }) => {
+  const { phone, owner, member, channelId } = await openWithUnreadMessage(openPhone);
+  await phone.openChannel();
+  await phone.getButton('Channel notifications').click();
+  await phone.page.getByRole('radio', { name: 'All messages' }).click();
+  await expect
+    .poll(() => member.call('GET', `/channels/${channelId}/read-state`))
+    .toMatchObject({ notificationLevel: 'all' });
+  await phone.getButton('Back').click();
+
+  await owner.sendMessage(channelId, 'lobby is up');
+
+  await expect(phone.getText(/lobby is up/)).toBeVisible();
+});
