@@ -1,13 +1,19 @@
+import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useCallEvents } from '@features/call';
 import { useMatchEvents } from '@features/matchmaking';
 import { useNotifications } from '@features/notification';
+import type { StackRoutes } from '@shared/navigation/routes';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useMessageNotifications } from './useMessageNotifications';
 
 /** Opens the screens that events and notifications lead to. */
-export function EventNavigation(): null {
+export function EventNavigation({
+  navigationRef,
+}: {
+  navigationRef: NavigationContainerRefWithCurrent<StackRoutes>;
+}): null {
   const navigation = useStackNavigation();
-  const { isConversationOpen, openConversation } = useMessageNotifications();
+  const { isConversationOpen, openConversation } = useMessageNotifications(navigationRef);
   useCallEvents();
   useMatchEvents();
   useNotifications({

@@ -23,8 +23,8 @@ import { ShopScreen } from '@features/shop';
 import { EditUsernameScreen } from '@features/user';
 import { ScreenShareScreen, VoicePanelScreen } from '@features/voice';
 import type { StackRoutes } from '@shared/navigation/routes';
-import { EventNavigation } from './EventNavigation';
 import { communityScreens } from './communityScreens';
+import { EventNavigation } from './EventNavigation';
 import { NavigationRoot, Stack } from './NavigationRoot';
 import { TabNavigator } from './TabNavigator';
 import type { PendingInvite } from './usePendingInvite';
@@ -51,7 +51,7 @@ export function SignedInNavigator({
       onReady={() => setIsReady(true)}
       overlay={
         <>
-          <EventNavigation />
+          <EventNavigation navigationRef={navigationRef} />
           <NoticeDialog />
         </>
       }

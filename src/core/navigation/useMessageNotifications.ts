@@ -1,9 +1,9 @@
-import { StackActions } from '@react-navigation/native';
+import { type NavigationContainerRefWithCurrent, StackActions } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { findCachedThread } from '@features/thread';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { PushMessage } from '@shared/device/PushGateway';
-import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+import type { StackRoutes } from '@shared/navigation/routes';
 
 type NotificationData = PushMessage['data'];
 
@@ -13,13 +13,14 @@ interface MessageNotifications {
 }
 
 /** Maps the `data` of a message notification to the screen of its channel, DM or match chat. */
-export function useMessageNotifications(): MessageNotifications {
-  const navigation = useStackNavigation();
+export function useMessageNotifications(
+  navigationRef: NavigationContainerRefWithCurrent<StackRoutes>,
+): MessageNotifications {
   const queryClient = useQueryClient();
   const { http } = useAccountScope();
 
   function isConversationOpen({ channelId }: NotificationData): boolean {
-    const { name = '', params = {} } = navigation.getState().routes.at(-1) ?? {};
+    const { name = '', params = {} } = navigationRef.getCurrentRoute() ?? {};
     return (
       ['Channel', 'DirectMessage', 'MatchChat'].includes(name) &&
       Object.values(params).includes(channelId)
@@ -43,11 +44,11 @@ export function useMessageNotifications(): MessageNotifications {
       return;
     }
     if (serverId !== undefined) {
-      navigation.dispatch(StackActions.push('Channel', { serverId, channelId }));
+      navigationRef.dispatch(StackActions.push('Channel', { serverId, channelId }));
     } else if (await isMatchRoom(channelId)) {
-      navigation.dispatch(StackActions.push('MatchChat', { matchId: channelId }));
+      navigationRef.dispatch(StackActions.push('MatchChat', { matchId: channelId }));
     } else {
-      navigation.dispatch(StackActions.push('DirectMessage', { channelId }));
+      navigationRef.dispatch(StackActions.push('DirectMessage', { channelId }));
     }
   }
 
