@@ -1,6 +1,6 @@
 import { createCommunity } from './support/createCommunity';
-import { createDirectMessage } from './support/createDirectMessage';
 import { expect, test } from './support/fixtures';
+import { createThread } from './support/friends';
 import type { Phone } from './support/Phone';
 
 async function searchMessages(phone: Phone, text: string) {
@@ -112,7 +112,7 @@ test('a search without a connection runs after reconnecting', async ({ openPhone
 
 test('a search in a DM covers only that DM', async ({ openPhone }) => {
   const { phone, owner, member } = await openWithMessages(openPhone, ['scrim in the server']);
-  await member.sendMessage(await createDirectMessage(member, owner), 'scrim in private');
+  await createThread(member, [owner], 'scrim in private');
   await phone.openTab('Messages');
   await phone.getButton(/scrim in private/).click();
 

@@ -1,36 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useAccountScope } from '@shared/account/AccountContext';
 import { hasUnreadMessages } from '../readState';
 import { useUnreadCache, useUnreadIndex } from './useUnread';
 
 const MIN_MARK_INTERVAL_MS = 1000;
 
+/** The props of `Conversation` with the same names. */
 interface ReadTracking {
-  /** The read sequence when the screen opened, or undefined when nothing was unread. */
-  unreadAfterSequence: number | undefined;
-  /** Reports the newest message that the conversation shows. */
-  reportSeen: (sequence: number) => void;
+  firstUnreadAfterId: string | null | undefined;
+  onLatestSeen: (messageId: string, sequence: number) => void;
 }
 
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-/** Marks a channel as read while its screen is visible. `channelId` must not change after mount. */
+/** Positions the "New" marker and marks seen messages as read. `channelId` must stay constant. */
 export function useReadTracking(channelId: string): ReadTracking {
   const cache = useUnreadCache();
-  const isFocused = useIsFocused();
-  const isInBackground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState === 'background',
-  );
   const { data: unreadAfterSequence, isFetching } = useUnreadIndex(({ channels }) => {
     const state = channels[channelId];
     return state && hasUnreadMessages(state) ? state.readSequence : undefined;
   });
-  const [initial, setInitial] = useState<Pick<ReadTracking, 'unreadAfterSequence'>>();
+  const [initial, setInitial] = useState<{ unreadAfterSequence?: number }>();
   const [seenSequence, setSeenSequence] = useState(0);
   const markedAtMs = useRef(0);
 
@@ -44,18 +33,42 @@ export function useReadTracking(channelId: string): ReadTracking {
     cache.markRead(channelId, seenSequence);
   });
 
-  const canMarkRead = initial !== undefined && seenSequence > 0 && isFocused && !isInBackground;
   useEffect(() => {
-    if (!canMarkRead) {
+    if (!initial || seenSequence === 0) {
       return undefined;
     }
     const delayMs = Math.max(0, markedAtMs.current + MIN_MARK_INTERVAL_MS - Date.now());
     const timer = setTimeout(() => markRead(), delayMs);
     return () => clearTimeout(timer);
-  }, [canMarkRead, seenSequence]);
+  }, [initial, seenSequence]);
 
-  // Flushes a throttled read when the screen stops being visible.
-  useEffect(() => (canMarkRead ? () => markRead() : undefined), [canMarkRead]);
+  // Flushes a throttled read when the screen closes.
+  useEffect(() => () => markRead(), []);
 
-  return { unreadAfterSequence: initial?.unreadAfterSequence, reportSeen: setSeenSequence };
+  return {
+    firstUnreadAfterId: useMessageIdAt(channelId, initial?.unreadAfterSequence),
+    onLatestSeen: (_messageId, sequence) => setSeenSequence(sequence),
+  };
+}
+
+/** The id of the newest message up to `sequence` that is not deleted, or null when there is none. */
+function useMessageIdAt(
+  channelId: string,
+  sequence: number | undefined,
+): string | null | undefined {
+  const { http } = useAccountScope();
+  return useQuery({
+    queryKey: ['message-id', channelId, sequence],
+    queryFn:
+      sequence === undefined
+        ? skipToken
+        : async () => {
+            const { items } = await http('get', '/channels/{channelId}/messages', {
+              path: { channelId },
+              query: { cursor: String(sequence + 1) },
+            });
+            return items[0]?.id ?? null;
+          },
+    gcTime: 0,
+  }).data;
 }
