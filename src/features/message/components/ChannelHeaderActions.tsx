@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotificationLevelButton } from '@features/unread';
 import type { Schemas } from '@shared/api/types';
 import { IconButton } from '@shared/components/IconButton';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
@@ -17,6 +18,13 @@ export function ChannelHeaderActions({
   const navigation = useStackNavigation();
   return (
     <>
+      <IconButton
+        icon="magnify"
+        color="textSecondary"
+        label={t('search.title')}
+        onPress={() => navigation.navigate('Search', { serverId })}
+      />
+      <NotificationLevelButton target={{ type: 'channel', id: channel.id }} color="textSecondary" />
       {channel.type === 'text' && channel.permissions.includes('manageChannels') && (
         <IconButton
           icon="cog-outline"

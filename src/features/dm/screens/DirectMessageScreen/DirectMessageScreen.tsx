@@ -5,6 +5,7 @@ import { CallButtons } from '@features/call';
 import { useRelationship } from '@features/friend';
 import { buildDirectChannel, Conversation } from '@features/message';
 import { getThreadName, listOtherMembers, ThreadAvatar, useThread } from '@features/thread';
+import { useReadTracking } from '@features/unread';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { IconButton } from '@shared/components/IconButton';
@@ -24,7 +25,9 @@ export function DirectMessageScreen({
 }: ScreenProps<'DirectMessage'>): ReactElement {
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
-  const query = useThread(route.params.channelId);
+  const { channelId, focusedMessageId } = route.params;
+  const readTracking = useReadTracking(channelId);
+  const query = useThread(channelId);
   const thread = query.data;
   const relationship = useRelationship(
     thread?.isGroup === false ? listOtherMembers(thread, currentUser.id)[0]?.id : undefined,
@@ -67,6 +70,8 @@ export function DirectMessageScreen({
               <Conversation
                 key={loaded.id}
                 channel={isBlocked ? { ...channel, permissions: ['viewChannel'] } : channel}
+                focusedMessageId={focusedMessageId}
+                {...readTracking}
               />
             );
           }}

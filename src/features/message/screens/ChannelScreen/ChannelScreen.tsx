@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberSheetProvider, useMember } from '@features/member';
 import { useServer } from '@features/server';
+import { useReadTracking } from '@features/unread';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
@@ -16,7 +17,8 @@ import { Conversation } from '../../components/Conversation';
 
 export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
   const { t } = useTranslation();
-  const { serverId, channelId } = route.params;
+  const { serverId, channelId, focusedMessageId } = route.params;
+  const readTracking = useReadTracking(channelId);
   const server = useServer(serverId);
   const ownMember = useMember(serverId, useCurrentUser().id);
   const channel = server.data?.channels.find(({ id }) => id === channelId);
@@ -40,6 +42,8 @@ export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
                   key={channel.id}
                   channel={channel}
                   mutedUntil={loadedServer.mutedUntil}
+                  focusedMessageId={focusedMessageId}
+                  {...readTracking}
                   ownRoleIds={ownMember.data?.member.roleIds}
                 />
               </MemberSheetProvider>

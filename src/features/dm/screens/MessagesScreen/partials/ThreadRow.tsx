@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBlockedUserIds } from '@features/friend';
+import { formatMessagePreview } from '@features/message';
 import { getThreadName, ThreadAvatar } from '@features/thread';
 import {
   describeUnread,
@@ -38,7 +39,7 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
     if (message.call) {
       return describeCall(t, message.call);
     }
-    const text = message.content;
+    const text = formatMessagePreview(t, message);
     if (message.author.id === currentUser.id) {
       return t('dm.ownPreview', { text });
     }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBlockedUserIds } from '@features/friend';
+import { formatMessagePreview } from '@features/message';
 import { useServer } from '@features/server';
 import type { Schemas } from '@shared/api/types';
 import { channelIcons } from '@shared/components/ChannelRow';
@@ -57,14 +58,15 @@ export function SearchResultRow({
           <Text color="textTertiary">{t('block.blockedMessage')}</Text>
         ) : (
           <Text color="textSecondary" numberOfLines={3}>
-            {buildExcerpt(message.content, search).map(({ text, isMatch }, index) =>
-              isMatch ? (
-                <Text key={index} variant="labelStrong" className="bg-primaryContainer">
-                  {text}
-                </Text>
-              ) : (
-                text
-              ),
+            {buildExcerpt(formatMessagePreview(t, message), search).map(
+              ({ text, isMatch }, index) =>
+                isMatch ? (
+                  <Text key={index} variant="labelStrong" className="bg-primaryContainer">
+                    {text}
+                  </Text>
+                ) : (
+                  text
+                ),
             )}
           </Text>
         )}
