@@ -23,7 +23,7 @@ export function useMessageNotifications(
     const { name = '', params = {} } = navigationRef.getCurrentRoute() ?? {};
     return (
       ['Channel', 'DirectMessage', 'MatchChat'].includes(name) &&
-      Object.values(params).includes(channelId)
+      Object.values(params).some(value => value === channelId)
     );
   }
 
