@@ -11,6 +11,7 @@ import {
 import { GamePickerScreen, MatchChatScreen, MatchRoomScreen } from '@features/matchmaking';
 import { ChannelScreen } from '@features/message';
 import { NoticeDialog } from '@features/moderation';
+import { SearchScreen } from '@features/search';
 import {
   CreateServerScreen,
   InvitePeopleScreen,
@@ -50,13 +51,14 @@ export function SignedInNavigator({
       onReady={() => setIsReady(true)}
       overlay={
         <>
-          <EventNavigation />
+          <EventNavigation navigationRef={navigationRef} />
           <NoticeDialog />
         </>
       }
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Channel" component={ChannelScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="CreateServer" component={CreateServerScreen} />
       <Stack.Screen name="JoinServer" component={JoinServerScreen} />
       <Stack.Screen

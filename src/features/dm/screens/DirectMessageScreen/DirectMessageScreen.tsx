@@ -5,8 +5,10 @@ import { CallButtons } from '@features/call';
 import { useRelationship } from '@features/friend';
 import { buildDirectChannel, Conversation } from '@features/message';
 import { getThreadName, listOtherMembers, ThreadAvatar, useThread } from '@features/thread';
+import { useReadTracking } from '@features/unread';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
+import { IconButton } from '@shared/components/IconButton';
 import { MissingState } from '@shared/components/MissingState';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
@@ -17,10 +19,15 @@ import { Touchable } from '@shared/components/Touchable';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
-export function DirectMessageScreen({ route }: ScreenProps<'DirectMessage'>): ReactElement {
+export function DirectMessageScreen({
+  navigation,
+  route,
+}: ScreenProps<'DirectMessage'>): ReactElement {
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
-  const query = useThread(route.params.channelId);
+  const { channelId, focusedMessageId } = route.params;
+  const readTracking = useReadTracking(channelId);
+  const query = useThread(channelId);
   const thread = query.data;
   const relationship = useRelationship(
     thread?.isGroup === false ? listOtherMembers(thread, currentUser.id)[0]?.id : undefined,
@@ -29,7 +36,21 @@ export function DirectMessageScreen({ route }: ScreenProps<'DirectMessage'>): Re
 
   return (
     <Screen surface="surface1">
-      <ScreenHeader actions={thread && canCall && <CallButtons thread={thread} />}>
+      <ScreenHeader
+        actions={
+          thread && (
+            <>
+              <IconButton
+                icon="magnify"
+                color="textSecondary"
+                label={t('search.title')}
+                onPress={() => navigation.navigate('Search', { channelId: thread.id })}
+              />
+              {canCall && <CallButtons thread={thread} />}
+            </>
+          )
+        }
+      >
         {thread && <ThreadTitle thread={thread} presence={relationship?.presence} />}
       </ScreenHeader>
       <OfflineBanner description={t('offline.savedMessages')} />
@@ -49,6 +70,8 @@ export function DirectMessageScreen({ route }: ScreenProps<'DirectMessage'>): Re
               <Conversation
                 key={loaded.id}
                 channel={isBlocked ? { ...channel, permissions: ['viewChannel'] } : channel}
+                focusedMessageId={focusedMessageId}
+                {...readTracking}
               />
             );
           }}
