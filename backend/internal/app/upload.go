@@ -32,7 +32,7 @@ func (n *node) serveUpload(
 		return
 	}
 	upload := r.WithContext(ctx)
-	upload.Body = limitBody(w, r, maxBytes)
+	upload.Body = http.NoBody // The validator would read the whole body into memory.
 
 	controller, deadline := http.NewResponseController(w), time.Now().Add(uploadTimeout)
 	err = errors.Join(
@@ -47,6 +47,7 @@ func (n *node) serveUpload(
 	case r.ContentLength > int64(maxBytes):
 		n.writeError(w, r, newPayloadError(maxBytes))
 	default:
+		upload.Body = limitBody(w, r, maxBytes)
 		next.ServeHTTP(w, upload)
 	}
 	// A refusal is sent at once. Closing while the client still sends would reset the connection
