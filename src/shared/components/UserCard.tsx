@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
-import { UserAvatar } from './UserAvatar';
 import { Text } from './Text';
+import { UserAvatar } from './UserAvatar';
 
 interface UserCardProps {
   user?: Schemas['User'];

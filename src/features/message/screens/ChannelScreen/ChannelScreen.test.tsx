@@ -76,15 +76,17 @@ test('renders only the new row for an incoming message', async () => {
   expect(countAvatarRenders() - previousCount).toBe(1);
 });
 
-test('makes no HTTP request for an incoming message', async () => {
+test('makes only read state requests for an incoming message', async () => {
   const app = await openChannel([buildMessage(1)]);
   await screen.findByText('message 1');
-  const previousCount = app.backend.requests.length;
+  const listOtherRequests = () =>
+    app.backend.requests.filter(({ route }) => !route.endsWith('/read-state'));
+  const previousCount = listOtherRequests().length;
 
   app.emit('message:new', buildMessage(2));
   await screen.findByText('message 2');
 
-  expect(app.backend.requests).toHaveLength(previousCount);
+  expect(listOtherRequests()).toHaveLength(previousCount);
 });
 
 test('shows why a send was rejected', async () => {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { RoleDot } from '@features/server';
 import type { Schemas } from '@shared/api/types';
-import { UserAvatar } from '@shared/components/UserAvatar';
 import { Chip } from '@shared/components/Chip';
 import { IconButton } from '@shared/components/IconButton';
+import { UserAvatar } from '@shared/components/UserAvatar';
 
 interface TargetChipsProps {
   server: Schemas['Server'];
