@@ -21,6 +21,9 @@ linters:
     - usestdlibvars
   exclusions:
     presets: [std-error-handling]
+    rules:
+      # The router embeds every feature's handler, so a call names the handler that it means.
+      - { path: internal/app/, linters: [staticcheck], text: QF1008 }
   settings:
     depguard:
       # A package imports only lower layers. In lax mode, the longest matching prefix decides.
