@@ -5,6 +5,7 @@ import {
   openMemberSheet,
   openSettings,
 } from './support/administration';
+import { advanceClock } from './support/advanceClock';
 import { expectAudible, expectSilent, TONES_HZ } from './support/audio';
 import { createCommunity } from './support/createCommunity';
 import { expect, test } from './support/fixtures';
@@ -103,7 +104,11 @@ test('a muted member is silent until the mute ends', async ({ openPhone }) => {
 
 test('the composer names the end of a mute and returns after it', async ({ openPhone }) => {
   const { owner, member, server } = await createCommunity();
-  const phone = await openPhone({ user: member });
+  // Earlier tests advance the backend's clock, and the phone times the mute with its own.
+  const phone = await openPhone({
+    user: member,
+    prepare: async ({ page }) => page.clock.setSystemTime(await advanceClock('0s')),
+  });
   await phone.openChannel();
   await phone.getField('Message #general').fill('half a thought');
 

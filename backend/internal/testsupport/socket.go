@@ -7,6 +7,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
 
@@ -51,13 +52,27 @@ func (c *Client) OpenSocket() *Socket {
 	return socket
 }
 
-// Connect returns a socket whose CONNECT has been accepted.
+// Connect returns a socket whose CONNECT has been accepted. It discards the earlier events that
+// were still on their way through Redis: delivery is ordered, so they precede a new barrier event.
 func (c *Client) Connect() *Socket {
 	c.t.Helper()
 	socket := c.OpenSocket()
 	socket.WriteConnect()
 	require.Regexp(c.t, `^40\{"sid":"\w+"\}$`, socket.ReadFrame())
-	return socket
+
+	barrierID := uuid.NewString()
+	c.node.backend.Events.Publish(c.t.Context(), event.UserTopic(c.Account.ID), "barrier", barrierID)
+	require.NoError(c.t, socket.Conn.SetReadDeadline(time.Now().Add(Timeout)))
+	for {
+		_, frame, err := socket.Conn.ReadMessage()
+		require.NoError(c.t, err)
+		if string(frame) == "2" {
+			socket.WriteFrame("3")
+		}
+		if strings.Contains(string(frame), barrierID) {
+			return socket
+		}
+	}
 }
 
 // RequireConnectError stops the test unless CONNECT is refused with the expected code.
@@ -86,9 +101,19 @@ func (s *Socket) WriteFrame(frame string) {
 func (s *Socket) ReadFrame() string {
 	s.t.Helper()
 	require.NoError(s.t, s.Conn.SetReadDeadline(time.Now().Add(Timeout)))
-	_, frame, err := s.Conn.ReadMessage()
+	frame, err := s.readMessage()
 	require.NoError(s.t, err)
-	return string(frame)
+	return frame
+}
+
+// readMessage skips the barrier events that Connect publishes for the user's other sockets.
+func (s *Socket) readMessage() (string, error) {
+	for {
+		_, frame, err := s.Conn.ReadMessage()
+		if !strings.HasPrefix(string(frame), `42["barrier",`) {
+			return string(frame), err
+		}
+	}
 }
 
 // WriteEvent sends an event that requests an acknowledgement, and returns its ack id. A string
@@ -161,9 +186,9 @@ func (s *Socket) RequireNoEvent() {
 func (s *Socket) RequireClose(expected int) {
 	s.t.Helper()
 	require.NoError(s.t, s.Conn.SetReadDeadline(time.Now().Add(Timeout)))
-	_, frame, err := s.Conn.ReadMessage()
-	for err == nil && string(frame) == "2" {
-		_, frame, err = s.Conn.ReadMessage()
+	frame, err := s.readMessage()
+	for err == nil && frame == "2" {
+		frame, err = s.readMessage()
 	}
 	require.True(s.t, websocket.IsCloseError(err, expected), "frame: %s, error: %v", frame, err)
 }
