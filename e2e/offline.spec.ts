@@ -52,7 +52,10 @@ test('a lost acknowledgement and a retry store one message', async ({ openPhone 
   await phone.faults.stallRequests(/\/messages$/);
   phone.faults.droppedFramePattern = ACK_OR_NEW_MESSAGE_FRAME;
   await phone.sendMessage('once');
-  await expect.poll(() => owner.listContents(channelId)).toEqual(['once']);
+  // The message is stored before its acknowledgement and its event are sent.
+  await expect
+    .poll(() => phone.faults.receivedFrames.filter(frame => frame.includes('"content":"once"')))
+    .toHaveLength(2);
 
   phone.faults.droppedFramePattern = null;
   await expect(phone.getText('Sending…')).toBeHidden({ timeout: 20_000 });
