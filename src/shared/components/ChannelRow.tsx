@@ -33,11 +33,10 @@ export function ChannelRow({
   onPress,
 }: ChannelRowProps): ReactElement {
   const { t } = useTranslation();
+  const labelType = channel.type === 'voice' || channel.type === 'ticket' ? channel.type : 'text';
   return (
     <Touchable
-      aria-label={t(channel.type === 'voice' ? 'channel.label.voice' : 'channel.label.text', {
-        name: channel.name,
-      })}
+      aria-label={t(`channel.label.${labelType}`, { name: channel.name })}
       aria-valuetext={statusDescription}
       onPress={onPress}
       className="mx-2 min-h-touch flex-row items-center gap-2.5 rounded-control px-2.5 active:bg-surface3"
