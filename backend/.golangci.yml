@@ -27,8 +27,7 @@ linters:
   settings:
     depguard:
       # A package imports only lower layers. In lax mode, the longest matching prefix decides.
-      # Add a new package to the files of its layer, and to the allow
-      # lists of the higher ones.
+      # Add a new package to the files of its layer, and to the allow lists of the higher ones.
       rules:
         production:
           list-mode: lax
@@ -43,7 +42,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 0 imports only lower layers }
         layer-1:
           list-mode: lax
-          files: ['**/internal/{applink,audit,auth,mail,markup,permission,picture,push,ratelimit,realtime,storage}/*.go', '!$test']
+          files: ['**/internal/{applink,audit,auth,contentfilter,mail,markup,permission,picture,push,ratelimit,realtime,storage}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/config
@@ -54,82 +53,140 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 1 imports only lower layers }
         layer-2:
           list-mode: lax
-          files: ['**/internal/{admin,attachment,friend,quest,shop,user}/*.go', '!$test']
+          files: ['**/internal/{admin,attachment,friend,quest,report,shop,user}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
-            - fivestack/backend/internal/config
-            - fivestack/backend/internal/database
-            - fivestack/backend/internal/event
-            - fivestack/backend/internal/task
             - fivestack/backend/internal/applink
             - fivestack/backend/internal/audit
             - fivestack/backend/internal/auth
+            - fivestack/backend/internal/config
+            - fivestack/backend/internal/contentfilter
+            - fivestack/backend/internal/database
+            - fivestack/backend/internal/event
             - fivestack/backend/internal/mail
             - fivestack/backend/internal/markup
             - fivestack/backend/internal/permission
+            - fivestack/backend/internal/picture
             - fivestack/backend/internal/push
             - fivestack/backend/internal/ratelimit
             - fivestack/backend/internal/realtime
-            - fivestack/backend/internal/picture
             - fivestack/backend/internal/storage
+            - fivestack/backend/internal/task
           deny:
             - { pkg: fivestack/backend/internal, desc: layer 2 imports only lower layers }
         layer-3:
           list-mode: lax
-          files: ['**/internal/{channel,dm,member,message,role,server,unread,voice}/*.go', '!$test']
+          files: ['**/internal/{channel,dm,linkedaccount,member,message,role,server,socialsignin,unread,voice}/*.go', '!$test']
           allow:
+            - fivestack/backend/internal/admin
             - fivestack/backend/internal/api
-            - fivestack/backend/internal/config
-            - fivestack/backend/internal/database
-            - fivestack/backend/internal/event
-            - fivestack/backend/internal/task
             - fivestack/backend/internal/applink
+            - fivestack/backend/internal/attachment
             - fivestack/backend/internal/audit
             - fivestack/backend/internal/auth
+            - fivestack/backend/internal/config
+            - fivestack/backend/internal/contentfilter
+            - fivestack/backend/internal/database
+            - fivestack/backend/internal/event
+            - fivestack/backend/internal/friend
             - fivestack/backend/internal/mail
             - fivestack/backend/internal/markup
             - fivestack/backend/internal/permission
+            - fivestack/backend/internal/picture
             - fivestack/backend/internal/push
+            - fivestack/backend/internal/quest
             - fivestack/backend/internal/ratelimit
             - fivestack/backend/internal/realtime
-            - fivestack/backend/internal/quest
+            - fivestack/backend/internal/report
             - fivestack/backend/internal/shop
-            - fivestack/backend/internal/picture
             - fivestack/backend/internal/storage
+            - fivestack/backend/internal/task
             - fivestack/backend/internal/user
-            - fivestack/backend/internal/admin
-            - fivestack/backend/internal/attachment
           deny:
             - { pkg: fivestack/backend/internal, desc: layer 3 imports only lower layers }
         layer-4:
           list-mode: lax
           files: ['**/internal/{call,matchmaking,moderation,serverimport,ticket}/*.go', '!$test']
           allow:
+            - fivestack/backend/internal/admin
             - fivestack/backend/internal/api
-            - fivestack/backend/internal/config
-            - fivestack/backend/internal/database
-            - fivestack/backend/internal/event
-            - fivestack/backend/internal/task
             - fivestack/backend/internal/applink
+            - fivestack/backend/internal/attachment
             - fivestack/backend/internal/audit
             - fivestack/backend/internal/auth
+            - fivestack/backend/internal/channel
+            - fivestack/backend/internal/config
+            - fivestack/backend/internal/contentfilter
+            - fivestack/backend/internal/database
+            - fivestack/backend/internal/dm
+            - fivestack/backend/internal/event
+            - fivestack/backend/internal/friend
+            - fivestack/backend/internal/linkedaccount
             - fivestack/backend/internal/mail
             - fivestack/backend/internal/markup
-            - fivestack/backend/internal/permission
-            - fivestack/backend/internal/ratelimit
-            - fivestack/backend/internal/realtime
-            - fivestack/backend/internal/picture
-            - fivestack/backend/internal/storage
-            - fivestack/backend/internal/user
-            - fivestack/backend/internal/admin
-            - fivestack/backend/internal/attachment
-            - fivestack/backend/internal/channel
             - fivestack/backend/internal/member
             - fivestack/backend/internal/message
-            - fivestack/backend/internal/role
-            - fivestack/backend/internal/server
-            - fivestack/backend/internal/voice
+            - fivestack/backend/internal/permission
+            - fivestack/backend/internal/picture
             - fivestack/backend/internal/push
             - fivestack/backend/internal/quest
+            - fivestack/backend/internal/ratelimit
+            - fivestack/backend/internal/realtime
+            - fivestack/backend/internal/report
+            - fivestack/backend/internal/role
+            - fivestack/backend/internal/server
+            - fivestack/backend/internal/shop
+            - fivestack/backend/internal/socialsignin
+            - fivestack/backend/internal/storage
+            - fivestack/backend/internal/task
+            - fivestack/backend/internal/unread
+            - fivestack/backend/internal/user
+            - fivestack/backend/internal/voice
           deny:
             - { pkg: fivestack/backend/internal, desc: layer 4 imports only lower layers }
+        layer-5:
+          list-mode: lax
+          files: ['**/internal/{account,bot,safetyconsole}/*.go', '!$test']
+          allow:
+            - fivestack/backend/internal/admin
+            - fivestack/backend/internal/api
+            - fivestack/backend/internal/applink
+            - fivestack/backend/internal/attachment
+            - fivestack/backend/internal/audit
+            - fivestack/backend/internal/auth
+            - fivestack/backend/internal/bot/
+            - fivestack/backend/internal/call
+            - fivestack/backend/internal/channel
+            - fivestack/backend/internal/config
+            - fivestack/backend/internal/contentfilter
+            - fivestack/backend/internal/database
+            - fivestack/backend/internal/dm
+            - fivestack/backend/internal/event
+            - fivestack/backend/internal/friend
+            - fivestack/backend/internal/linkedaccount
+            - fivestack/backend/internal/mail
+            - fivestack/backend/internal/markup
+            - fivestack/backend/internal/matchmaking
+            - fivestack/backend/internal/member
+            - fivestack/backend/internal/message
+            - fivestack/backend/internal/moderation
+            - fivestack/backend/internal/permission
+            - fivestack/backend/internal/picture
+            - fivestack/backend/internal/push
+            - fivestack/backend/internal/quest
+            - fivestack/backend/internal/ratelimit
+            - fivestack/backend/internal/realtime
+            - fivestack/backend/internal/report
+            - fivestack/backend/internal/role
+            - fivestack/backend/internal/server
+            - fivestack/backend/internal/serverimport
+            - fivestack/backend/internal/shop
+            - fivestack/backend/internal/socialsignin
+            - fivestack/backend/internal/storage
+            - fivestack/backend/internal/task
+            - fivestack/backend/internal/ticket
+            - fivestack/backend/internal/unread
+            - fivestack/backend/internal/user
+            - fivestack/backend/internal/voice
+          deny:
+            - { pkg: fivestack/backend/internal, desc: layer 5 imports only lower layers }

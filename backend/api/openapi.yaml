@@ -1966,8 +1966,7 @@ components:
     InviteCreation:
       type: object
       properties:
-        expiresInSeconds:
-          { type: integer, minimum: 60, maximum: 2592000, description: Absent means no expiry. }
+        expiresInSeconds: { type: integer, minimum: 60, maximum: 2592000, description: Absent means no expiry. }
         maxUses: { type: integer, minimum: 1, maximum: 1000, description: Absent means no limit. }
     Invite:
       type: object
@@ -2715,12 +2714,14 @@ components:
     Appearance:
       type: object
       x-go-type-skip-optional-pointer: true
-      description: |
-        The ids of the equipped cosmetics.
+      description: What is shown with a user's name. `banner`, `frame` and `nameColor` are ids of cosmetics.
       properties:
         banner: { type: string, x-go-type-skip-optional-pointer: true }
         frame: { type: string, x-go-type-skip-optional-pointer: true }
         nameColor: { type: string, x-go-type-skip-optional-pointer: true }
+        avatarUrl: { type: string, description: A path on the backend., x-go-type-skip-optional-pointer: true }
+        isBot: { type: boolean, x-go-type-skip-optional-pointer: true }
+        isDeleted: { type: boolean, description: The account has been erased., x-go-type-skip-optional-pointer: true }
     Presence:
       type: string
       enum: [online, idle, dnd, offline]
@@ -2997,8 +2998,7 @@ components:
       properties:
         channelId: { type: string, format: uuid }
         serverId: { type: string, format: uuid }
-        revision:
-          { type: integer, format: int64, description: The highest revision is the current state. }
+        revision: { type: integer, format: int64, description: The highest revision is the current state. }
         participants:
           type: array
           description: In join order.

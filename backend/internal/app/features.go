@@ -1,6 +1,9 @@
 package app
 
 import (
+	"errors"
+	"net/http"
+
 	"fivestack/backend/internal/admin"
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/audit"
@@ -49,13 +52,31 @@ type handlers struct {
 	communityHandlers
 	messagingHandlers
 	socialHandlers
+	accountHandlers
+	botHandlers
+	safetyHandlers
 }
 
 type features struct {
-	routes   api.StrictServerInterface
+	routes   handlers
 	sessions *auth.Service
 	hub      *realtime.Hub
 	tasks    *task.Queue
+	// pages holds the handlers of HTML pages by the path at which they are mounted.
+	pages map[string]http.Handler
+}
+
+type sharedServices struct {
+	events        *event.Bus
+	tasks         *task.Queue
+	hub           *realtime.Hub
+	limits        *ratelimit.Store
+	permissions   *permission.Service
+	notifications *push.Service
+	changes       *admin.Runner
+	bucket        *storage.Bucket
+	keys          auth.Keys
+	mailer        *mail.Sender
 }
 
 // wireFeatures creates each feature's service and registers its routes, events and tasks.
@@ -174,9 +195,12 @@ func (n *node) wireFeatures() (features, error) {
 
 	shared := sharedServices{
 		events: events, tasks: tasks, hub: hub, limits: limits, permissions: permissions, notifications: notifications,
+		changes: changes, bucket: bucket, keys: keys, mailer: mailer,
 	}
-	routes.messagingHandlers = n.wireMessaging(shared, bucket, keys)
+	routes.messagingHandlers = n.wireMessaging(shared)
 	routes.socialHandlers = n.wireSocial(shared, routes.messageHandler.Service, routes.voiceHandler.Service)
 
-	return features{routes: routes, sessions: sessions, hub: hub, tasks: tasks}, nil
+	wired := features{routes: routes, sessions: sessions, hub: hub, tasks: tasks, pages: map[string]http.Handler{}}
+	err = errors.Join(n.wireBots(shared, &wired), n.wireAccounts(shared, &wired), n.wireSafety(shared, &wired))
+	return wired, err
 }

@@ -2,9 +2,7 @@ package app
 
 import (
 	"fivestack/backend/internal/attachment"
-	"fivestack/backend/internal/auth"
 	"fivestack/backend/internal/message"
-	"fivestack/backend/internal/storage"
 	"fivestack/backend/internal/unread"
 )
 
@@ -21,11 +19,11 @@ type messagingHandlers struct {
 	unreadHandler
 }
 
-func (n *node) wireMessaging(shared sharedServices, bucket *storage.Bucket, keys auth.Keys) messagingHandlers {
+func (n *node) wireMessaging(shared sharedServices) messagingHandlers {
 	rates := n.Config.RateLimits
 	var routes messagingHandlers
 	routes.attachmentHandler.Service = &attachment.Service{
-		DB: n.db, Clock: n.Clock, Permissions: shared.permissions, Bucket: bucket, URLKey: keys.AttachmentURL,
+		DB: n.db, Clock: n.Clock, Permissions: shared.permissions, Bucket: shared.bucket, URLKey: shared.keys.AttachmentURL,
 		UploadLimiter: shared.limits.NewLimiter("attachment-upload", rates.AttachmentUpload),
 	}
 	routes.attachmentHandler.Service.RegisterTasks(shared.tasks)

@@ -26,6 +26,9 @@ func (n *node) newRouter(features features) http.Handler {
 	router.Get("/readyz", n.newReadinessHandler(features.hub))
 	router.Handle("/socket.io/", features.hub)
 	applink.Mount(router, n.Config.AppLinks)
+	for path, page := range features.pages {
+		router.With(n.newObserver(), n.recoverPanic, n.newClientIPResolver()).Mount(path, page)
+	}
 
 	strictHandler := api.NewStrictHandlerWithOptions(features.routes, nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeValidationError,

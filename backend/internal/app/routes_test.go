@@ -41,8 +41,28 @@ func newPublicRule(outcome api.ErrorCode) routeRule {
 	return routeRule{isPublic: true, nonMember: outcome, unprivileged: outcome}
 }
 
+// routeGroup describes the operations of a group of features.
+type routeGroup struct {
+	rules map[string]routeRule
+	// prepare creates what the group's routes name. It returns pairs of a path parameter and its
+	// value, and properties for the request body.
+	prepare func(testsupport.Community) (parameters []string, body map[string]any)
+}
+
+var routeGroups = []routeGroup{accountRoutes, botRoutes, safetyRoutes}
+
 // rulesByOperation must list every operation of the OpenAPI document.
-var rulesByOperation = map[string]routeRule{
+var rulesByOperation = collectRules()
+
+func collectRules() map[string]routeRule {
+	rules := maps.Clone(coreRules)
+	for _, group := range routeGroups {
+		maps.Copy(rules, group.rules)
+	}
+	return rules
+}
+
+var coreRules = map[string]routeRule{
 	"requestSignInCode": newPublicRule(success),
 	"verifySignInCode":  newPublicRule(api.ErrorCodeCodeExpired),
 	"refreshSession":    newPublicRule(api.ErrorCodeUnauthorized),
@@ -191,9 +211,17 @@ func startRouteFixture(t *testing.T) routeFixture {
 	upload := c.Owner.UploadFile(c.ChannelID, "notes.txt", []byte("secret"))
 	c.Owner.PostAttachments(c.ChannelID, upload).RequireSuccess()
 
-	return routeFixture{
+	var groupParameters []string
+	groupBody := map[string]any{}
+	for _, group := range routeGroups {
+		parameters, body := group.prepare(c)
+		groupParameters = append(groupParameters, parameters...)
+		maps.Copy(groupBody, body)
+	}
+
+	fixture := routeFixture{
 		Community: c,
-		parameters: strings.NewReplacer(
+		parameters: strings.NewReplacer(append(groupParameters,
 			"{serverId}", c.Server.ID.String(),
 			"{channelId}", c.ChannelID.String(),
 			"{messageId}", c.Owner.SendMessage(c.ChannelID, "secret").ID.String(),
@@ -209,7 +237,7 @@ func startRouteFixture(t *testing.T) routeFixture {
 			"{cosmeticId}", "orbit",
 			"{iconId}", uuid.NewString(),
 			"{noticeId}", uuid.NewString(),
-		),
+		)...),
 		body: map[string]any{
 			"email": "someone@example.com", "code": "123456", "deviceName": "Phone", "refreshToken": "unknown",
 			"name": "Name", "content": "hello", "type": "text", "volume": 50, "nickname": "Nick", "reason": "Spam",
@@ -220,6 +248,8 @@ func startRouteFixture(t *testing.T) routeFixture {
 			"items": []api.OverrideInput{testsupport.NewOverride(api.OverrideTargetTypeRole, roleID, 0, 0)},
 		},
 	}
+	maps.Copy(fixture.body, groupBody)
+	return fixture
 }
 
 func (f routeFixture) send(client *testsupport.Client, r route) testsupport.Response {

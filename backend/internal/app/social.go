@@ -3,14 +3,8 @@ package app
 import (
 	"fivestack/backend/internal/call"
 	"fivestack/backend/internal/dm"
-	"fivestack/backend/internal/event"
 	"fivestack/backend/internal/friend"
 	"fivestack/backend/internal/message"
-	"fivestack/backend/internal/permission"
-	"fivestack/backend/internal/push"
-	"fivestack/backend/internal/ratelimit"
-	"fivestack/backend/internal/realtime"
-	"fivestack/backend/internal/task"
 	"fivestack/backend/internal/voice"
 )
 
@@ -25,15 +19,6 @@ type socialHandlers struct {
 	callHandler
 	dmHandler
 	friendHandler
-}
-
-type sharedServices struct {
-	events        *event.Bus
-	tasks         *task.Queue
-	hub           *realtime.Hub
-	limits        *ratelimit.Store
-	permissions   *permission.Service
-	notifications *push.Service
 }
 
 func (n *node) wireSocial(shared sharedServices, messages *message.Service, rooms *voice.Service) socialHandlers {

@@ -34,6 +34,9 @@ type Config struct {
 	Socket         Socket         `envPrefix:"SOCKET_"`
 	RateLimits     RateLimits     `envPrefix:"RATE_LIMIT_"`
 	AppLinks       AppLinks
+	Accounts       Accounts
+	Bots           Bots
+	Safety         Safety
 }
 
 // Database holds the only setting of the migrate command.

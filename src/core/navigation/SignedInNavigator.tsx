@@ -20,9 +20,9 @@ import {
   useLostServerCleanup,
 } from '@features/server';
 import { ShopScreen } from '@features/shop';
-import { EditUsernameScreen } from '@features/user';
 import { ScreenShareScreen, VoicePanelScreen } from '@features/voice';
 import type { StackRoutes } from '@shared/navigation/routes';
+import { accountScreens } from './accountScreens';
 import { communityScreens } from './communityScreens';
 import { EventNavigation } from './EventNavigation';
 import { NavigationRoot, Stack } from './NavigationRoot';
@@ -96,7 +96,7 @@ export function SignedInNavigator({
         component={ScreenShareScreen}
         options={{ animation: 'fade' }}
       />
-      <Stack.Screen name="EditUsername" component={EditUsernameScreen} />
+      {accountScreens}
     </NavigationRoot>
   );
 }

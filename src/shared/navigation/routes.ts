@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Schemas } from '@shared/api/types';
+import type { AccountRoutes } from './accountRoutes';
+import type { BotRoutes } from './botRoutes';
 
 type MemberParams = { serverId: string; user: Schemas['User'] };
 
@@ -66,7 +68,7 @@ export type StackRoutes = {
   Shop: undefined;
   VoicePanel: undefined;
   ScreenShare: { participantId: string };
-  EditUsername: undefined;
-};
+} & AccountRoutes &
+  BotRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -15,7 +15,7 @@ DELETE FROM sign_in_codes WHERE email = @email AND code_hash = @code_hash RETURN
 
 -- name: EnsureUser :one
 INSERT INTO users (email, locale, created_at) VALUES (@email, @locale, @now)
-ON CONFLICT (email) DO UPDATE SET email = excluded.email
+ON CONFLICT (email) WHERE email <> '' DO UPDATE SET email = excluded.email
 RETURNING *;
 
 -- name: CreateSession :one

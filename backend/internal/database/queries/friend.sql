@@ -1,5 +1,5 @@
 -- name: FindUserID :one
-SELECT id FROM users WHERE username <> '' AND (id = @id OR lower(username) = lower(@username::text));
+SELECT id FROM users WHERE username <> '' AND email <> '' AND (id = @id OR lower(username) = lower(@username::text));
 
 -- name: ListRelationships :many
 SELECT r.type, u.id, u.username, u.appearance, u.presence

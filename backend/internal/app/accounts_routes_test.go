@@ -1,0 +1,8 @@
+package app_test
+
+import "fivestack/backend/internal/testsupport"
+
+var accountRoutes = routeGroup{
+	rules:   map[string]routeRule{},
+	prepare: func(testsupport.Community) ([]string, map[string]any) { return nil, nil },
+}

@@ -1,0 +1,7 @@
+package app
+
+type botHandlers struct{}
+
+func (n *node) wireBots(sharedServices, *features) error {
+	return nil
+}

@@ -1,0 +1,4 @@
+package config
+
+// Bots holds the settings of bots.
+type Bots struct{}

@@ -1,0 +1,4 @@
+package config
+
+// Safety holds the settings of reports.
+type Safety struct{}

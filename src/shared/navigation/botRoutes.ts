@@ -1,0 +1,1 @@
+export type BotRoutes = Record<never, never>;
