@@ -3,14 +3,25 @@ import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { FRAME_SCALE, frames } from '@shared/cosmetics/art';
 import { Avatar } from './Avatar';
+import { IconTile } from './Tile';
 
-/** A user's avatar in their equipped frame, which extends beyond `size`. */
-export function UserAvatar({ user, size }: { user: Schemas['User']; size: number }): ReactElement {
-  const frameId = user.appearance?.frame ?? '';
-  const Frame = frames[frameId];
+interface UserAvatarProps {
+  user: Schemas['User'];
+  size: number;
+  /** Pass false where avatars overlap or leave no room for a frame. */
+  hasFrame?: boolean;
+}
+
+/** A user's picture or initials in their equipped frame, which extends beyond `size`. */
+export function UserAvatar({ user, size, hasFrame = true }: UserAvatarProps): ReactElement {
+  const { frame: frameId = '', avatarUrl, isDeleted } = user.appearance ?? {};
+  const Frame = hasFrame ? frames[frameId] : undefined;
+  if (isDeleted) {
+    return <IconTile icon="account-off" color="slate" size={size} />;
+  }
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>
-      <Avatar id={user.id} name={user.username} size={size} />
+      <Avatar id={user.id} name={user.username} size={size} imageUrl={avatarUrl} />
       {Frame && (
         <View aria-hidden testID={`frame-${frameId}`} className="pointer-events-none absolute">
           <Frame width={size * FRAME_SCALE} height={size * FRAME_SCALE} />

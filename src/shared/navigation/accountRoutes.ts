@@ -1,3 +1,4 @@
 export type AccountRoutes = {
   EditUsername: undefined;
+  UserProfile: { userId: string };
 };
