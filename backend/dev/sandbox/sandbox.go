@@ -111,7 +111,7 @@ func (s Sandbox) Drop(ctx context.Context) error {
 	for _, key := range keys {
 		pipeline.Del(ctx, key)
 	}
-	pipeline.SRem(ctx, "asynq:queues", task.GetQueueName(s.KeyPrefix))
+	pipeline.SRem(ctx, "asynq:queues", task.ListQueueNames(s.KeyPrefix))
 	if _, err := pipeline.Exec(ctx); err != nil {
 		return fmt.Errorf("delete Redis keys: %w", err)
 	}

@@ -31,13 +31,13 @@ var attachmentBodiesByLocale = map[api.Locale]string{
 
 // RegisterTasks registers the package's tasks with queue.
 func (s *Service) RegisterTasks(queue *task.Queue) {
-	queue.Handle(notifyTask, s.notifyRecipients)
+	queue.Bulk.Handle(notifyTask, s.notifyRecipients)
 }
 
 // enqueueNotification only logs a failure, since the message is already committed. The task is not
 // retried, because that would notify the first recipients again.
 func (s *Service) enqueueNotification(ctx context.Context, messageID uuid.UUID) {
-	if err := s.Tasks.Enqueue(ctx, notifyTask, messageID[:], asynq.MaxRetry(0)); err != nil {
+	if err := s.Tasks.Bulk.Enqueue(ctx, notifyTask, messageID[:], asynq.MaxRetry(0)); err != nil {
 		s.Logger.ErrorContext(ctx, "message notification not enqueued", "error", err)
 	}
 }

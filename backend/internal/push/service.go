@@ -22,6 +22,8 @@ import (
 const (
 	taskSend      = "push:send"
 	maxRetryCount = 3
+	// The deliveries to a larger audience than a group or a team wait in the fan-out queue.
+	maxDirectAudience = 10
 )
 
 // Sender delivers a notification to one device. A failure repeats the delivery to all the user's
@@ -52,7 +54,8 @@ type delivery struct {
 // RegisterTasks registers the package's tasks with queue.
 func (s *Service) RegisterTasks(queue *task.Queue) {
 	if s.Sender != nil {
-		queue.Handle(taskSend, s.sendToDevices)
+		queue.Bulk.Handle(taskSend, s.sendToDevices)
+		queue.Fanout.Handle(taskSend, s.sendToDevices)
 	}
 }
 
@@ -73,12 +76,16 @@ func (s *Service) SetToken(ctx context.Context, caller api.Caller, token string)
 // Notify sends each user the notification in their language. It only logs a failure, since the
 // change that it announces is already committed.
 func (s *Service) Notify(ctx context.Context, userIDs []uuid.UUID, compose Composer) {
+	queue := s.Tasks.Bulk
+	if len(userIDs) > maxDirectAudience {
+		queue = s.Tasks.Fanout
+	}
 	users, err := s.DB.ListUserLocales(ctx, userIDs)
 	for _, user := range users {
 		notification := compose(api.Locale(user.Locale))
 		s.Events.Publish(ctx, event.UserTopic(user.ID), event.Notification, notification)
-		if s.Sender != nil {
-			err = errors.Join(err, s.enqueueDelivery(ctx, delivery{UserID: user.ID, Notification: notification}))
+		if s.Sender != nil && user.HasPushToken {
+			err = errors.Join(err, enqueueDelivery(ctx, queue, delivery{UserID: user.ID, Notification: notification}))
 		}
 	}
 	if err != nil {
@@ -86,12 +93,12 @@ func (s *Service) Notify(ctx context.Context, userIDs []uuid.UUID, compose Compo
 	}
 }
 
-func (s *Service) enqueueDelivery(ctx context.Context, delivery delivery) error {
+func enqueueDelivery(ctx context.Context, queue *task.Queue, delivery delivery) error {
 	payload, err := json.Marshal(delivery)
 	if err != nil {
 		return err
 	}
-	return s.Tasks.Enqueue(ctx, taskSend, payload, asynq.MaxRetry(maxRetryCount))
+	return queue.Enqueue(ctx, taskSend, payload, asynq.MaxRetry(maxRetryCount))
 }
 
 func (s *Service) sendToDevices(ctx context.Context, payload []byte) error {

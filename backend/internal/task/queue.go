@@ -10,6 +10,7 @@ import (
 
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
+	"golang.org/x/sync/errgroup"
 )
 
 const (
@@ -19,6 +20,11 @@ const (
 
 // Queue enqueues and processes the tasks of the nodes that have the same key prefix.
 type Queue struct {
+	// Bulk and Fanout have their own workers, so their backlog never delays a sign-in email or a
+	// periodic task. Bulk takes one task per message, and Fanout one per member of a large audience.
+	// They are set only in the queue that NewQueue returns.
+	Bulk, Fanout *Queue
+
 	redis     *redis.Client
 	client    *asynq.Client
 	name      string
@@ -29,19 +35,31 @@ type Queue struct {
 
 // NewQueue returns a queue without handlers. Register them before calling Run.
 func NewQueue(client *redis.Client, keyPrefix string, logger *slog.Logger) *Queue {
+	names := ListQueueNames(keyPrefix)
+	queue := newQueue(client, names[0], logger)
+	queue.Bulk, queue.Fanout = newQueue(client, names[1], logger), newQueue(client, names[2], logger)
+	return queue
+}
+
+func newQueue(client *redis.Client, name string, logger *slog.Logger) *Queue {
 	return &Queue{
 		redis:     client,
 		client:    asynq.NewClientFromRedisClient(client),
-		name:      GetQueueName(keyPrefix),
+		name:      name,
 		handlers:  asynq.NewServeMux(),
 		cronSpecs: map[string]string{},
 		logger:    logger,
 	}
 }
 
-// GetQueueName returns the name of the asynq queue of keyPrefix.
+// GetQueueName returns the name of the main asynq queue of keyPrefix.
 func GetQueueName(keyPrefix string) string {
 	return keyPrefix + "tasks"
+}
+
+// ListQueueNames returns the names of the main, the bulk and the fan-out queue.
+func ListQueueNames(keyPrefix string) []string {
+	return []string{GetQueueName(keyPrefix), keyPrefix + "bulk-tasks", keyPrefix + "fanout-tasks"}
 }
 
 // Handle registers the handler of taskType. An error makes asynq retry the task.
@@ -66,7 +84,7 @@ func (q *Queue) Enqueue(ctx context.Context, taskType string, payload []byte, op
 	return nil
 }
 
-// Run processes tasks until ctx ends, then waits for the active ones.
+// Run processes the tasks of the three queues until ctx ends, then waits for the active ones.
 func (q *Queue) Run(ctx context.Context) error {
 	// The scheduler closes its Redis client on shutdown, so it cannot share q.redis.
 	options := q.redis.Options()
@@ -92,6 +110,14 @@ func (q *Queue) Run(ctx context.Context) error {
 	}
 	defer scheduler.Shutdown()
 
+	group, ctx := errgroup.WithContext(ctx)
+	for _, queue := range []*Queue{q, q.Bulk, q.Fanout} {
+		group.Go(func() error { return queue.runWorker(ctx) })
+	}
+	return group.Wait()
+}
+
+func (q *Queue) runWorker(ctx context.Context) error {
 	worker := asynq.NewServerFromRedisClient(q.redis, asynq.Config{
 		Queues:            map[string]int{q.name: 1},
 		Concurrency:       concurrency,

@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"log/slog"
 	"os"
+	"slices"
 	"testing"
 	"time"
 
@@ -152,9 +153,16 @@ func (b *Backend) WaitUntil(description string, condition func() bool) {
 func (b *Backend) WaitForIdleQueue() {
 	b.t.Helper()
 	inspector := asynq.NewInspectorFromRedisClient(b.Redis)
-	b.WaitUntil("the task queue is idle", func() bool {
-		queue, err := inspector.GetQueueInfo(task.GetQueueName(b.Sandbox.KeyPrefix))
-		require.NoError(b.t, err)
-		return queue.Pending+queue.Active == 0
-	})
+	for _, name := range task.ListQueueNames(b.Sandbox.KeyPrefix) {
+		b.WaitUntil(name+" is idle", func() bool {
+			createdNames, err := inspector.Queues()
+			require.NoError(b.t, err)
+			if !slices.Contains(createdNames, name) {
+				return true
+			}
+			queue, err := inspector.GetQueueInfo(name)
+			require.NoError(b.t, err)
+			return queue.Pending+queue.Active == 0
+		})
+	}
 }

@@ -5,7 +5,10 @@ DELETE FROM push_tokens WHERE token = @token OR session_id = @session_id;
 INSERT INTO push_tokens (session_id, token) VALUES (@session_id, @token) ON CONFLICT DO NOTHING;
 
 -- name: ListUserLocales :many
-SELECT id, locale FROM users WHERE id = ANY(@user_ids::uuid[]);
+SELECT
+    u.id, u.locale,
+    EXISTS (SELECT FROM sessions s JOIN push_tokens t ON t.session_id = s.id WHERE s.user_id = u.id) AS has_push_token
+FROM users u WHERE u.id = ANY(@user_ids::uuid[]);
 
 -- name: ListPushTokens :many
 SELECT t.token
