@@ -44,7 +44,10 @@ func (s *Service) Create(
 		if raisedCount+1 >= api.MaxRoles {
 			return api.NewLimitError(api.ErrorCodeRoleLimitReached, "server already has %d roles", api.MaxRoles)
 		}
-		if err := change.Tx.CreateRole(ctx, database.CreateRoleParams(role)); err != nil {
+		err = change.Tx.CreateRole(ctx, database.CreateRoleParams{
+			ID: role.ID, ServerID: serverID, Name: role.Name, Color: role.Color, Position: role.Position, Permissions: role.Permissions,
+		})
+		if err != nil {
 			return fmt.Errorf("create role: %w", err)
 		}
 		if created, err = describeRole(ctx, change, role); err != nil {
