@@ -26,7 +26,8 @@ function getRemoteVideo({ page }: Phone) {
 async function expectDecodedFrames(phone: Phone) {
   const countFrames = () =>
     getRemoteVideo(phone).evaluate(video => video.getVideoPlaybackQuality().totalVideoFrames);
-  await expect.poll(countFrames, { timeout: 20_000 }).toBeGreaterThan(10);
+  const initialCount = await countFrames();
+  await expect.poll(countFrames, { timeout: 20_000 }).toBeGreaterThan(initialCount + 10);
 }
 
 test('an accepted voice call carries audio in both directions', async ({ openPhone }) => {
@@ -112,4 +113,51 @@ test('a blocked person is silent in a voice channel', async ({ openPhone }) => {
   await owner.call('PUT', `/blocks/${member.id}`);
 
   await expectSilent(phones[0], TONES_HZ[1]);
+});
+
+test('Call back rings the person whose call was missed', async ({ openPhone }) => {
+  const { caller, callee } = await openFriendPhones(openPhone);
+  await caller.getButton('Voice call').click();
+  await expect(callee.getText('Incoming voice call')).toBeVisible();
+  await caller.getButton('End').click();
+  await callee.getButton(/Missed voice call/).click();
+
+  await callee.getButton('Call back').click();
+
+  await expect(caller.getText('Incoming voice call')).toBeVisible();
+});
+
+test('video continues, without mirroring, after the camera is flipped', async ({ openPhone }) => {
+  const { caller, callee } = await openFriendPhones(openPhone);
+  await caller.getButton('Video call').click();
+  await callee.getButton(/Accept$/).click();
+  await expectDecodedFrames(callee);
+
+  await caller.getButton('Flip').click();
+
+  await expect(caller.page.getByTestId('own-video').locator('video')).toHaveCSS(
+    'transform',
+    'none',
+  );
+  await expectDecodedFrames(callee);
+});
+
+test('each of three people in a group call hears the other two', async ({ openPhone }) => {
+  const users = await createFriends(2);
+  await createThread(users[0], users.slice(1));
+  const phones: Phone[] = await Promise.all(
+    users.map((user, index) =>
+      openPhone({ user, prepare: phone => useToneMicrophone(phone, TONES_HZ[index]) }),
+    ),
+  );
+  await openThread(phones[0], users[1].username);
+
+  await phones[0].getButton('Voice call').click();
+  await phones[1].getButton(/Accept$/).click();
+  await phones[2].getButton(/Accept$/).click();
+
+  for (const [index, phone] of phones.entries()) {
+    await expectAudible(phone, TONES_HZ[(index + 1) % 3]);
+    await expectAudible(phone, TONES_HZ[(index + 2) % 3]);
+  }
 });

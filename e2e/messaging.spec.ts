@@ -1,5 +1,7 @@
+import { createRole } from './support/administration';
 import { createCommunity } from './support/createCommunity';
 import { expect, test } from './support/fixtures';
+import { createFriends, createThread as createGroup } from './support/friends';
 import {
   addReaction,
   createPhoto,
@@ -170,4 +172,61 @@ test('a file over 25 MB is refused before it is uploaded', async ({ openPhone })
 
   await expect(phone.getText('clip.mp4 is too large. The limit is 25 MB.')).toBeVisible();
   expect(requestUrls.filter(url => url.includes('/attachments'))).toEqual([]);
+});
+
+test('a role mention is highlighted for a member of the role', async ({ openPhone }) => {
+  const { owner, member, server } = await createCommunity();
+  await createRole(owner, server.id, { name: 'Night owls' }, [member]);
+  const [phone, memberPhone] = await Promise.all([owner, member].map(user => openPhone({ user })));
+  await Promise.all([phone.openChannel(), memberPhone.openChannel()]);
+
+  await phone.getField('Message #general').fill('queue up @Nig');
+  await phone.getButton('Mention @Night owls').click();
+  await phone.getButton('Send').click();
+
+  await expect(memberPhone.getText('queue up @Night owls')).toBeVisible();
+  await expect(memberPhone.page.getByTestId('mention-highlight')).toBeVisible();
+});
+
+test('a reaction made offline is delivered after the connection returns', async ({ openPhone }) => {
+  const { owner, member, channelId } = await createCommunity();
+  await member.sendMessage(channelId, 'ace');
+  const phone = await openPhone({ user: owner });
+  await phone.openChannel();
+  await phone.openMessageActions('ace');
+  await phone.faults.cutConnection();
+
+  await phone.getButton('React with 🔥').click();
+  await expect(phone.getButton('🔥, 1 reaction, yours')).toBeVisible();
+  phone.faults.restoreConnection();
+
+  await expect
+    .poll(async () => (await member.call('GET', `/channels/${channelId}/messages`)).items[0])
+    .toMatchObject({ reactions: { counts: [{ emoji: '🔥', count: 1 }] } });
+});
+
+test('a link opens outside the app', async ({ openPhone, baseURL }) => {
+  const { owner, member, channelId } = await createCommunity();
+  const url = `${baseURL}/favicon.svg`;
+  await member.sendMessage(channelId, `our logo (${url})`);
+  const phone = await openPhone({ user: owner });
+  await phone.openChannel();
+  const browserPage = phone.page.context().waitForEvent('page');
+
+  await phone.page.getByRole('link', { name: url }).click();
+
+  await expect(await browserPage).toHaveURL(url);
+});
+
+test('a group names the authors of other members’ bubbles only', async ({ openPhone }) => {
+  const [user, ...friends] = await createFriends(2);
+  const group = await createGroup(user, friends, 'scrim at nine');
+  await friends[0].sendMessage(group.id, 'in');
+  const phone = await openPhone({ user });
+
+  await openThread(phone, friends[1].username);
+
+  const rows = phone.page.getByTestId('message-row');
+  await expect(rows.filter({ has: phone.getText('in') })).toContainText(friends[0].username);
+  await expect(rows.filter({ hasText: 'scrim at nine' })).not.toContainText(user.username);
 });

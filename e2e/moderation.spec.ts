@@ -187,7 +187,7 @@ test('the message sheet leads to the member sheet', async ({ openPhone }) => {
   await phone.openChannel();
 
   await phone.openMessageActions('hello');
-  await phone.getButton('View member').click();
+  await phone.getButton('View profile').click();
   await phone.getButton(/^Unmute/).click();
 
   await expect(phone.getText(`${member.username} was unmuted`)).toBeVisible();

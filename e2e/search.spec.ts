@@ -121,3 +121,14 @@ test('a search in a DM covers only that DM', async ({ openPhone }) => {
   await expect(phone.getButton(/scrim in private/)).toBeVisible();
   await expect(phone.getText('scrim in the server')).toBeHidden();
 });
+
+test('a failed search shows its error and succeeds on Retry', async ({ openPhone }) => {
+  const { phone } = await openWithMessages(openPhone, ['ranked at nine']);
+  await phone.page.route('**/search?*', route => route.abort(), { times: 1 });
+  await searchMessages(phone, 'ranked');
+  await expect(phone.getText('Couldn’t load')).toBeVisible();
+
+  await phone.getButton('Retry').click();
+
+  await expect(phone.getButton(/ranked at nine/)).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { ApiUser } from './support/ApiUser';
 import { createCommunity } from './support/createCommunity';
 import { expect, test } from './support/fixtures';
 import { createThread } from './support/friends';
+import { queueThroughApi } from './support/matchmaking';
 import type { Phone } from './support/Phone';
 
 const STATUS = 'aria-valuetext';
@@ -144,4 +145,77 @@ test('a channel at level all announces a message without a mention', async ({ op
   await owner.sendMessage(channelId, 'lobby is up');
 
   await expect(phone.getText(/lobby is up/)).toBeVisible();
+});
+
+test('the New marker needs no connection', async ({ openPhone }) => {
+  const { phone, owner, channelId } = await openWithUnreadMessage(openPhone);
+  await readChannel(phone);
+  await expect(getChannelRow(phone)).not.toHaveAttribute(STATUS);
+  await owner.sendMessage(channelId, 'one more?');
+  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, 'Unread');
+  await phone.faults.cutConnection();
+
+  await phone.openChannel();
+
+  await expect(phone.getText('New')).toBeVisible();
+});
+
+async function createMatch() {
+  const [user, teammate] = await Promise.all([ApiUser.create(), ApiUser.create()]);
+  await queueThroughApi(user, { gameId: 'rocket-league' });
+  const { match } = await queueThroughApi(teammate, { gameId: 'rocket-league' });
+  return { user, teammate, match };
+}
+
+test('the match room counts the unread messages of its chat', async ({ openPhone }) => {
+  const { user, teammate, match } = await createMatch();
+  const phone = await openPhone({ user });
+  await phone.getButton(/Open$/).click();
+
+  await teammate.sendMessage(match.id, 'add me');
+
+  await expect(phone.getButton('Team chat')).toHaveAttribute(STATUS, '1 unread message');
+  await phone.getButton('Team chat').click();
+  await expect(phone.getText('add me')).toBeVisible();
+  await phone.getButton('Back').click();
+  await expect(phone.getButton('Team chat')).not.toHaveAttribute(STATUS);
+});
+
+/** Closes the app of `user`, runs `sendMessage` and taps the notification “add me”. */
+async function tapNotification(openPhone, user: ApiUser, sendMessage: () => Promise<unknown>) {
+  let registration;
+  const phone: Phone = await openPhone({
+    user,
+    prepare: async ({ page }: Phone) => {
+      registration = page.waitForResponse(/push-token/);
+    },
+  });
+  await registration;
+  await phone.page.goto('about:blank');
+  await sendMessage();
+  // The backend sends the push from a background task.
+  await phone.page.waitForTimeout(2000);
+  await phone.page.goto('/');
+  await phone.page.locator('.notification', { hasText: 'add me' }).click();
+  return phone;
+}
+
+test('a tap on the notification of a DM opens that DM', async ({ openPhone }) => {
+  const { owner, member } = await createCommunity();
+
+  const phone = await tapNotification(openPhone, member, () =>
+    createThread(owner, [member], 'add me'),
+  );
+
+  await expect(phone.getButton(`${owner.username}, details`)).toBeVisible();
+});
+
+test('a tap on the notification of a match chat opens that chat', async ({ openPhone }) => {
+  const { user, teammate, match } = await createMatch();
+
+  const phone = await tapNotification(openPhone, user, () =>
+    teammate.sendMessage(match.id, 'add me'),
+  );
+
+  await expect(phone.getField('Message #team')).toBeVisible();
 });

@@ -27,6 +27,24 @@ export async function createPhoto({ page }: Phone, name = 'ace.png'): Promise<Pi
   return { name, mimeType: 'image/png', buffer: Buffer.from(dataUrl.split(',')[1], 'base64') };
 }
 
+/** Records half a second of a canvas as an MP4 file of 320 by 180 pixels. */
+export async function createVideo({ page }: Phone, name = 'clutch.mp4'): Promise<PickedFile> {
+  const bytes = await page.evaluate(async () => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 180 });
+    const context = canvas.getContext('2d')!;
+    const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/mp4' });
+    const recording = new Promise<BlobEvent>(resolve => (recorder.ondataavailable = resolve));
+    recorder.start();
+    for (let frameIndex = 0; frameIndex < 10; frameIndex++) {
+      context.fillRect(frameIndex * 32, 0, 32, 180);
+      await new Promise(resolve => setTimeout(resolve, 50));
+    }
+    recorder.stop();
+    return [...new Uint8Array(await (await recording).data.arrayBuffer())];
+  });
+  return { name, mimeType: 'video/mp4', buffer: Buffer.from(bytes) };
+}
+
 export async function pickFiles(phone: Phone, files: PickedFile[]) {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.getButton('Add photos or videos').click();

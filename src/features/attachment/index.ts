@@ -1,3 +1,4 @@
 export { AttachmentList } from './components/AttachmentList';
 export { UploadTray } from './components/UploadTray';
-export { type Uploads, useUploads } from './hooks/useUploads';
+export { useUploads } from './hooks/useUploads';
+export { UploadQueue } from './services/UploadQueue';

@@ -1,9 +1,5 @@
 export { MemberList } from './components/MemberList';
-export {
-  MemberLink,
-  MemberSheetProvider,
-  useOpenMemberSheet,
-} from './components/MemberSheetProvider';
+export { MemberLink, MemberSheetProvider, useShowUser } from './components/MemberSheetProvider';
 export { useMemberEvents } from './hooks/useMemberEvents';
 export { useMember } from './hooks/useMembers';
 export { MemberRolesScreen } from './screens/MemberRolesScreen/MemberRolesScreen';

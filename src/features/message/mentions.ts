@@ -1,4 +1,6 @@
+import type { TFunction } from 'i18next';
 import type { Schemas } from '@shared/api/types';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 
 type Mentions = Schemas['Mentions'];
 
@@ -16,13 +18,17 @@ const TOKEN_PATTERN = /<@&?[0-9a-f-]{36}>/g;
 const QUERY_PATTERN = /(?:^|[\s(*|])@([^\s@]{0,32})$/;
 
 /** Returns the name that a message shows for `token`, or undefined when it had no effect. */
-export function findMentionLabel(token: string, mentions = NO_MENTIONS): string | undefined {
+export function findMentionLabel(
+  t: TFunction,
+  token: string,
+  mentions = NO_MENTIONS,
+): string | undefined {
   if (token === EVERYONE) {
     return mentions.isEveryone ? EVERYONE : undefined;
   }
   const member = mentions.users.find(({ user }) => token === `<@${user.id}>`);
   const role = mentions.roles.find(({ id }) => token === `<@&${id}>`);
-  const name = member?.nickname ?? member?.user.username ?? role?.name;
+  const name = member ? (member.nickname ?? getDisplayName(t, member.user)) : role?.name;
   return name === undefined ? undefined : `@${name}`;
 }
 

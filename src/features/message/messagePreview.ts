@@ -7,7 +7,9 @@ import { EVERYONE, findMentionLabel } from './mentions';
 type PreviewSource = Pick<Schemas['Message'], 'content' | 'mentions' | 'attachments' | 'call'>;
 
 export function formatMention(t: TFunction, token: string, mentions?: Schemas['Mentions']): string {
-  return findMentionLabel(token, mentions) ?? (token === EVERYONE ? token : t('mention.unknown'));
+  return (
+    findMentionLabel(t, token, mentions) ?? (token === EVERYONE ? token : t('mention.unknown'))
+  );
 }
 
 /** Returns one line of plain text for `message`, with mentions resolved and spoilers hidden. */

@@ -79,7 +79,19 @@ test('finds the first unread message by another user', () => {
   ];
   const rows = buildMessageRows(messages, [], currentUser);
 
-  expect(findFirstUnreadRow(rows, buildMessage(1).id, currentUser.id, true)?.content).toBe(
-    'message 3',
-  );
+  expect(findFirstUnreadRow(rows, 1, currentUser.id, true)?.content).toBe('message 3');
 });
+
+test.each([
+  { readSequence: 4, expectedContent: 'message 5' },
+  { readSequence: 3, expectedContent: undefined },
+])(
+  'finds $expectedContent after sequence $readSequence when older pages are not loaded',
+  ({ readSequence, expectedContent }) => {
+    const rows = buildMessageRows([buildMessage(6), buildMessage(5)], [], currentUser);
+
+    expect(findFirstUnreadRow(rows, readSequence, currentUser.id, false)?.content).toBe(
+      expectedContent,
+    );
+  },
+);

@@ -47,20 +47,23 @@ export function buildMessageRows(
 }
 
 /**
- * Returns the first message by another user after the message `lastReadId`. Null means that no
- * message was read. The result is undefined until the loaded rows reach that position.
+ * Returns the first message by another user after `readSequence`. The result is undefined until
+ * the loaded rows reach that position.
  */
 export function findFirstUnreadRow(
   rows: readonly MessageRowModel[],
-  lastReadId: string | null | undefined,
+  readSequence: number | undefined,
   currentUserId: string,
   isStartLoaded: boolean,
 ): MessageRowModel | undefined {
-  const lastReadIndex = rows.findIndex(({ message }) => message && message.id === lastReadId);
-  if (lastReadIndex < 0 && !(lastReadId === null && isStartLoaded)) {
+  const oldestSequence = rows[0]?.message?.sequence ?? Infinity;
+  if (readSequence === undefined || (!isStartLoaded && oldestSequence > readSequence + 1)) {
     return undefined;
   }
-  return rows.slice(lastReadIndex + 1).find(({ author }) => author.id !== currentUserId);
+  return rows.find(
+    ({ message, author }) =>
+      message && message.sequence > readSequence && author.id !== currentUserId,
+  );
 }
 
 function buildStoredRow(

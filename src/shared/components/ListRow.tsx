@@ -13,6 +13,8 @@ interface ListRowProps {
   /** Without it the row only displays its value. */
   onPress?: () => void;
   isDestructive?: boolean;
+  /** What screen readers announce for a badge in `trailing`. */
+  statusDescription?: string;
   /** Replaces the chevron of a pressable row. `null` shows nothing. */
   trailing?: ReactNode;
 }
@@ -23,6 +25,7 @@ export function ListRow({
   value,
   onPress,
   isDestructive = false,
+  statusDescription,
   trailing = onPress && <Icon name="chevron-right" color="textTertiary" />,
 }: ListRowProps): ReactElement {
   const content = (
@@ -38,7 +41,7 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} className={ROW_CLASSES}>
+    <Touchable aria-valuetext={statusDescription} onPress={onPress} className={ROW_CLASSES}>
       {content}
     </Touchable>
   ) : (

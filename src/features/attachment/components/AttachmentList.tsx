@@ -1,15 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import type { Schemas } from '@shared/api/types';
-import { Icon } from '@shared/components/Icon';
-import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
-import { useAction } from '@shared/hooks/useAction';
-import { useSession } from '@shared/session/SessionContext';
-import { formatSize } from '../formatSize';
-import { useAttachmentRenewal } from '../hooks/useAttachmentRenewal';
 import { AttachmentImage } from './AttachmentImage';
+import { FileCard } from './FileCard';
 import { ImageViewer } from './ImageViewer';
 
 type Attachment = Schemas['Attachment'];
@@ -81,44 +76,4 @@ function getSingleImageStyle({ width = 1, height = 1 }: Attachment): ViewStyle {
     width: '100%',
     aspectRatio: Math.max(MIN_ASPECT_RATIO, Math.min(MAX_ASPECT_RATIO, width / height)),
   };
-}
-
-interface FileCardProps extends Omit<AttachmentListProps, 'attachments'> {
-  file: Attachment;
-}
-
-/** Hands the file to the system, which plays or downloads it. */
-function FileCard({ channelId, file, onLongPress }: FileCardProps): ReactElement {
-  const { t } = useTranslation();
-  const { apiUrl } = useSession();
-  const renewAttachment = useAttachmentRenewal(channelId);
-  const opening = useAction(async () => {
-    const { url } = await renewAttachment(file.id);
-    await Linking.openURL(apiUrl + url);
-  });
-  return (
-    <Touchable
-      aria-label={t('attachment.open', { name: file.name })}
-      onPress={() => opening.mutate()}
-      onLongPress={onLongPress}
-      className="w-full flex-row items-center gap-3 rounded-input bg-surface2 p-2.5"
-    >
-      <View className="h-touch w-touch items-center justify-center rounded-control bg-primaryContainer">
-        <Icon
-          name={file.kind === 'file' ? 'file-download-outline' : 'play'}
-          size={26}
-          color="primary"
-        />
-      </View>
-      <View className="flex-1">
-        <Text variant="label" numberOfLines={1}>
-          {file.name}
-        </Text>
-        <Text
-          variant="caption"
-          color="textTertiary"
-        >{`${t(`attachment.kind.${file.kind}`)} · ${formatSize(t, file.sizeBytes)}`}</Text>
-      </View>
-    </Touchable>
-  );
 }

@@ -6,7 +6,9 @@ import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { describeFailure } from '@shared/i18n/describeFailure';
-import type { Upload, Uploads } from '../hooks/useUploads';
+import type { Uploads } from '../hooks/useUploads';
+import type { Upload } from '../services/UploadQueue';
+import { AttachmentImage } from './AttachmentImage';
 
 /** The files that wait above the composer. */
 export function UploadTray({ uploads }: { uploads: Uploads }): ReactElement | null {
@@ -44,16 +46,11 @@ interface UploadTileProps {
 
 function UploadTile({ upload, onRetry, onRemove }: UploadTileProps): ReactElement {
   const { t } = useTranslation();
-  const { file, attachment, failure } = upload;
-  const { name } = file;
+  const { name, attachment, failure } = upload;
   const percent = Math.round(upload.progress * 100);
   return (
     <View className="mr-2 h-24 w-24 items-center justify-center overflow-hidden rounded-input bg-surface2">
-      {file.type.startsWith('video/') ? (
-        <Icon name="movie-play-outline" size={32} color="primary" />
-      ) : (
-        <Image source={{ uri: file.uri }} style={StyleSheet.absoluteFill} />
-      )}
+      <UploadPreview upload={upload} />
       {failure && (
         <Touchable
           aria-label={t('attachment.retry', { name })}
@@ -90,6 +87,24 @@ function UploadTile({ upload, onRetry, onRemove }: UploadTileProps): ReactElemen
           <Icon name="close" size={16} color="text" />
         </View>
       </Touchable>
+    </View>
+  );
+}
+
+function UploadPreview({ upload }: { upload: Upload }): ReactElement {
+  const { channelId, name, file, attachment } = upload;
+  if (file && !file.type.startsWith('video/')) {
+    return <Image source={{ uri: file.uri }} style={StyleSheet.absoluteFill} />;
+  }
+  if (attachment?.kind === 'image') {
+    return <AttachmentImage channelId={channelId} attachment={attachment} variant="thumbnail" />;
+  }
+  return (
+    <View className="items-center gap-1 px-2 pt-3">
+      <Icon name="movie-play-outline" size={32} color="primary" />
+      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        {name}
+      </Text>
     </View>
   );
 }

@@ -1,25 +1,16 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
-import { useAccountScope } from '@shared/account/AccountContext';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { attachmentLimits } from '@shared/api/limits';
-import { type Failure, getFailure } from '@shared/api/RequestError';
 import type { Schemas } from '@shared/api/types';
 import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/DeviceContext';
 import type { PickedImage } from '@shared/device/Pickers';
 import { formatSize } from '../formatSize';
+import type { Upload, UploadQueue } from '../services/UploadQueue';
 
 const { attachmentBytes, attachmentsPerMessage, imagePixels } = attachmentLimits;
-
-export interface Upload {
-  id: string;
-  file: PickedImage;
-  /** From 0 to 1. */
-  progress: number;
-  attachment?: Schemas['Attachment'];
-  failure?: Failure;
-}
 
 export interface Uploads {
   items: readonly Upload[];
@@ -32,31 +23,16 @@ export interface Uploads {
 }
 
 /** The files of the next message in a channel. Each starts uploading when it is picked. */
-export function useUploads(channelId: string): Uploads {
+export function useUploads(queue: UploadQueue, channelId: string): Uploads {
   const { t } = useTranslation();
-  const { http } = useAccountScope();
   const device = useDevice();
   const showToast = useToast();
-  const [items, setItems] = useState<readonly Upload[]>([]);
+  const items = useStore(
+    queue.store,
+    useShallow(uploads => uploads.filter(upload => upload.channelId === channelId)),
+  );
 
-  function updateUpload(uploadId: string, change: Partial<Upload>): void {
-    setItems(current =>
-      current.map(item => (item.id === uploadId ? { ...item, ...change } : item)),
-    );
-  }
-
-  function startUpload({ id, file }: Upload): void {
-    updateUpload(id, { progress: 0, failure: undefined });
-    http('post', '/channels/{channelId}/attachments', {
-      path: { channelId },
-      query: { name: file.name },
-      file,
-      onProgress: progress => updateUpload(id, { progress }),
-    }).then(
-      attachment => updateUpload(id, { attachment }),
-      (error: unknown) => updateUpload(id, { failure: getFailure(error) }),
-    );
-  }
+  useEffect(() => queue.removeExpired(), [queue]);
 
   function addFile(file: PickedImage): void {
     if (file.size > attachmentBytes) {
@@ -67,9 +43,7 @@ export function useUploads(channelId: string): Uploads {
     } else if (file.width * file.height > imagePixels) {
       showToast(t('errors.image_too_large'), 'error');
     } else {
-      const upload = { id: createUuid(), file, progress: 0 };
-      setItems(current => [...current, upload]);
-      startUpload(upload);
+      queue.add(channelId, file);
     }
   }
 
@@ -89,8 +63,8 @@ export function useUploads(channelId: string): Uploads {
     items,
     attachments: items.flatMap(({ attachment }) => attachment ?? []),
     pickFiles,
-    retryUpload: startUpload,
-    removeUpload: uploadId => setItems(current => current.filter(({ id }) => id !== uploadId)),
-    clearUploads: () => setItems([]),
+    retryUpload: upload => queue.start(upload),
+    removeUpload: uploadId => queue.removeMatching(({ id }) => id === uploadId),
+    clearUploads: () => queue.removeMatching(upload => upload.channelId === channelId),
   };
 }

@@ -35,7 +35,7 @@ export function useJoinCall(): (thread: Schemas['DMThread'], usesCamera: boolean
     voice.join({
       kind: 'call',
       channelId: thread.id,
-      title: getThreadName(thread, currentUser.id),
+      title: getThreadName(t, thread, currentUser.id),
       subtitle: t('call.title'),
     });
     if (usesCamera) {

@@ -10,8 +10,11 @@ import { QueryView } from '@shared/components/QueryView';
 import { Sheet } from '@shared/components/Sheet';
 import { Skeleton, SkeletonLine } from '@shared/components/Skeleton';
 import { Text } from '@shared/components/Text';
+import { TextButton } from '@shared/components/TextButton';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { UserBanner } from '@shared/components/UserBanner';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useMember } from '../hooks/useMembers';
 import { MemberEditButtons } from './MemberEditButtons';
 import { ModerationActions } from './ModerationActions';
@@ -24,6 +27,7 @@ interface MemberSheetProps {
 
 export function MemberSheet({ serverId, user, onClose }: MemberSheetProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const server = useServer(serverId).data;
   const query = useMember(serverId, user.id);
   const hasLeft = hasFailureCode(query.error, 'member_not_found');
@@ -36,12 +40,21 @@ export function MemberSheet({ serverId, user, onClose }: MemberSheetProps): Reac
           <View className="-mx-4 -mt-1 h-36 overflow-hidden rounded-t-sheet">
             <UserBanner user={user} />
           </View>
-          <View className="-mt-16 self-start rounded-[31px] bg-surface1 p-[5px]">
-            <UserAvatar user={user} size={80} />
+          <View className="-mt-16 flex-row items-end justify-between">
+            <View className="rounded-[31px] bg-surface1 p-[5px]">
+              <UserAvatar user={user} size={80} />
+            </View>
+            <TextButton
+              label={t('member.viewProfile')}
+              onPress={() => {
+                close();
+                navigation.navigate('UserProfile', { userId: user.id });
+              }}
+            />
           </View>
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <Text role="heading" variant="titleLarge" className="shrink">
-              {nickname ?? user.username}
+              {nickname ?? getDisplayName(t, user)}
             </Text>
             {nickname !== undefined && <Text color="textTertiary">{user.username}</Text>}
           </View>

@@ -2,15 +2,21 @@ import { createContext, type ReactElement, type ReactNode, useContext, useState 
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { Touchable } from '@shared/components/Touchable';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { MemberSheet } from './MemberSheet';
 
-type OpenMemberSheet = (user: Schemas['User']) => void;
+type ShowUser = (user: Schemas['User']) => void;
 
-const MemberSheetContext = createContext<OpenMemberSheet | undefined>(undefined);
+const MemberSheetContext = createContext<ShowUser | undefined>(undefined);
 
-/** Returns undefined outside a `MemberSheetProvider`. */
-export function useOpenMemberSheet(): OpenMemberSheet | undefined {
-  return useContext(MemberSheetContext);
+/**
+ * Returns a function that shows a user: in the member sheet inside a `MemberSheetProvider`, and
+ * otherwise on the profile screen.
+ */
+export function useShowUser(): ShowUser {
+  const navigation = useStackNavigation();
+  const openMemberSheet = useContext(MemberSheetContext);
+  return openMemberSheet ?? (user => navigation.navigate('UserProfile', { userId: user.id }));
 }
 
 /** Lets its children open the sheet of a member of `serverId`. */
@@ -32,7 +38,7 @@ export function MemberSheetProvider({
   );
 }
 
-/** Makes `children` open the sheet of `user`, where there is a `MemberSheetProvider`. */
+/** Makes `children` show `user`, unless the account has been erased. */
 export function MemberLink({
   user,
   children,
@@ -41,15 +47,15 @@ export function MemberLink({
   children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
-  const openMemberSheet = useOpenMemberSheet();
-  if (!openMemberSheet) {
+  const showUser = useShowUser();
+  if (user.appearance?.isDeleted) {
     return children;
   }
   return (
     <Touchable
       aria-label={t('member.view', { name: user.username })}
       hitSlop={4}
-      onPress={() => openMemberSheet(user)}
+      onPress={() => showUser(user)}
       className="shrink"
     >
       {children}

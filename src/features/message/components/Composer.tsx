@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { UploadTray, type Uploads } from '@features/attachment';
+import { UploadTray, useUploads } from '@features/attachment';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
@@ -9,6 +9,8 @@ import { Touchable } from '@shared/components/Touchable';
 import type { StoredFormat } from '@shared/storage/StoredFormat';
 import { useStoredValue } from '@shared/storage/useStoredValue';
 import { isThreadType } from '../buildDirectChannel';
+import { useMessaging } from '../hooks/useMessaging';
+import { useReplyTarget } from '../hooks/useReplyTarget';
 import { useSlowModeSeconds } from '../hooks/useSlowModeSeconds';
 import { useTypingNotifier } from '../hooks/useTyping';
 import { type Draft, NO_MENTIONS } from '../mentions';
@@ -26,22 +28,16 @@ const EMPTY_DRAFT: Draft = { text: '', mentions: NO_MENTIONS };
 interface ComposerProps {
   channel: Schemas['Channel'];
   mutedUntil?: string;
-  uploads: Uploads;
-  replyTo?: Schemas['ReplyPreview'];
-  onCancelReply: () => void;
-  onSend: (text: MessageText) => void;
+  /** Called after a message has been queued. */
+  onSent: () => void;
 }
 
-export function Composer({
-  channel,
-  mutedUntil,
-  uploads,
-  replyTo,
-  onCancelReply,
-  onSend,
-}: ComposerProps): ReactElement {
+export function Composer({ channel, mutedUntil, onSent }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const [draft = EMPTY_DRAFT, setDraft] = useStoredValue(draftFormat, channel.id);
+  const [replyTo, setReplyTo] = useReplyTarget(channel.id);
+  const { outbox, uploadQueue } = useMessaging();
+  const uploads = useUploads(uploadQueue, channel.id);
   const { notifyTyping, resetTyping } = useTypingNotifier(channel.id);
   const slowModeSeconds = useSlowModeSeconds(channel);
 
@@ -53,9 +49,13 @@ export function Composer({
   }
 
   function sendDraft(text: MessageText): void {
-    onSend(text);
+    const attachments = uploads.attachments.length > 0 ? uploads.attachments : undefined;
+    outbox.enqueue(channel.id, { type: 'send', ...text, replyTo, attachments });
     setDraft(undefined);
+    setReplyTo(undefined);
+    uploads.clearUploads();
     resetTyping();
+    onSent();
   }
 
   if (!channel.permissions.includes('sendMessages')) {
@@ -74,7 +74,7 @@ export function Composer({
   }
   return (
     <>
-      {replyTo && <ReplyBar reply={replyTo} onCancel={onCancelReply} />}
+      {replyTo && <ReplyBar reply={replyTo} onCancel={() => setReplyTo(undefined)} />}
       <UploadTray uploads={uploads} />
       <MessageInput
         channelId={channel.id}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useUploads } from '@features/attachment';
 import { useBlockedUserIds } from '@features/friend';
+import { useUnreadBoundary } from '@features/unread';
 import type { Schemas } from '@shared/api/types';
 import { ConfirmDialog } from '@shared/components/ConfirmDialog';
-import type { LatestSeenListener } from '../hooks/useLatestSeen';
 import { useMessageFocus } from '../hooks/useMessageFocus';
 import { useMessaging } from '../hooks/useMessaging';
+import { useReplyTarget } from '../hooks/useReplyTarget';
 import { RowContext, type RowContextValue } from '../hooks/useRowContext';
 import { buildReplyPreview } from '../messagePreview';
 import type { MessageRowModel } from '../messageRows';
@@ -36,32 +36,26 @@ interface ConversationProps {
   ownRoleIds?: readonly string[];
   /** Opens the history around this message and highlights it. */
   focusedMessageId?: string;
-  /** The last read message, or null when none was read. "New" marks the next one by another user. */
-  firstUnreadAfterId?: string | null;
-  /** Called when the newest message is on a focused screen and the app is in the foreground. */
-  onLatestSeen?: LatestSeenListener;
 }
 
-/** The messages of a channel with their composer and actions. */
+/** The messages of a channel with their composer and actions. Give it the channel's id as its key. */
 export function Conversation({
   channel,
   mutedUntil,
   ownRoleIds = NO_ROLE_IDS,
   focusedMessageId,
-  firstUnreadAfterId,
-  onLatestSeen,
 }: ConversationProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { outbox } = useMessaging();
   const blockedUserIds = useBlockedUserIds();
-  const uploads = useUploads(channel.id);
+  const unreadBoundary = useUnreadBoundary(channel.id);
   const { anchorId, setAnchorId, highlightedId, setHighlightedId } =
     useMessageFocus(focusedMessageId);
   const listRef = useRef<MessageListHandle>(null);
   const [selectedRow, setSelectedRow] = useState<MessageRowModel | null>(null);
   const [reactionTarget, setReactionTarget] = useState<Schemas['Message'] | null>(null);
-  const [replyTo, setReplyTo] = useState<Schemas['ReplyPreview']>();
+  const [, setReplyTo] = useReplyTarget(channel.id);
   const [editedMessage, setEditedMessage] = useState<EditedMessage | null>(null);
   const [deletedMessageId, setDeletedMessageId] = useState<string | null>(null);
 
@@ -80,14 +74,6 @@ export function Conversation({
     }),
     [channel.type, canSend, canReact, ownRoleIds, blockedUserIds, highlightedId],
   );
-
-  function sendMessage(text: MessageText): void {
-    const attachments = uploads.attachments.length > 0 ? uploads.attachments : undefined;
-    outbox.enqueue(channel.id, { type: 'send', ...text, replyTo, attachments });
-    uploads.clearUploads();
-    setReplyTo(undefined);
-    listRef.current?.showLatest();
-  }
 
   function startReply(message: Schemas['Message']): void {
     setEditedMessage(null);
@@ -120,10 +106,9 @@ export function Conversation({
           ref={listRef}
           channel={channel}
           anchorId={anchorId}
-          firstUnreadAfterId={firstUnreadAfterId}
+          unreadBoundary={unreadBoundary}
           onAnchorChange={setAnchorId}
           onHighlight={setHighlightedId}
-          onLatestSeen={onLatestSeen}
         />
       </RowContext>
       <View className="px-3" style={{ paddingBottom: bottom + 10 }}>
@@ -140,10 +125,7 @@ export function Conversation({
           <Composer
             channel={channel}
             mutedUntil={mutedUntil}
-            uploads={uploads}
-            replyTo={replyTo}
-            onCancelReply={() => setReplyTo(undefined)}
-            onSend={sendMessage}
+            onSent={() => listRef.current?.showLatest()}
           />
         )}
       </View>

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlockAction } from '@features/friend';
-import { useOpenMemberSheet } from '@features/member';
+import { useShowUser } from '@features/member';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
-import type { IconName } from '@shared/components/Icon';
+import { Icon, type IconName } from '@shared/components/Icon';
 import { ListGroup } from '@shared/components/ListGroup';
 import { ListRow } from '@shared/components/ListRow';
 import { Sheet } from '@shared/components/Sheet';
+import { Text } from '@shared/components/Text';
 import { useCopyText } from '@shared/hooks/useCopyText';
 import { useMessaging } from '../hooks/useMessaging';
 import { decodeMentions, NO_MENTIONS } from '../mentions';
@@ -20,6 +21,7 @@ import { MessageBody } from './MessageBody';
 interface Action {
   icon: IconName;
   label: string;
+  trailing?: ReactElement;
   run: () => void;
 }
 
@@ -45,8 +47,9 @@ export function MessageActionsSheet({
   const { t } = useTranslation();
   const { outbox } = useMessaging();
   const copyText = useCopyText();
-  const openMemberSheet = useOpenMemberSheet();
+  const showUser = useShowUser();
   const isOwn = row.author.id === useCurrentUser().id;
+  const isAuthorDeleted = row.author.appearance?.isDeleted;
   const { message, entry } = row;
 
   const actions: Action[] = [];
@@ -78,17 +81,18 @@ export function MessageActionsSheet({
         copyText(decodeMentions(row.content, row.mentions ?? NO_MENTIONS, t('mention.unknown'))),
     });
   }
-  if (openMemberSheet && !isOwn) {
+  if (!isOwn && !isAuthorDeleted) {
     actions.push({
       icon: 'account-outline',
-      label: t('member.viewMember'),
-      run: () => openMemberSheet(row.author),
+      label: t('member.viewProfile'),
+      run: () => showUser(row.author),
     });
   }
   if (message && (isOwn || permissions.includes('manageMessages'))) {
     destructiveActions.push({
       icon: 'trash-can-outline',
       label: t('message.delete'),
+      trailing: isOwn ? undefined : <ModeratorTag />,
       run: () => onDelete(message.id),
     });
   }
@@ -116,7 +120,7 @@ export function MessageActionsSheet({
           {(destructiveActions.length > 0 || !isOwn) && (
             <ListGroup isNested>
               <ActionRows isDestructive actions={destructiveActions} onDone={close} />
-              <BlockAction user={row.author} onDone={close} />
+              {!isAuthorDeleted && <BlockAction user={row.author} onDone={close} />}
             </ListGroup>
           )}
         </>
@@ -134,13 +138,13 @@ interface ActionRowsProps {
 function ActionRows({ actions, isDestructive, onDone }: ActionRowsProps): ReactElement {
   return (
     <>
-      {actions.map(({ icon, label, run }) => (
+      {actions.map(({ icon, label, trailing = null, run }) => (
         <ListRow
           key={label}
           icon={icon}
           label={label}
           isDestructive={isDestructive}
-          trailing={null}
+          trailing={trailing}
           onPress={() => {
             onDone();
             run();
@@ -148,5 +152,17 @@ function ActionRows({ actions, isDestructive, onDone }: ActionRowsProps): ReactE
         />
       ))}
     </>
+  );
+}
+
+function ModeratorTag(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden className="flex-row items-center gap-1 rounded-tag bg-surface3 px-2 py-1">
+      <Icon name="shield-half-full" size={14} />
+      <Text variant="caption" color="textSecondary">
+        {t('message.moderator')}
+      </Text>
+    </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { MemberLink } from '@features/member';
 import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { getNameColor } from '@shared/theme/nameColor';
 import type { MessageRowModel } from '../messageRows';
 import { MessageText } from './MessageText';
@@ -21,7 +22,7 @@ interface MessageBodyProps {
 export function MessageBody({ row, numberOfLines, children }: MessageBodyProps): ReactElement {
   const { t } = useTranslation();
   const { author, isGroupStart } = row;
-  const authorName = row.message?.authorNickname ?? author.username;
+  const authorName = row.message?.authorNickname ?? getDisplayName(t, author);
   return (
     <View className="flex-row gap-3">
       <View className={isGroupStart ? 'pt-0.5' : undefined} style={{ width: AVATAR_SIZE }}>

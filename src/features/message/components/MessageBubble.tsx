@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { Gradient } from '@shared/components/Gradient';
 import { Text } from '@shared/components/Text';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { getNameColor } from '@shared/theme/nameColor';
 import { gradients } from '@shared/theme/tokens';
 import { useRowContext } from '../hooks/useRowContext';
@@ -32,7 +33,7 @@ export function MessageBubble({ row, children }: MessageBubbleProps): ReactEleme
           className="px-1 pb-1"
           style={{ color: getNameColor(row.author) }}
         >
-          {row.author.username}
+          {getDisplayName(t, row.author)}
         </Text>
       )}
       {row.replyTo && <ReplyPreview reply={row.replyTo} />}

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { type UnreadBoundary, useMarkRead } from '@features/unread';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { fetchNextPage } from '@shared/api/fetchNextPage';
 import type { Schemas } from '@shared/api/types';
@@ -17,7 +18,7 @@ import { ListCell } from '@shared/components/ListCell';
 import { PageStatus } from '@shared/components/PageStatus';
 import { QueryView } from '@shared/components/QueryView';
 import { useIsOffline } from '@shared/realtime/useIsOffline';
-import { type LatestSeenListener, useLatestSeen } from '../hooks/useLatestSeen';
+import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 import { useMessageRows } from '../hooks/useMessageRows';
 import { JumpContext } from '../hooks/useRowContext';
 import { useScrollPosition } from '../hooks/useScrollPosition';
@@ -39,10 +40,10 @@ interface MessageListProps {
   channel: Schemas['Channel'];
   /** The message around which the history starts. Without it, it starts at the newest message. */
   anchorId?: string;
-  firstUnreadAfterId?: string | null;
+  /** No message is marked as read until it is defined. */
+  unreadBoundary?: UnreadBoundary;
   onAnchorChange: (messageId: string | undefined) => void;
   onHighlight: (messageId: string) => void;
-  onLatestSeen?: LatestSeenListener;
 }
 
 /** Give it `anchorId` as its key: each anchor has its own scroll position. */
@@ -50,10 +51,9 @@ export function MessageList({
   ref,
   channel,
   anchorId,
-  firstUnreadAfterId,
+  unreadBoundary,
   onAnchorChange,
   onHighlight,
-  onLatestSeen,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -68,11 +68,9 @@ export function MessageList({
     setInitialIndex(anchorIndex < 0 ? Math.floor(rows.length / 2) : anchorIndex);
   }
 
-  const isEndVisible = !query.hasPreviousPage && isAtEnd;
-  useLatestSeen(
-    isEndVisible ? rows.findLast(row => row.message)?.message : undefined,
-    onLatestSeen,
-  );
+  const isEndVisible = useIsScreenVisible() && !query.hasPreviousPage && isAtEnd;
+  const newestMessage = rows.findLast(row => row.message)?.message;
+  useMarkRead(channel.id, isEndVisible && unreadBoundary ? newestMessage?.sequence : undefined);
 
   function showLatest(): void {
     if (anchorId) {
@@ -95,7 +93,7 @@ export function MessageList({
 
   const firstUnreadKey = findFirstUnreadRow(
     rows,
-    firstUnreadAfterId,
+    unreadBoundary?.readSequence,
     currentUser.id,
     !query.hasNextPage,
   )?.key;

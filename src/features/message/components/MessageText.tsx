@@ -79,7 +79,7 @@ export function MessageText({
           isSpoiler && { backgroundColor: colors.surface3 },
           url !== undefined && { textDecorationLine: 'underline' },
           type === 'code' && CODE_STYLE,
-          isMention && findMentionLabel(span.text, row.mentions) !== undefined && MENTION_STYLE,
+          isMention && findMentionLabel(t, span.text, row.mentions) !== undefined && MENTION_STYLE,
         ]}
       >
         {isMention ? formatMention(t, span.text, row.mentions) : span.text}

@@ -1,15 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { UploadQueue } from '@features/attachment';
 import { useAccountScope, useCurrentUser } from '@shared/account/AccountContext';
 import { useDevice } from '@shared/device/DeviceContext';
 import { useRealtimeEvent } from '@shared/realtime/useRealtimeEvent';
 import { type Messaging, MessagingContext } from '../hooks/useMessaging';
 import { useModerationEvents } from '../hooks/useModerationEvents';
+import { useReplyTargetCleanup } from '../hooks/useReplyTarget';
 import { createOutbox } from '../services/createOutbox';
 import { HistoryCache } from '../services/HistoryCache';
 import { TypingTracker } from '../services/TypingTracker';
 
-/** Owns the account's outbox and writes message events into the cache. */
+/** Owns the account's outbox and uploads, and writes message events into the cache. */
 export function MessagingProvider({ children }: { children: ReactNode }): ReactElement {
   const scope = useAccountScope();
   const queryClient = useQueryClient();
@@ -18,7 +20,8 @@ export function MessagingProvider({ children }: { children: ReactNode }): ReactE
   const [messaging] = useState((): Messaging => {
     const historyCache = new HistoryCache(queryClient);
     const outbox = createOutbox(scope, historyCache, crashReporter);
-    return { historyCache, outbox, typingTracker: new TypingTracker() };
+    const uploadQueue = new UploadQueue(scope, error => crashReporter.reportError(error));
+    return { historyCache, outbox, typingTracker: new TypingTracker(), uploadQueue };
   });
   const { historyCache, outbox, typingTracker } = messaging;
 
@@ -26,6 +29,7 @@ export function MessagingProvider({ children }: { children: ReactNode }): ReactE
   useEffect(() => () => typingTracker.clear(), [typingTracker]);
 
   useModerationEvents(historyCache);
+  useReplyTargetCleanup();
   useRealtimeEvent('message:new', message => {
     historyCache.addMessage(message);
     typingTracker.remove({ channelId: message.channelId, user: message.author });

@@ -5,6 +5,7 @@ import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { IconButton } from '@shared/components/IconButton';
 import { Text } from '@shared/components/Text';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { formatReplyPreview } from '../messagePreview';
 
 interface ReplyBarProps {
@@ -19,7 +20,7 @@ export function ReplyBar({ reply, onCancel }: ReplyBarProps): ReactElement {
       <Icon name="reply" size={20} color="primary" />
       <View className="flex-1">
         <Text variant="labelSmall" color="primary" numberOfLines={1}>
-          {t('reply.replyingTo', { name: reply.authorNickname ?? reply.author.username })}
+          {t('reply.replyingTo', { name: reply.authorNickname ?? getDisplayName(t, reply.author) })}
         </Text>
         <Text variant="bodySmall" color="textTertiary" numberOfLines={1}>
           {formatReplyPreview(t, reply)}

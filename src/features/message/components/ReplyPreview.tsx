@@ -4,7 +4,10 @@ import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { UserAvatar } from '@shared/components/UserAvatar';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { getNameColor } from '@shared/theme/nameColor';
+import { isThreadType } from '../buildDirectChannel';
 import { useJumpToMessage, useRowContext } from '../hooks/useRowContext';
 import { formatReplyPreview } from '../messagePreview';
 
@@ -12,9 +15,10 @@ import { formatReplyPreview } from '../messagePreview';
 export function ReplyPreview({ reply }: { reply: Schemas['ReplyPreview'] }): ReactElement {
   const { t } = useTranslation();
   const jumpToMessage = useJumpToMessage();
-  const isBlocked = useRowContext().blockedUserIds.includes(reply.author.id);
+  const { blockedUserIds, channelType } = useRowContext();
+  const isBlocked = blockedUserIds.includes(reply.author.id);
   const isHidden = isBlocked || reply.isDeleted;
-  const name = reply.authorNickname ?? reply.author.username;
+  const name = reply.authorNickname ?? getDisplayName(t, reply.author);
   const text = isBlocked ? t('block.blockedMessage') : formatReplyPreview(t, reply);
   return (
     <Touchable
@@ -24,7 +28,11 @@ export function ReplyPreview({ reply }: { reply: Schemas['ReplyPreview'] }): Rea
       onPress={() => jumpToMessage(reply.id)}
       className="min-h-6 max-w-full shrink flex-row items-center gap-1.5"
     >
-      <Icon name="reply" size={15} color="textTertiary" />
+      {isHidden || isThreadType(channelType) ? (
+        <Icon name="reply" size={15} color="textTertiary" />
+      ) : (
+        <UserAvatar hasFrame={false} user={reply.author} size={16} />
+      )}
       {!isHidden && (
         <Text
           variant="labelSmall"

@@ -1,3 +1,4 @@
+import type { UploadQueue } from '@features/attachment';
 import { createRequiredContext } from '@shared/utils/createRequiredContext';
 import type { HistoryCache } from '../services/HistoryCache';
 import type { Outbox } from '../services/Outbox';
@@ -7,6 +8,7 @@ export interface Messaging {
   historyCache: HistoryCache;
   outbox: Outbox;
   typingTracker: TypingTracker;
+  uploadQueue: UploadQueue;
 }
 
 export const [MessagingContext, useMessaging] =

@@ -5,10 +5,10 @@ import { z } from 'zod';
 import { ServerScreen } from '@features/server';
 import { communityLimits } from '@shared/api/limits';
 import type { Schemas } from '@shared/api/types';
-import { Avatar } from '@shared/components/Avatar';
 import { EditorForm } from '@shared/components/EditorForm';
 import { Text } from '@shared/components/Text';
 import { TextField } from '@shared/components/TextField';
+import { UserAvatar } from '@shared/components/UserAvatar';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
 import { createTextSchema } from '@shared/utils/textSchemas';
 
@@ -57,8 +57,13 @@ export function SanctionForm({
         >
           <View className="gap-2 rounded-cardLarge bg-surface1 p-4">
             <View className="flex-row gap-1.5">
-              {users.slice(0, SHOWN_AVATAR_COUNT).map(({ id, username }) => (
-                <Avatar key={id} id={id} name={username} size={users.length === 1 ? 56 : 40} />
+              {users.slice(0, SHOWN_AVATAR_COUNT).map(user => (
+                <UserAvatar
+                  key={user.id}
+                  hasFrame={false}
+                  user={user}
+                  size={users.length === 1 ? 56 : 40}
+                />
               ))}
             </View>
             <Text variant={users.length === 1 ? 'titleLarge' : 'titleSmall'}>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { PresenceAvatar } from '@features/friend';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
-import { Avatar } from '@shared/components/Avatar';
+import { UserAvatar } from '@shared/components/UserAvatar';
 import { listOtherMembers } from '../threadName';
 
 /** The other member of a DM, or two members of a group. */
@@ -21,9 +21,9 @@ export function ThreadAvatar({
   }
   return (
     <View style={{ width: size, height: size }}>
-      <Avatar id={first.id} name={first.username} size={size * 0.6} />
+      <UserAvatar hasFrame={false} user={first} size={size * 0.6} />
       <View className="absolute -bottom-0.5 -right-0.5 rounded-control bg-background p-0.5">
-        <Avatar id={second.id} name={second.username} size={size * 0.6} />
+        <UserAvatar hasFrame={false} user={second} size={size * 0.6} />
       </View>
     </View>
   );

@@ -9,13 +9,13 @@ import { useAction } from '@shared/hooks/useAction';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useThreadActions } from '../hooks/useThreads';
 
-/** Message and Add friend, for a sheet about another user. `onLeave` closes that sheet. */
+/** Message and Add friend, for another user. `onLeave` closes the sheet that shows them. */
 export function UserActions({
   user,
   onLeave,
 }: {
   user: Schemas['User'];
-  onLeave: () => void;
+  onLeave?: () => void;
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -23,7 +23,7 @@ export function UserActions({
   const isBlocked = useRelationship(user.id)?.type === 'blocked';
   const opening = useAction(async () => {
     const channelId = await openThread([user.id]);
-    onLeave();
+    onLeave?.();
     navigation.navigate('DirectMessage', { channelId });
   });
   if (useCurrentUser().id === user.id || isBlocked) {

@@ -1,74 +1,50 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useAccountScope } from '@shared/account/AccountContext';
 import { hasUnreadMessages } from '../readState';
 import { useUnreadCache, useUnreadIndex } from './useUnread';
 
 const MIN_MARK_INTERVAL_MS = 1000;
 
-/** The props of `Conversation` with the same names. */
-interface ReadTracking {
-  firstUnreadAfterId: string | null | undefined;
-  onLatestSeen: (messageId: string, sequence: number) => void;
+/** The read position that a channel had when its screen opened. */
+export interface UnreadBoundary {
+  /** Absent when the channel had no unread message. */
+  readSequence?: number;
 }
 
-/** Positions the "New" marker and marks seen messages as read. `channelId` must stay constant. */
-export function useReadTracking(channelId: string): ReadTracking {
+/**
+ * Returns undefined while the read states are being revalidated, as they are when a notification
+ * launches the app. `channelId` must stay constant.
+ */
+export function useUnreadBoundary(channelId: string): UnreadBoundary | undefined {
   const cache = useUnreadCache();
-  const { data: unreadAfterSequence, isFetching } = useUnreadIndex(({ channels }) => {
-    const state = channels[channelId];
-    return state && hasUnreadMessages(state) ? state.readSequence : undefined;
-  });
-  const [initial, setInitial] = useState<{ unreadAfterSequence?: number }>();
-  const [seenSequence, setSeenSequence] = useState(0);
-  const markedAtMs = useRef(0);
-
-  // A launch from a notification opens the screen while the stored state is being revalidated.
-  if (!initial && !isFetching) {
-    setInitial({ unreadAfterSequence });
+  const { isFetching } = useUnreadIndex(() => null);
+  const [boundary, setBoundary] = useState<UnreadBoundary>();
+  if (!boundary && !isFetching) {
+    const state = cache.getState(channelId);
+    setBoundary(state && hasUnreadMessages(state) ? { readSequence: state.readSequence } : {});
   }
+  return boundary;
+}
+
+/** Marks the messages up to the last defined `seenSequence` as read, at most once a second. */
+export function useMarkRead(channelId: string, seenSequence: number | undefined): void {
+  const cache = useUnreadCache();
+  const progress = useRef({ sequence: 0, markedAtMs: 0 });
 
   const markRead = useEffectEvent(() => {
-    markedAtMs.current = Date.now();
-    cache.markRead(channelId, seenSequence);
+    progress.current.markedAtMs = Date.now();
+    cache.markRead(channelId, progress.current.sequence);
   });
 
   useEffect(() => {
-    if (!initial || seenSequence === 0) {
+    progress.current.sequence = seenSequence ?? progress.current.sequence;
+    if (progress.current.sequence === 0) {
       return undefined;
     }
-    const delayMs = Math.max(0, markedAtMs.current + MIN_MARK_INTERVAL_MS - Date.now());
-    const timer = setTimeout(() => markRead(), delayMs);
+    const delayMs = progress.current.markedAtMs + MIN_MARK_INTERVAL_MS - Date.now();
+    const timer = setTimeout(() => markRead(), Math.max(0, delayMs));
     return () => clearTimeout(timer);
-  }, [initial, seenSequence]);
+  }, [seenSequence]);
 
   // Flushes a throttled read when the screen closes.
   useEffect(() => () => markRead(), []);
-
-  return {
-    firstUnreadAfterId: useMessageIdAt(channelId, initial?.unreadAfterSequence),
-    onLatestSeen: (_messageId, sequence) => setSeenSequence(sequence),
-  };
-}
-
-/** The id of the newest message up to `sequence` that is not deleted, or null when there is none. */
-function useMessageIdAt(
-  channelId: string,
-  sequence: number | undefined,
-): string | null | undefined {
-  const { http } = useAccountScope();
-  return useQuery({
-    queryKey: ['message-id', channelId, sequence],
-    queryFn:
-      sequence === undefined
-        ? skipToken
-        : async () => {
-            const { items } = await http('get', '/channels/{channelId}/messages', {
-              path: { channelId },
-              query: { cursor: String(sequence + 1) },
-            });
-            return items[0]?.id ?? null;
-          },
-    gcTime: 0,
-  }).data;
 }

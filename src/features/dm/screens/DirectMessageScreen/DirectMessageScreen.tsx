@@ -5,7 +5,6 @@ import { CallButtons } from '@features/call';
 import { useRelationship } from '@features/friend';
 import { buildDirectChannel, Conversation } from '@features/message';
 import { getThreadName, listOtherMembers, ThreadAvatar, useThread } from '@features/thread';
-import { useReadTracking } from '@features/unread';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { IconButton } from '@shared/components/IconButton';
@@ -26,7 +25,6 @@ export function DirectMessageScreen({
   const { t } = useTranslation();
   const currentUser = useCurrentUser();
   const { channelId, focusedMessageId } = route.params;
-  const readTracking = useReadTracking(channelId);
   const query = useThread(channelId);
   const thread = query.data;
   const relationship = useRelationship(
@@ -63,7 +61,7 @@ export function DirectMessageScreen({
             const channel = buildDirectChannel(
               loaded.id,
               loaded.isGroup ? 'group' : 'dm',
-              getThreadName(loaded, currentUser.id),
+              getThreadName(t, loaded, currentUser.id),
             );
             const isBlocked = relationship?.type === 'blocked';
             return (
@@ -71,7 +69,6 @@ export function DirectMessageScreen({
                 key={loaded.id}
                 channel={isBlocked ? { ...channel, permissions: ['viewChannel'] } : channel}
                 focusedMessageId={focusedMessageId}
-                {...readTracking}
               />
             );
           }}
@@ -90,7 +87,7 @@ function ThreadTitle({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const name = getThreadName(thread, useCurrentUser().id);
+  const name = getThreadName(t, thread, useCurrentUser().id);
   const subtitle = thread.isGroup
     ? t('server.memberCount', { count: thread.members.length })
     : presence && t(`presence.${presence}`);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BlockAction, FriendButton, PresenceAvatar } from '@features/friend';
+import { BlockAction } from '@features/friend';
 import {
   getThreadName,
   listOtherMembers,
@@ -26,6 +26,7 @@ import { Text } from '@shared/components/Text';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { GroupNameForm } from './partials/GroupNameForm';
+import { ThreadMemberRow } from './partials/ThreadMemberRow';
 
 export function ThreadDetailsScreen({ route }: ScreenProps<'ThreadDetails'>): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +53,7 @@ function ThreadDetails({ thread }: { thread: Schemas['DMThread'] }): ReactElemen
       <View className="items-center gap-4 pt-5">
         <ThreadAvatar thread={thread} size={88} />
         <Text role="heading" variant="titleLarge" className="text-center">
-          {getThreadName(thread, currentUser.id)}
+          {getThreadName(t, thread, currentUser.id)}
         </Text>
       </View>
       {thread.isGroup && <GroupNameForm key={thread.name} thread={thread} />}
@@ -61,13 +62,7 @@ function ThreadDetails({ thread }: { thread: Schemas['DMThread'] }): ReactElemen
       </ListGroup>
       <ListGroup title={t('server.memberCount', { count: thread.members.length })}>
         {thread.members.map(user => (
-          <View key={user.id} className="min-h-header flex-row items-center gap-3.5 px-4">
-            <PresenceAvatar user={user} size={36} />
-            <Text variant="label" numberOfLines={1} className="flex-1">
-              {user.username}
-            </Text>
-            <FriendButton isIconOnly user={user} />
-          </View>
+          <ThreadMemberRow key={user.id} user={user} />
         ))}
         {thread.isGroup && thread.members.length < limits.voiceRoomSize && (
           <ListRow

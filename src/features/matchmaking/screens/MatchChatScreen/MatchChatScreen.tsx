@@ -19,7 +19,10 @@ export function MatchChatScreen({ route }: ScreenProps<'MatchChat'>): ReactEleme
       <View className="flex-1 bg-background">
         <QueryView query={query}>
           {({ id }) => (
-            <Conversation channel={buildDirectChannel(id, 'match', t('match.channelName'))} />
+            <Conversation
+              key={id}
+              channel={buildDirectChannel(id, 'match', t('match.channelName'))}
+            />
           )}
         </QueryView>
       </View>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberSheetProvider, useMember } from '@features/member';
 import { useServer } from '@features/server';
-import { useReadTracking } from '@features/unread';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
@@ -18,7 +17,6 @@ import { Conversation } from '../../components/Conversation';
 export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
   const { t } = useTranslation();
   const { serverId, channelId, focusedMessageId } = route.params;
-  const readTracking = useReadTracking(channelId);
   const server = useServer(serverId);
   const ownMember = useMember(serverId, useCurrentUser().id);
   const channel = server.data?.channels.find(({ id }) => id === channelId);
@@ -43,7 +41,7 @@ export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
                   channel={channel}
                   mutedUntil={loadedServer.mutedUntil}
                   focusedMessageId={focusedMessageId}
-                  {...readTracking}
+
                   ownRoleIds={ownMember.data?.member.roleIds}
                 />
               </MemberSheetProvider>

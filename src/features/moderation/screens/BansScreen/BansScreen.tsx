@@ -12,6 +12,7 @@ import { SearchField } from '@shared/components/SearchField';
 import { UserCard } from '@shared/components/UserCard';
 import { useSearchText } from '@shared/hooks/useSearchText';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 export function BansScreen({ route }: ScreenProps<'Bans'>): ReactElement {
@@ -41,14 +42,14 @@ export function BansScreen({ route }: ScreenProps<'Bans'>): ReactElement {
             renderRow={({ user, moderator, reason, createdAt }) => (
               <UserCard
                 user={user}
-                title={user.username}
+                title={getDisplayName(t, user)}
                 description={reason}
-                caption={`${moderator.username} · ${formatDayAndTime(t, createdAt)}`}
+                caption={`${getDisplayName(t, moderator)} · ${formatDayAndTime(t, createdAt)}`}
                 trailing={
                   <ConfirmedAction
                     key={user.id}
                     icon="account-arrow-left"
-                    title={t('bans.unbanTitle', { name: user.username })}
+                    title={t('bans.unbanTitle', { name: getDisplayName(t, user) })}
                     description={t('bans.unbanDescription')}
                     confirmLabel={t('bans.unban')}
                     perform={() => liftBan(user.id)}

@@ -7,6 +7,7 @@ import { EmptyState } from '@shared/components/EmptyState';
 import { PagedList } from '@shared/components/PagedList';
 import { UserCard } from '@shared/components/UserCard';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 export function WarningsScreen({ route }: ScreenProps<'Warnings'>): ReactElement {
@@ -29,7 +30,7 @@ export function WarningsScreen({ route }: ScreenProps<'Warnings'>): ReactElement
             <UserCard
               user={moderator}
               title={reason}
-              description={moderator && t('warn.by', { name: moderator.username })}
+              description={moderator && t('warn.by', { name: getDisplayName(t, moderator) })}
               caption={formatDayAndTime(t, createdAt)}
             />
           )}

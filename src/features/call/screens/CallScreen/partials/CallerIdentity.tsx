@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getThreadName, listOtherMembers, ThreadAvatar } from '@features/thread';
@@ -23,6 +24,7 @@ export function CallerIdentity({
   status,
   isRinging = false,
 }: CallerIdentityProps): ReactElement {
+  const { t } = useTranslation();
   const currentUser = useCurrentUser();
   const [other] = listOtherMembers(thread, currentUser.id);
   return (
@@ -36,7 +38,7 @@ export function CallerIdentity({
         )}
       </View>
       <Text role="heading" variant="display" numberOfLines={2} className="text-center">
-        {getThreadName(thread, currentUser.id)}
+        {getThreadName(t, thread, currentUser.id)}
       </Text>
       <Text aria-live="polite" variant="bodyLarge" color="textSecondary" className="text-center">
         {status}

@@ -17,6 +17,7 @@ import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { describeCall } from '@shared/i18n/describeCall';
 import { isSameDay } from '@shared/i18n/formatDay';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
 export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactElement {
@@ -44,7 +45,7 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
       return t('dm.ownPreview', { text });
     }
     return thread.isGroup
-      ? t('dm.groupPreview', { username: message.author.username, text })
+      ? t('dm.groupPreview', { username: getDisplayName(t, message.author), text })
       : text;
   }
 
@@ -63,7 +64,7 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
             numberOfLines={1}
             className="flex-1"
           >
-            {getThreadName(thread, currentUser.id)}
+            {getThreadName(t, thread, currentUser.id)}
           </Text>
           <Text variant="caption" color={unread.isUnread ? 'primary' : 'textTertiary'}>
             {t(isSameDay(date, new Date()) ? 'time.time' : 'time.shortDate', { date })}

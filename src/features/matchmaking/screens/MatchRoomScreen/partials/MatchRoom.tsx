@@ -20,6 +20,7 @@ import { useFloatingBarOffset } from '@shared/hooks/useFloatingBarInset';
 import { describeFailure } from '@shared/i18n/describeFailure';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useJoinQueue, useMatchmakingState } from '../../../hooks/useMatchmaking';
+import { MatchChatRow } from './MatchChatRow';
 import { TeamLineup, TeammateRow } from './Teammates';
 
 interface MatchRoomProps {
@@ -85,11 +86,7 @@ export function MatchRoom({ match, isUserAction }: MatchRoomProps): ReactElement
           ))}
         </ListGroup>
         <ListGroup>
-          <ListRow
-            icon="message-text-outline"
-            label={t('match.chat')}
-            onPress={() => navigation.navigate('MatchChat', { matchId: match.id })}
-          />
+          <MatchChatRow matchId={match.id} />
           {isConnected && (
             <ListRow
               icon="tune-variant"

@@ -11,6 +11,7 @@ import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { getNameColor } from '@shared/theme/nameColor';
 import { buildExcerpt } from '../../../excerpt';
 
@@ -48,7 +49,7 @@ export function SearchResultRow({
             className="shrink"
             style={{ color: getNameColor(author, message.authorColor) }}
           >
-            {message.authorNickname ?? author.username}
+            {message.authorNickname ?? getDisplayName(t, author)}
           </Text>
           {serverId !== undefined && (
             <ChannelName serverId={serverId} channelId={message.channelId} />
