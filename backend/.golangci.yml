@@ -37,14 +37,17 @@ linters:
             - { pkg: fivestack/backend/internal/testsupport, desc: only tests import test support }
         layer-0:
           list-mode: lax
-          files: ['**/internal/{api,config,database,event,task}/*.go', '!$test']
+          files: ['**/internal/{api,batch,config,database,event,task}/*.go', '!$test']
+          allow:
+            - fivestack/backend/internal/batch
           deny:
             - { pkg: fivestack/backend/internal, desc: layer 0 imports only lower layers }
         layer-1:
           list-mode: lax
-          files: ['**/internal/{applink,audit,auth,contentfilter,mail,markup,permission,picture,push,ratelimit,realtime,storage}/*.go', '!$test']
+          files: ['**/internal/{applink,audit,auth,contentfilter,mail,markup,oauthflow,permission,picture,push,ratelimit,realtime,storage}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
+            - fivestack/backend/internal/batch
             - fivestack/backend/internal/config
             - fivestack/backend/internal/database
             - fivestack/backend/internal/event
@@ -53,18 +56,20 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 1 imports only lower layers }
         layer-2:
           list-mode: lax
-          files: ['**/internal/{admin,attachment,friend,quest,report,shop,user}/*.go', '!$test']
+          files: ['**/internal/{admin,attachment,icon,quest,report,shop,user}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/api
             - fivestack/backend/internal/applink
             - fivestack/backend/internal/audit
             - fivestack/backend/internal/auth
+            - fivestack/backend/internal/batch
             - fivestack/backend/internal/config
             - fivestack/backend/internal/contentfilter
             - fivestack/backend/internal/database
             - fivestack/backend/internal/event
             - fivestack/backend/internal/mail
             - fivestack/backend/internal/markup
+            - fivestack/backend/internal/oauthflow
             - fivestack/backend/internal/permission
             - fivestack/backend/internal/picture
             - fivestack/backend/internal/push
@@ -76,7 +81,7 @@ linters:
             - { pkg: fivestack/backend/internal, desc: layer 2 imports only lower layers }
         layer-3:
           list-mode: lax
-          files: ['**/internal/{channel,dm,linkedaccount,member,message,role,server,socialsignin,unread,voice}/*.go', '!$test']
+          files: ['**/internal/{channel,dm,friend,linkedaccount,member,message,profile,role,server,socialsignin,unread,voice}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/admin
             - fivestack/backend/internal/api
@@ -84,13 +89,15 @@ linters:
             - fivestack/backend/internal/attachment
             - fivestack/backend/internal/audit
             - fivestack/backend/internal/auth
+            - fivestack/backend/internal/batch
             - fivestack/backend/internal/config
             - fivestack/backend/internal/contentfilter
             - fivestack/backend/internal/database
             - fivestack/backend/internal/event
-            - fivestack/backend/internal/friend
+            - fivestack/backend/internal/icon
             - fivestack/backend/internal/mail
             - fivestack/backend/internal/markup
+            - fivestack/backend/internal/oauthflow
             - fivestack/backend/internal/permission
             - fivestack/backend/internal/picture
             - fivestack/backend/internal/push
@@ -114,6 +121,7 @@ linters:
             - fivestack/backend/internal/attachment
             - fivestack/backend/internal/audit
             - fivestack/backend/internal/auth
+            - fivestack/backend/internal/batch
             - fivestack/backend/internal/channel
             - fivestack/backend/internal/config
             - fivestack/backend/internal/contentfilter
@@ -121,13 +129,16 @@ linters:
             - fivestack/backend/internal/dm
             - fivestack/backend/internal/event
             - fivestack/backend/internal/friend
+            - fivestack/backend/internal/icon
             - fivestack/backend/internal/linkedaccount
             - fivestack/backend/internal/mail
             - fivestack/backend/internal/markup
             - fivestack/backend/internal/member
             - fivestack/backend/internal/message
+            - fivestack/backend/internal/oauthflow
             - fivestack/backend/internal/permission
             - fivestack/backend/internal/picture
+            - fivestack/backend/internal/profile
             - fivestack/backend/internal/push
             - fivestack/backend/internal/quest
             - fivestack/backend/internal/ratelimit
@@ -154,9 +165,47 @@ linters:
             - fivestack/backend/internal/attachment
             - fivestack/backend/internal/audit
             - fivestack/backend/internal/auth
+            - fivestack/backend/internal/batch
+            - fivestack/backend/internal/call
+            - fivestack/backend/internal/channel
+            - fivestack/backend/internal/config
+            - fivestack/backend/internal/contentfilter
+            - fivestack/backend/internal/database
+            - fivestack/backend/internal/dm
+            - fivestack/backend/internal/event
+            - fivestack/backend/internal/friend
+            - fivestack/backend/internal/icon
+            - fivestack/backend/internal/linkedaccount
+            - fivestack/backend/internal/mail
+            - fivestack/backend/internal/markup
+            - fivestack/backend/internal/matchmaking
+            - fivestack/backend/internal/member
+            - fivestack/backend/internal/message
+            - fivestack/backend/internal/moderation
+            - fivestack/backend/internal/oauthflow
+            - fivestack/backend/internal/permission
+            - fivestack/backend/internal/picture
+            - fivestack/backend/internal/profile
+            - fivestack/backend/internal/push
+            - fivestack/backend/internal/quest
+            - fivestack/backend/internal/ratelimit
+            - fivestack/backend/internal/realtime
+            - fivestack/backend/internal/report
+            - fivestack/backend/internal/role
+            - fivestack/backend/internal/server
+            - fivestack/backend/internal/serverimport
+            - fivestack/backend/internal/shop
+            - fivestack/backend/internal/socialsignin
+            - fivestack/backend/internal/storage
+            - fivestack/backend/internal/task
+            - fivestack/backend/internal/ticket
+            - fivestack/backend/internal/unread
+            - fivestack/backend/internal/user
+            - fivestack/backend/internal/voice
             - fivestack/backend/internal/bot/
             - fivestack/backend/internal/call
             - fivestack/backend/internal/channel
+            - fivestack/backend/internal/batch
             - fivestack/backend/internal/config
             - fivestack/backend/internal/contentfilter
             - fivestack/backend/internal/database

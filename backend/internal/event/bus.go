@@ -2,53 +2,93 @@ package event
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"log/slog"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
-	"golang.org/x/sync/errgroup"
+
+	"fivestack/backend/internal/batch"
 )
 
 const (
 	publishTimeout = 3 * time.Second
-	// A subscription is lost when it receives nothing, not even a pong, for receiveTimeout.
-	pingInterval   = 3 * time.Second
-	receiveTimeout = 10 * time.Second
+	// OnceWindow is the time for which PublishOnce remembers an id.
+	OnceWindow = 2 * time.Minute
 )
+
+// publishScript sends the lines of several publications as one message. It omits a publication
+// whose key exists, and returns 1 or 0 for each. An empty key is never stored.
+var publishScript = redis.NewScript(`
+local channel, lifetime, lines, results = ARGV[1], ARGV[2], {}, {}
+for index, key in ipairs(KEYS) do
+	results[index] = 0
+	if key == '' or redis.call('SET', key, '1', 'NX', 'PX', lifetime) then
+		results[index] = 1
+		lines[#lines + 1] = ARGV[index + 2]
+	end
+end
+redis.call('PUBLISH', channel, table.concat(lines))
+return results
+`)
 
 // Bus publishes and receives envelopes. Publish only after the transaction has committed.
 type Bus struct {
-	redis   *redis.Client
-	channel string
-	logger  *slog.Logger
+	redis        *redis.Client
+	channel      string
+	logger       *slog.Logger
+	publications *batch.Runner[publication, bool]
 
 	accessListeners []func(context.Context, Topic) error
 }
 
+type publication struct{ lines, onceKey string }
+
 // NewBus returns the bus shared by the nodes that have the same keyPrefix.
 func NewBus(client *redis.Client, keyPrefix string, logger *slog.Logger) *Bus {
-	return &Bus{redis: client, channel: keyPrefix + "events", logger: logger}
+	bus := &Bus{redis: client, channel: keyPrefix + "events", logger: logger}
+	bus.publications = batch.NewRunner(bus.sendPublications)
+	return bus
 }
 
 // Publish sends an event to the subscribers of topic. It only logs a failure: the change is
 // already committed, and clients refetch when the loss of Redis closes their sockets.
 func (b *Bus) Publish(ctx context.Context, topic Topic, name Name, payload any) {
-	arguments, err := json.Marshal([]any{name, payload})
-	if err == nil {
-		err = b.publishEnvelope(ctx, Envelope{Topic: topic, Arguments: arguments})
+	b.PublishToAll(ctx, []Topic{topic}, name, payload)
+}
+
+// PublishToAll is Publish for several topics, in one round trip.
+func (b *Bus) PublishToAll(ctx context.Context, topics []Topic, name Name, payload any) {
+	lines, err := encodeEvent(topics, name, payload)
+	if err == nil && lines != "" {
+		_, err = b.publishLines(ctx, publication{lines: lines})
 	}
 	if err != nil {
 		b.logger.ErrorContext(ctx, "event not published", "event", name, "error", err)
 	}
 }
 
+// PublishOnce sends an event unless any node has sent one with id within OnceWindow, and reports
+// whether it did. A retried operation uses it, since its first attempt may have ended
+// between the commit and the event.
+func (b *Bus) PublishOnce(ctx context.Context, id uuid.UUID, topic Topic, name Name, payload any) (bool, error) {
+	lines, err := encodeEvent([]Topic{topic}, name, payload)
+	if err != nil {
+		return false, err
+	}
+	isPublished, err := b.publishLines(ctx, publication{lines: lines, onceKey: b.channel + ":" + id.String()})
+	if err != nil {
+		return false, fmt.Errorf("publish %s: %w", name, err)
+	}
+	return isPublished, nil
+}
+
 // PublishAccessChange makes every node reload the session and the topics of the subscribers of
 // topic before it delivers any later event. An operation must fail when this call fails, and must
 // call it again when the client retries.
 func (b *Bus) PublishAccessChange(ctx context.Context, topic Topic) error {
-	if err := b.publishEnvelope(ctx, Envelope{Topic: topic, IsAccessChange: true}); err != nil {
+	if _, err := b.publishLines(ctx, publication{lines: encodeEnvelope(Envelope{Topic: topic})}); err != nil {
 		return fmt.Errorf("publish access change: %w", err)
 	}
 	for _, listener := range b.accessListeners {
@@ -65,66 +105,18 @@ func (b *Bus) OnAccessChange(listener func(context.Context, Topic) error) {
 	b.accessListeners = append(b.accessListeners, listener)
 }
 
-func (b *Bus) publishEnvelope(ctx context.Context, envelope Envelope) error {
-	encoded, err := json.Marshal(envelope)
-	if err != nil {
-		return err
-	}
+func (b *Bus) publishLines(ctx context.Context, pending publication) (bool, error) {
 	// A committed change is announced even when its operation has timed out.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
 	defer cancel()
-	return b.redis.Publish(ctx, b.channel, encoded).Err()
+	return b.publications.Do(ctx, pending)
 }
 
-// Receive subscribes, calls onSubscribed, and sends each envelope to output in order. It returns
-// when ctx ends or the subscription is interrupted; it never reconnects, which would hide a gap.
-func (b *Bus) Receive(ctx context.Context, onSubscribed func(), output chan<- Envelope) error {
-	subscription := b.redis.Subscribe(ctx, b.channel)
-	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error {
-		defer subscription.Close() // Unblocks readSubscription.
-		return pingSubscription(ctx, subscription)
-	})
-	group.Go(func() error {
-		return readSubscription(ctx, subscription, onSubscribed, output)
-	})
-	return group.Wait()
-}
-
-func pingSubscription(ctx context.Context, subscription *redis.PubSub) error {
-	for {
-		select {
-		case <-ctx.Done():
-			return ctx.Err()
-		case <-time.After(pingInterval):
-			if err := subscription.Ping(ctx); err != nil {
-				return fmt.Errorf("ping Redis: %w", err)
-			}
-		}
+func (b *Bus) sendPublications(ctx context.Context, publications []publication) ([]bool, error) {
+	var keys []string
+	arguments := []any{b.channel, OnceWindow.Milliseconds()}
+	for _, pending := range publications {
+		keys, arguments = append(keys, pending.onceKey), append(arguments, pending.lines)
 	}
-}
-
-func readSubscription(
-	ctx context.Context, subscription *redis.PubSub, onSubscribed func(), output chan<- Envelope,
-) error {
-	for {
-		received, err := subscription.ReceiveTimeout(ctx, receiveTimeout)
-		if err != nil {
-			return fmt.Errorf("receive from Redis: %w", err)
-		}
-		switch message := received.(type) {
-		case *redis.Subscription:
-			onSubscribed()
-		case *redis.Message:
-			var envelope Envelope
-			if err := json.Unmarshal([]byte(message.Payload), &envelope); err != nil {
-				return fmt.Errorf("decode envelope: %w", err)
-			}
-			select {
-			case output <- envelope:
-			case <-ctx.Done():
-				return ctx.Err()
-			}
-		}
-	}
+	return publishScript.Run(ctx, b.redis, keys, arguments...).BoolSlice()
 }

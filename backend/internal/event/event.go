@@ -2,11 +2,7 @@
 // pub/sub channel, so all nodes see them in the same order.
 package event
 
-import (
-	"encoding/json"
-
-	"github.com/google/uuid"
-)
+import "github.com/google/uuid"
 
 // Name is a property of the BackendEvents schema.
 type Name string
@@ -46,8 +42,8 @@ const (
 
 // Topic addresses a set of connections.
 type Topic struct {
-	Scope string    `json:"scope"`
-	ID    uuid.UUID `json:"id"`
+	Scope string
+	ID    uuid.UUID
 }
 
 // SessionTopic addresses the connections of one signed-in device.
@@ -61,11 +57,3 @@ func ServerTopic(serverID uuid.UUID) Topic { return Topic{"server", serverID} }
 
 // ChannelTopic addresses the connections of the users who can view a channel.
 func ChannelTopic(channelID uuid.UUID) Topic { return Topic{"channel", channelID} }
-
-// Envelope is one pub/sub message: an access change or an event.
-type Envelope struct {
-	Topic          Topic `json:"topic"`
-	IsAccessChange bool  `json:"isAccessChange,omitempty"`
-	// Arguments is the JSON array [name, payload] of an event.
-	Arguments json.RawMessage `json:"arguments,omitempty"`
-}

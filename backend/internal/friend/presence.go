@@ -36,9 +36,10 @@ type PresenceTracker struct {
 	Limiter   *ratelimit.Limiter
 }
 
-// Register registers the tracker's client event and task.
+// Register registers the tracker's client event, disconnect listener and task.
 func (p *PresenceTracker) Register(hub *realtime.Hub, queue *task.Queue) {
 	realtime.HandleNotification(hub, "presence:update", p.recordReport)
+	hub.OnDisconnect(p.removeReport)
 	queue.Schedule(TaskExpirePresence, "@every 10s", p.expireReports)
 }
 
@@ -57,6 +58,20 @@ func (p *PresenceTracker) recordReport(ctx context.Context, caller api.Caller, r
 	reports := pipeline.HVals(ctx, key)
 	if _, err := pipeline.Exec(ctx); err != nil {
 		return fmt.Errorf("record presence: %w", err)
+	}
+	return p.publishActivity(ctx, caller.UserID, p.combineReports(reports.Val()))
+}
+
+func (p *PresenceTracker) removeReport(ctx context.Context, caller api.Caller) error {
+	key := p.getKey(caller.UserID)
+	pipeline := p.Redis.Pipeline()
+	removed := pipeline.HDel(ctx, key, caller.SessionID.String())
+	reports := pipeline.HVals(ctx, key)
+	if _, err := pipeline.Exec(ctx); err != nil {
+		return fmt.Errorf("remove presence: %w", err)
+	}
+	if removed.Val() == 0 {
+		return nil
 	}
 	return p.publishActivity(ctx, caller.UserID, p.combineReports(reports.Val()))
 }
@@ -104,9 +119,8 @@ func (p *PresenceTracker) publishActivity(ctx context.Context, userID uuid.UUID,
 		return fmt.Errorf("update presence: %w", err)
 	}
 	friendIDs, err := p.DB.ListFriendIDs(ctx, userID)
-	for _, friendID := range friendIDs {
-		p.Events.Publish(ctx, event.UserTopic(friendID), event.Presence, api.PresenceChange{UserID: userID, Presence: api.Presence(presence)})
-	}
+	change := api.PresenceChange{UserID: userID, Presence: api.Presence(presence)}
+	p.Events.PublishToAll(ctx, api.ConvertAll(friendIDs, event.UserTopic), event.Presence, change)
 	return err
 }
 

@@ -1,8 +1,11 @@
 package realtime
 
 import (
-	"context"
 	"crypto/rand"
+	"encoding/json"
+	"errors"
+	"net"
+	"os"
 	"strconv"
 	"sync"
 	"sync/atomic"
@@ -13,13 +16,10 @@ import (
 	"fivestack/backend/internal/api"
 )
 
-// maxPendingPackets limits the packets of one connection that wait for their handler. Joining a
-// full voice room sends an offer and several candidates to each participant at once.
-const maxPendingPackets = 64
-
 // The reasons for which the backend closes a connection. socket.io-client reconnects after each.
 var (
-	closeNormal         = &websocket.CloseError{Code: websocket.CloseNormalClosure}
+	closeByPeer         = &websocket.CloseError{Code: websocket.CloseNormalClosure}
+	closePeerTimeout    = &websocket.CloseError{Code: websocket.CloseNormalClosure, Text: "timeout"}
 	closeUnavailable    = &websocket.CloseError{Code: websocket.CloseTryAgainLater, Text: "node is unavailable"}
 	closeQueueOverflow  = &websocket.CloseError{Code: websocket.CloseTryAgainLater, Text: "send queue overflow"}
 	closeSessionEnded   = &websocket.CloseError{Code: websocket.ClosePolicyViolation, Text: "session has ended"}
@@ -29,33 +29,33 @@ var (
 	closeInternalError  = &websocket.CloseError{Code: websocket.CloseInternalServerErr, Text: "internal error"}
 )
 
-// connection is one Engine.IO session. It runs a reader, a writer and a packet handler, so that
-// neither a slow handler nor a slow peer delays the others.
+var pingFrame = appendTextFrame(nil, framePing, "")
+
+// connection is one Engine.IO session. Its reader is its only lasting goroutine. A writer and a
+// packet handler run while they have work, so neither a slow handler nor a slow peer delays the others.
 type connection struct {
 	hub       *Hub
-	transport transport
-	outgoing  *sendQueue
-	incoming  chan packet
+	transport *transport
+	outgoing  sendQueue
+	incoming  packetQueue
+	handlers  sync.WaitGroup
 	// caller is set before the connection subscribes, and replaced after each access change.
 	caller atomic.Pointer[api.Caller]
+	// isConnected is true between an accepted CONNECT and a DISCONNECT. Only the handler changes it.
+	isConnected  bool
+	connectTimer *time.Timer
 
 	closeOnce   sync.Once
 	closeReason *websocket.CloseError
 	closed      chan struct{}
 }
 
-func newConnection(hub *Hub, transport transport) *connection {
-	return &connection{
-		hub:       hub,
-		transport: transport,
-		outgoing:  newSendQueue(),
-		incoming:  make(chan packet, maxPendingPackets),
-		closed:    make(chan struct{}),
-	}
+func newConnection(hub *Hub, transport *transport) *connection {
+	return &connection{hub: hub, transport: transport, closed: make(chan struct{})}
 }
 
 // serve returns when the connection has closed and its last handler has finished.
-func (c *connection) serve(ctx context.Context) {
+func (c *connection) serve() {
 	c.sendJSON(frameOpen, map[string]any{
 		"sid":          rand.Text(),
 		"upgrades":     []string{},
@@ -63,22 +63,26 @@ func (c *connection) serve(ctx context.Context) {
 		"pingTimeout":  c.hub.settings.PingTimeout.Milliseconds(),
 		"maxPayload":   api.MaxPayloadBytes,
 	})
+	c.connectTimer = time.AfterFunc(c.hub.settings.ConnectTimeout, func() { c.close(closeConnectTimeout) })
+	defer c.connectTimer.Stop()
+	pingTimer := time.AfterFunc(c.hub.settings.PingInterval, func() { c.send(pingFrame) })
+	defer pingTimer.Stop()
 
-	var workers sync.WaitGroup
-	workers.Go(c.writeFrames)
-	workers.Go(func() { c.handlePackets(ctx) })
-	c.close(c.readFrames())
-	workers.Wait()
+	c.close(c.readFrames(pingTimer))
+	c.transport.closeWithReason(c.closeReason)
+	c.handlers.Wait()
+	if c.isConnected && c.closeReason == closeByPeer {
+		c.notifyDisconnect()
+	}
 }
 
-// close makes the writer close the connection. It never blocks, and the first reason wins.
+// close makes the reader close the connection. It never blocks, and the first reason wins.
 func (c *connection) close(reason *websocket.CloseError) {
 	c.closeOnce.Do(func() {
 		c.closeReason = reason
 		c.hub.metrics.closes.WithLabelValues(strconv.Itoa(reason.Code)).Inc()
 		close(c.closed)
-		// Interrupts a write to a peer that has stopped reading.
-		_ = c.transport.network.SetWriteDeadline(time.Now().Add(closeTimeout))
+		c.transport.interrupt()
 	})
 }
 
@@ -91,29 +95,53 @@ func (c *connection) isClosed() bool {
 	}
 }
 
-func (c *connection) send(frame []byte) {
-	if !c.outgoing.push(frame) {
+// send writes encoded WebSocket frames in the background.
+func (c *connection) send(frames []byte) {
+	c.enqueueFrames(frames)
+	c.flush()
+}
+
+// enqueueFrames queues encoded WebSocket frames for the next flush, and reports whether the queue
+// was empty.
+func (c *connection) enqueueFrames(frames []byte) (isFirst bool) {
+	length := c.outgoing.push(frames)
+	if length == 0 {
 		c.close(closeQueueOverflow)
+	}
+	return length == 1
+}
+
+func (c *connection) flush() {
+	if c.outgoing.claimWriter() {
+		go c.writeFrames()
+	}
+}
+
+func (c *connection) writeFrames() {
+	for frames := c.outgoing.drain(); frames != nil; frames = c.outgoing.drain() {
+		if err := c.transport.writeFrames(frames); err != nil {
+			c.close(getFailureReason(err))
+		}
 	}
 }
 
 func (c *connection) sendJSON(header string, payload any) {
-	frame, err := encodeFrame(header, payload)
+	encoded, err := json.Marshal(payload)
 	if err != nil {
-		c.hub.logger.Error("frame not sent", "error", err)
+		c.hub.logger.Error("frame not sent", "header", header, "error", err)
 		c.close(closeInternalError)
 		return
 	}
-	c.send(frame)
+	c.send(appendTextFrame(nil, header, string(encoded)))
 }
 
 // readFrames reads until the connection must close, and returns the reason.
-func (c *connection) readFrames() *websocket.CloseError {
+func (c *connection) readFrames(pingTimer *time.Timer) *websocket.CloseError {
 	c.extendReadDeadline()
-	for {
+	for !c.isClosed() {
 		messageType, frame, err := c.transport.ReadMessage()
 		if err != nil {
-			return closeNormal // The peer has left or missed its pong.
+			return getFailureReason(err)
 		}
 		if messageType != websocket.TextMessage {
 			return closeBinaryFrame
@@ -125,13 +153,15 @@ func (c *connection) readFrames() *websocket.CloseError {
 
 		switch parsed.frameType {
 		case frameClose:
-			return closeNormal
+			return closeByPeer
 		case framePong:
 			c.extendReadDeadline()
+			pingTimer.Reset(c.hub.settings.PingInterval)
 		default:
 			c.enqueuePacket(parsed)
 		}
 	}
+	return c.closeReason
 }
 
 func (c *connection) extendReadDeadline() {
@@ -139,29 +169,10 @@ func (c *connection) extendReadDeadline() {
 	_ = c.transport.SetReadDeadline(time.Now().Add(timeout)) // On a closed connection the next read fails.
 }
 
-// enqueuePacket refuses a packet that does not fit: blocking would stop the reading of pongs.
-func (c *connection) enqueuePacket(parsed packet) {
-	select {
-	case c.incoming <- parsed:
-	default:
-		c.acknowledge(parsed, acknowledgement{Error: api.NewRateLimitError(time.Second)})
+// getFailureReason treats net.ErrClosed as a timeout, since a write that times out closes the socket.
+func getFailureReason(err error) *websocket.CloseError {
+	if os.IsTimeout(err) || errors.Is(err, net.ErrClosed) {
+		return closePeerTimeout
 	}
-}
-
-func (c *connection) writeFrames() {
-	pingTicker := time.NewTicker(c.hub.settings.PingInterval)
-	defer pingTicker.Stop()
-	for {
-		select {
-		case <-c.outgoing.ready:
-			if err := c.transport.writeFrames(c.outgoing.drain()); err != nil {
-				c.close(closeNormal)
-			}
-		case <-pingTicker.C:
-			c.send([]byte(framePing))
-		case <-c.closed:
-			c.transport.closeWithReason(c.closeReason)
-			return
-		}
-	}
+	return closeByPeer
 }

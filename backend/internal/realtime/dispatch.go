@@ -2,155 +2,119 @@ package realtime
 
 import (
 	"context"
-	"slices"
 	"time"
 
-	"github.com/google/uuid"
-
-	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/event"
 )
 
 const (
-	envelopeBufferSize = 1024
-	// maxSubscriptionBatch limits the connections that subscribe between two deliveries.
-	maxSubscriptionBatch = 256
-	accessLoadTimeout    = 5 * time.Second
+	messageBufferSize = 256
+	// The events of a topic with at least minPacedSubscribers are written at most once per
+	// flushInterval, so a busy channel costs each subscriber one write for many events. An event
+	// after a pause is written at once.
+	minPacedSubscribers = 100
+	flushInterval       = 25 * time.Millisecond
+	// maxChunkBytes keeps one chunk well below maxQueuedBytes.
+	maxChunkBytes = 64 << 10
 )
 
-type subscriptionRequest struct {
-	connection *connection
-	done       chan struct{}
+// dispatcher delivers a node's events for the duration of one Redis subscription. Only its
+// goroutine changes the topics of a connection, so no event passes an earlier access change.
+type dispatcher struct {
+	*Hub
+	// load is nil unless the access of new connections is being loaded.
+	load *subscriptionLoad
+	// unflushed holds the connections whose queued events wait for flushTimer.
+	unflushed   []*connection
+	flushTimer  <-chan time.Time
+	nextFlushAt time.Time
 }
 
-// receiveEvents is the node's dispatcher for the duration of one Redis subscription. Only this
-// goroutine loads access and delivers events, so no event or access change can pass between the
-// loading of a connection's topics and their use.
-func (h *Hub) receiveEvents(ctx context.Context) error {
-	defer h.registry.close()
-	envelopes := make(chan event.Envelope, envelopeBufferSize)
+func newDispatcher(hub *Hub) *dispatcher {
+	return &dispatcher{Hub: hub}
+}
+
+func (d *dispatcher) run(ctx context.Context) error {
+	defer d.registry.close()
+	messages := make(chan []event.Envelope, messageBufferSize)
 	receiveErr := make(chan error)
-	go func() { receiveErr <- h.events.Receive(ctx, h.registry.open, envelopes) }()
+	go func() { receiveErr <- d.events.Receive(ctx, d.registry.open, messages) }()
 
 	for {
+		requests, loaded := d.subscriptions, (<-chan access)(nil)
+		if d.load != nil {
+			requests, loaded = nil, d.load.result
+		}
 		select {
 		case err := <-receiveErr:
 			return err
-		case envelope := <-envelopes:
-			h.dispatchEnvelope(ctx, envelope)
-		case request := <-h.subscriptions:
-			h.acceptSubscriptions(ctx, request)
-		case c := <-h.unsubscriptions:
-			h.registry.subscribe(c, nil)
+		case envelopes := <-messages:
+			d.dispatchEnvelopes(ctx, envelopes)
+		case <-d.flushTimer:
+			d.flushConnections()
+		case request := <-requests:
+			d.load = d.startSubscriptions(ctx, request)
+		case result := <-loaded:
+			d.finishSubscriptions(ctx, d.load, result)
+			d.load = nil
+		case c := <-d.unsubscriptions:
+			d.registry.subscribe(c, nil)
 		}
 	}
 }
 
-func (h *Hub) dispatchEnvelope(ctx context.Context, envelope event.Envelope) {
-	if envelope.IsAccessChange {
-		h.reloadAccess(ctx, h.registry.listSubscribers(envelope.Topic))
-		return
-	}
-	frame := append([]byte(frameEvent), envelope.Arguments...)
-	h.metrics.deliveries.Add(float64(h.registry.broadcast(envelope.Topic, frame)))
-}
-
-// requestSubscription waits until the dispatcher has subscribed c and accepted its CONNECT. It
-// returns false when c has closed instead.
-func (h *Hub) requestSubscription(c *connection) bool {
-	request := subscriptionRequest{connection: c, done: make(chan struct{})}
-	select {
-	case h.subscriptions <- request:
-		<-request.done
-	case <-c.closed:
-	}
-	return !c.isClosed()
-}
-
-func (h *Hub) requestUnsubscription(c *connection) {
-	select {
-	case h.unsubscriptions <- c:
-	case <-c.closed:
-	}
-}
-
-// acceptSubscriptions serves first and the requests that are already waiting with one access load,
-// so a wave of reconnects costs few queries.
-func (h *Hub) acceptSubscriptions(ctx context.Context, first subscriptionRequest) {
-	requests := h.collectRequests(first)
-	connections := make([]*connection, len(requests))
-	for index, request := range requests {
-		connections[index] = request.connection
-	}
-	h.reloadAccess(ctx, connections)
-
-	for _, request := range requests {
-		if !request.connection.isClosed() {
-			request.connection.acceptConnect()
-		}
-		close(request.done)
-	}
-}
-
-func (h *Hub) collectRequests(first subscriptionRequest) []subscriptionRequest {
-	requests := []subscriptionRequest{first}
-	for len(requests) < maxSubscriptionBatch {
-		select {
-		case request := <-h.subscriptions:
-			requests = append(requests, request)
-		default:
-			return requests
+func (d *dispatcher) dispatchEnvelopes(ctx context.Context, envelopes []event.Envelope) {
+	for len(envelopes) > 0 {
+		if topic := envelopes[0].Topic; envelopes[0].IsAccessChange() {
+			d.applyAccessChange(ctx, topic)
+			envelopes = envelopes[1:]
+		} else {
+			chunk, eventCount := encodeChunk(envelopes)
+			d.broadcastChunk(topic, chunk, eventCount)
+			envelopes = envelopes[eventCount:]
 		}
 	}
-	return requests
+	if len(d.unflushed) > 0 && d.flushTimer == nil {
+		d.flushTimer = time.After(time.Until(d.nextFlushAt))
+	}
 }
 
-// reloadAccess replaces the caller and the topics of connections. It closes a connection whose
-// session has ended or whose access cannot be loaded.
-func (h *Hub) reloadAccess(ctx context.Context, connections []*connection) {
-	if len(connections) == 0 {
-		return
+func (d *dispatcher) applyAccessChange(ctx context.Context, topic event.Topic) {
+	if d.load != nil {
+		d.load.changedTopics = append(d.load.changedTopics, topic)
 	}
-	reason := closeSessionEnded
-	callers, topicsByUser, err := h.loadAccess(ctx, connections)
-	if err != nil {
-		h.logger.ErrorContext(ctx, "access not loaded; closing sockets", "count", len(connections), "error", err)
-		reason = closeUnavailable
-	}
+	d.reloadAccess(ctx, d.registry.listSubscribers(topic))
+}
 
-	for _, c := range connections {
-		caller, isActive := callers[c.caller.Load().SessionID]
-		if !isActive {
-			h.registry.subscribe(c, nil)
-			c.close(reason)
-			continue
+// encodeChunk returns the frames of the leading events that share a topic, and their number.
+func encodeChunk(envelopes []event.Envelope) (chunk []byte, eventCount int) {
+	for _, envelope := range envelopes {
+		if envelope.Topic != envelopes[0].Topic || envelope.IsAccessChange() || len(chunk) > maxChunkBytes {
+			break
 		}
-		c.caller.Store(&caller)
-		ownTopics := []event.Topic{event.SessionTopic(caller.SessionID), event.UserTopic(caller.UserID)}
-		h.registry.subscribe(c, slices.Concat(ownTopics, topicsByUser[caller.UserID]))
+		chunk = appendTextFrame(chunk, frameEvent, envelope.Arguments)
+		eventCount++
 	}
+	return chunk, eventCount
 }
 
-// loadAccess runs the same number of queries for any number of connections.
-func (h *Hub) loadAccess(
-	ctx context.Context, connections []*connection,
-) (map[uuid.UUID]api.Caller, map[uuid.UUID][]event.Topic, error) {
-	ctx, cancel := context.WithTimeout(ctx, accessLoadTimeout)
-	defer cancel()
+func (d *dispatcher) broadcastChunk(topic event.Topic, chunk []byte, eventCount int) {
+	subscribers := d.registry.listSubscribers(topic)
+	isPaced := len(subscribers) >= minPacedSubscribers
+	for _, c := range subscribers {
+		if !isPaced {
+			c.send(chunk)
+		} else if isFirst := c.enqueueFrames(chunk); isFirst {
+			d.unflushed = append(d.unflushed, c)
+		}
+	}
+	d.metrics.deliveries.Add(float64(len(subscribers) * eventCount))
+}
 
-	var sessionIDs, userIDs []uuid.UUID
-	for _, c := range connections {
-		caller := c.caller.Load()
-		sessionIDs = append(sessionIDs, caller.SessionID)
-		userIDs = append(userIDs, caller.UserID)
+func (d *dispatcher) flushConnections() {
+	for _, c := range d.unflushed {
+		c.flush()
 	}
-	callers, err := h.sessions.ResolveSessions(ctx, sessionIDs)
-	if err != nil {
-		return nil, nil, err
-	}
-	topicsByUser, err := h.topics.ResolveTopics(ctx, userIDs)
-	if err != nil {
-		return nil, nil, err
-	}
-	return callers, topicsByUser, nil
+	clear(d.unflushed)
+	d.unflushed, d.flushTimer, d.nextFlushAt = d.unflushed[:0], nil, time.Now().Add(flushInterval)
 }

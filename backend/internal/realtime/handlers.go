@@ -47,6 +47,9 @@ func (h *Hub) callHandler(ctx context.Context, caller api.Caller, received packe
 	if !ok {
 		return nil, api.NewError(api.ErrorCodeNotFound, "unknown event %.64q", received.eventName)
 	}
+	if caller.Appearance.IsBot && h.botEvents[received.eventName] == nil {
+		return nil, api.NewError(api.ErrorCodeForbidden, "a bot cannot emit %q", received.eventName)
+	}
 	start := time.Now()
 	result, err := handler(ctx, caller, received.payload)
 	h.metrics.eventDuration.WithLabelValues(received.eventName).Observe(time.Since(start).Seconds())

@@ -47,23 +47,26 @@ type Options struct {
 type Hub struct {
 	settings     config.Socket
 	clientEvents openapi3.Schemas
+	botEvents    openapi3.Schemas
 	events       *event.Bus
 	sessions     Sessions
 	topics       TopicResolver
 	logger       *slog.Logger
 	metrics      metrics
 
-	handlers        map[string]eventHandler
-	registry        *registry
-	subscriptions   chan subscriptionRequest
-	unsubscriptions chan *connection
+	handlers            map[string]eventHandler
+	disconnectListeners []func(context.Context, api.Caller) error
+	registry            *registry
+	subscriptions       chan subscriptionRequest
+	unsubscriptions     chan *connection
 }
 
 // NewHub returns a hub that refuses connections until Run has subscribed to the event bus.
 func NewHub(options Options) *Hub {
 	return &Hub{
 		settings:        options.Settings,
-		clientEvents:    options.Spec.Components.Schemas["ClientEvents"].Value.Properties,
+		clientEvents:    getProperties(options.Spec, "ClientEvents"),
+		botEvents:       getProperties(options.Spec, "BotClientEvents"),
 		events:          options.Events,
 		sessions:        options.Sessions,
 		topics:          options.Topics,
@@ -76,12 +79,19 @@ func NewHub(options Options) *Hub {
 	}
 }
 
+func getProperties(spec *openapi3.T, schemaName string) openapi3.Schemas {
+	if schema, exists := spec.Components.Schemas[schemaName]; exists {
+		return schema.Value.Properties
+	}
+	return nil
+}
+
 // Run delivers events until ctx ends, then closes the connections and waits for them. While the
 // event bus is lost it holds no connections, because they would miss events.
 func (h *Hub) Run(ctx context.Context) {
 	defer h.registry.active.Wait()
 	for {
-		err := h.receiveEvents(ctx)
+		err := newDispatcher(h).run(ctx)
 		if ctx.Err() != nil {
 			return
 		}
@@ -94,12 +104,19 @@ func (h *Hub) Run(ctx context.Context) {
 	}
 }
 
+// OnDisconnect calls listener when a client ends its connection, as the system also does for a
+// killed app. It is not called after a timeout or a close by the backend, because the device may
+// already have another connection. Call it before the hub runs.
+func (h *Hub) OnDisconnect(listener func(context.Context, api.Caller) error) {
+	h.disconnectListeners = append(h.disconnectListeners, listener)
+}
+
 // IsReady reports whether the hub accepts connections.
 func (h *Hub) IsReady() bool {
 	return h.registry.acceptsConnections()
 }
 
-// ServeHTTP upgrades a request and serves the socket until it closes.
+// ServeHTTP upgrades a request and returns at once, which frees the request's buffers and stack.
 func (h *Hub) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	if query := r.URL.Query(); query.Get("EIO") != "4" || query.Get("transport") != "websocket" {
 		api.WriteError(w, api.NewError(api.ErrorCodeInvalidRequest, "query must have EIO=4 and transport=websocket"))
@@ -119,8 +136,12 @@ func (h *Hub) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 		transport.closeWithReason(closeUnavailable)
 		return
 	}
-	defer h.registry.remove(c)
-	h.metrics.connections.Inc()
-	defer h.metrics.connections.Dec()
-	c.serve(r.Context())
+	go func() {
+		defer h.registry.remove(c)
+		h.metrics.connections.Inc()
+		defer h.metrics.connections.Dec()
+		defer transport.Close() // In case of a panic.
+		defer c.recoverPanic()
+		c.serve()
+	}()
 }

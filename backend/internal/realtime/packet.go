@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"encoding/json"
 	"errors"
-	"fmt"
 	"strconv"
 )
 
@@ -90,13 +89,4 @@ func parseEvent(parsed packet, body []byte) (packet, error) {
 		parsed.payload = arguments[1]
 	}
 	return parsed, nil
-}
-
-// encodeFrame returns header followed by payload as JSON.
-func encodeFrame(header string, payload any) ([]byte, error) {
-	encoded, err := json.Marshal(payload)
-	if err != nil {
-		return nil, fmt.Errorf("encode payload of frame %s: %w", header, err)
-	}
-	return append([]byte(header), encoded...), nil
 }

@@ -88,17 +88,14 @@ func (r *registry) subscribe(c *connection, topics []event.Topic) {
 func (r *registry) listSubscribers(topic event.Topic) []*connection {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	return slices.Collect(maps.Keys(r.subscribers[topic]))
+	return slices.AppendSeq(make([]*connection, 0, len(r.subscribers[topic])), maps.Keys(r.subscribers[topic]))
 }
 
-// broadcast queues frame on the subscribers of topic and returns their number.
-func (r *registry) broadcast(topic event.Topic, frame []byte) int {
+func (r *registry) isSubscribed(c *connection, topic event.Topic) bool {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	for c := range r.subscribers[topic] {
-		c.send(frame)
-	}
-	return len(r.subscribers[topic])
+	_, isSubscribed := r.subscribers[topic][c]
+	return isSubscribed
 }
 
 // clearTopics requires the mutex.

@@ -23,48 +23,61 @@ type acknowledgement struct {
 	Error *api.Error `json:"error,omitempty"`
 }
 
-// handlePackets runs the Socket.IO session: it handles packets one at a time, in arrival order.
-func (c *connection) handlePackets(ctx context.Context) {
-	defer c.recoverPanic()
-	connectTimer := time.NewTimer(c.hub.settings.ConnectTimeout)
-	defer connectTimer.Stop()
+// enqueuePacket refuses a packet that does not fit: blocking would stop the reading of pongs.
+func (c *connection) enqueuePacket(parsed packet) {
+	switch c.incoming.push(parsed) {
+	case 0:
+		c.acknowledge(parsed, acknowledgement{Error: api.NewRateLimitError(time.Second)})
+	case 1:
+		c.handlers.Go(func() { c.handlePackets(parsed) })
+	}
+}
 
-	isConnected := false
-	for {
-		select {
-		case <-c.closed:
-			return
-		case <-connectTimer.C:
-			c.close(closeConnectTimeout)
-		case received := <-c.incoming:
-			isDefault := received.namespace == defaultNamespace
-			switch {
-			case c.isClosed():
-				return
-			case received.frameType == frameConnect && !isDefault:
-				c.sendJSON(frameConnectError+received.namespace+",", connectError{Message: "Invalid namespace"})
-			case received.frameType == frameConnect && !isConnected:
-				if isConnected = c.handleConnect(ctx, received); isConnected {
-					connectTimer.Stop()
-				}
-			case received.frameType == frameDisconnect && isDefault && isConnected:
-				isConnected = false
-				c.hub.requestUnsubscription(c)
-				connectTimer.Reset(c.hub.settings.ConnectTimeout)
-			case received.frameType == frameEvent && isDefault && isConnected:
-				c.handleEvent(ctx, received)
-			default:
-				c.close(closeOutOfOrder)
-			}
+// handlePackets handles first and the packets behind it one at a time, until the queue is empty.
+func (c *connection) handlePackets(first packet) {
+	defer c.recoverPanic()
+	for received, exists := first, true; exists && !c.isClosed(); received, exists = c.incoming.advance() {
+		c.handlePacket(received)
+	}
+}
+
+func (c *connection) handlePacket(received packet) {
+	ctx, cancel := api.NewOperationContext(context.Background())
+	defer cancel()
+
+	isDefault := received.namespace == defaultNamespace
+	switch {
+	case received.frameType == frameConnect && !isDefault:
+		c.sendJSON(frameConnectError+received.namespace+",", connectError{Message: "Invalid namespace"})
+	case received.frameType == frameConnect && !c.isConnected:
+		if c.isConnected = c.handleConnect(ctx, received); c.isConnected {
+			c.connectTimer.Stop()
+		}
+	case received.frameType == frameDisconnect && isDefault && c.isConnected:
+		c.isConnected = false
+		c.hub.requestUnsubscription(c)
+		c.connectTimer.Reset(c.hub.settings.ConnectTimeout)
+		c.notifyDisconnect()
+	case received.frameType == frameEvent && isDefault && c.isConnected:
+		c.handleEvent(ctx, received)
+	default:
+		c.close(closeOutOfOrder)
+	}
+}
+
+func (c *connection) notifyDisconnect() {
+	defer c.recoverPanic()
+	ctx, cancel := api.NewOperationContext(context.Background())
+	defer cancel()
+	for _, listener := range c.hub.disconnectListeners {
+		if err := listener(ctx, *c.caller.Load()); err != nil {
+			c.hub.logger.ErrorContext(ctx, "disconnect listener failed", "error", err)
 		}
 	}
 }
 
 // handleConnect authenticates and subscribes the connection, and reports whether it succeeded.
 func (c *connection) handleConnect(ctx context.Context, received packet) bool {
-	ctx, cancel := api.NewOperationContext(ctx)
-	defer cancel()
-
 	var auth struct {
 		Token string `json:"token"`
 	}
@@ -95,9 +108,6 @@ func (c *connection) refuseConnect(failure *api.Error) {
 }
 
 func (c *connection) handleEvent(ctx context.Context, received packet) {
-	ctx, cancel := api.NewOperationContext(ctx)
-	defer cancel()
-
 	result, err := c.hub.callHandler(ctx, *c.caller.Load(), received)
 	if err != nil {
 		c.acknowledge(received, acknowledgement{Error: api.ExposeError(ctx, c.hub.logger, received.eventName, err)})

@@ -1,10 +1,11 @@
 package realtime
 
 import (
-	"bufio"
-	"bytes"
+	"encoding/binary"
+	"math"
 	"net"
 	"net/http"
+	"slices"
 	"sync"
 	"time"
 
@@ -17,12 +18,18 @@ const (
 	writeTimeout   = 10 * time.Second
 	closeTimeout   = time.Second
 	readBufferSize = 1024
+
+	// The header of a frame, from RFC 6455, section 5.2.
+	finalTextFrame  = 0x81
+	maxShortLength  = 125
+	has16BitLength  = 126
+	has64BitLength  = 127
+	maxHeaderLength = 10
 )
 
-var batchBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
-
 var upgrader = websocket.Upgrader{
-	ReadBufferSize:  readBufferSize,
+	ReadBufferSize: readBufferSize,
+	// With a pool, a connection holds no write buffer.
 	WriteBufferPool: new(sync.Pool),
 	// A socket authenticates with a token, never a cookie, so another origin gains nothing.
 	CheckOrigin: func(*http.Request) bool { return true },
@@ -31,87 +38,63 @@ var upgrader = websocket.Upgrader{
 	},
 }
 
-// transport is a WebSocket that can write many frames in one system call.
+// appendTextFrame appends the WebSocket frame of a packet. A server's frames are not masked, so
+// every connection can write the same bytes.
+func appendTextFrame(frames []byte, header, body string) []byte {
+	length := len(header) + len(body)
+	frames = append(slices.Grow(frames, maxHeaderLength+length), finalTextFrame)
+	switch {
+	case length <= maxShortLength:
+		frames = append(frames, byte(length))
+	case length <= math.MaxUint16:
+		frames = binary.BigEndian.AppendUint16(append(frames, has16BitLength), uint16(length))
+	default:
+		frames = binary.BigEndian.AppendUint64(append(frames, has64BitLength), uint64(length))
+	}
+	return append(append(frames, header...), body...)
+}
+
+// transport is a WebSocket that writes many encoded frames in one system call.
 type transport struct {
 	*websocket.Conn
-	network *batchConn
+	// writeMutex keeps the close frame from following a partly written frame.
+	writeMutex sync.Mutex
 }
 
 // upgradeTransport completes the WebSocket handshake, or writes an error response.
-func upgradeTransport(w http.ResponseWriter, r *http.Request) (transport, error) {
-	network := &batchConn{}
-	socket, err := upgrader.Upgrade(batchHijacker{ResponseWriter: w, network: network}, r, nil)
+func upgradeTransport(w http.ResponseWriter, r *http.Request) (*transport, error) {
+	socket, err := upgrader.Upgrade(w, r, nil)
 	if err != nil {
-		return transport{}, err
+		return nil, err
 	}
 	socket.SetReadLimit(api.MaxPayloadBytes) // A larger frame closes the socket with code 1009.
-	return transport{Conn: socket, network: network}, nil
+	return &transport{Conn: socket}, nil
 }
 
-func (t transport) writeFrames(frames [][]byte) error {
-	if err := t.SetWriteDeadline(time.Now().Add(writeTimeout)); err != nil {
-		return err
-	}
-	t.network.beginBatch()
-	for _, frame := range frames {
-		if err := t.WriteMessage(websocket.TextMessage, frame); err != nil {
-			return err
-		}
-	}
-	return t.network.flushBatch()
-}
-
-// closeWithReason sends a close frame if the peer still reads, and closes the connection.
-func (t transport) closeWithReason(reason *websocket.CloseError) {
-	message := websocket.FormatCloseMessage(reason.Code, reason.Text)
-	_ = t.WriteControl(websocket.CloseMessage, message, time.Now().Add(closeTimeout))
-	_ = t.Close()
-}
-
-// batchConn buffers the writes between beginBatch and flushBatch, and passes others through. The
-// mutex is needed because the WebSocket reader writes control frames.
-type batchConn struct {
-	net.Conn
-	mutex sync.Mutex
-	batch *bytes.Buffer
-}
-
-func (c *batchConn) Write(data []byte) (int, error) {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	if c.batch != nil {
-		return c.batch.Write(data)
-	}
-	return c.Conn.Write(data)
-}
-
-func (c *batchConn) beginBatch() {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	c.batch = batchBuffers.Get().(*bytes.Buffer)
-}
-
-func (c *batchConn) flushBatch() error {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	_, err := c.batch.WriteTo(c.Conn)
+// writeFrames closes the connection when it fails. A TCP connection completes one write before it
+// starts another, so the control frames with which the reader replies cannot split a frame.
+func (t *transport) writeFrames(frames net.Buffers) error {
+	t.writeMutex.Lock()
+	defer t.writeMutex.Unlock()
+	_ = t.NetConn().SetWriteDeadline(time.Now().Add(writeTimeout)) // On a closed connection the write fails.
+	_, err := frames.WriteTo(t.NetConn())
 	if err != nil {
-		_ = c.Close() // A later control frame would land inside the partly written one.
+		_ = t.Close()
 	}
-	c.batch.Reset()
-	batchBuffers.Put(c.batch)
-	c.batch = nil
 	return err
 }
 
-// batchHijacker gives the upgrader a batchConn in place of the request's connection.
-type batchHijacker struct {
-	http.ResponseWriter
-	network *batchConn
+// interrupt ends the current read, and soon ends a write to a peer that has stopped reading.
+func (t *transport) interrupt() {
+	_ = t.NetConn().SetReadDeadline(time.Now())
+	_ = t.NetConn().SetWriteDeadline(time.Now().Add(closeTimeout))
 }
 
-func (h batchHijacker) Hijack() (net.Conn, *bufio.ReadWriter, error) {
-	conn, buffers, err := http.NewResponseController(h.ResponseWriter).Hijack()
-	h.network.Conn = conn
-	return h.network, buffers, err
+// closeWithReason sends a close frame if the peer still reads, and closes the connection.
+func (t *transport) closeWithReason(reason *websocket.CloseError) {
+	t.writeMutex.Lock()
+	defer t.writeMutex.Unlock()
+	message := websocket.FormatCloseMessage(reason.Code, reason.Text)
+	_ = t.WriteControl(websocket.CloseMessage, message, time.Now().Add(closeTimeout))
+	_ = t.Close()
 }
