@@ -45,9 +45,11 @@ func (v Verdict) GetCategory() Category {
 // of locales; an unknown locale is ignored.
 func Classify(text string, locales ...string) Verdict {
 	references := findReferences(text)
-	cues := findLinkCues(text, references)
-	for _, match := range findMatches(splitRuns(text, references), selectLists(locales)) {
-		cues |= match.cues
+	searches := selectSearches(locales)
+	cues := findWordCues(splitRuns(text, references), searches) | findLinkCues(text, references)
+	// Mask preserves URLs, so a slur inside one would otherwise be delivered.
+	for _, reference := range references {
+		cues |= findWordCues(splitRuns(text[reference.start:reference.end], nil), searches) & cueSlur
 	}
 
 	var signals []Signal
@@ -58,6 +60,14 @@ func Classify(text string, locales ...string) Verdict {
 	}
 	_, score := findTopCategory(signals)
 	return Verdict{Score: score, Signals: signals}
+}
+
+func findWordCues(runs []run, searches []search) cueSet {
+	var cues cueSet
+	for _, match := range findMatches(runs, searches) {
+		cues |= match.cues
+	}
+	return cues
 }
 
 func findTopCategory(signals []Signal) (topCategory Category, topScore float64) {

@@ -13,6 +13,7 @@ const (
 	cueThreat
 	cueViolence
 	cueRealWorld
+	cueGameTalk
 	cueSelfHarm
 	cueDeathWish
 	cueSexualRequest
@@ -21,6 +22,7 @@ const (
 	cueSecrecy
 	cueGiveaway
 	cuePrize
+	cueItemOffer
 	cueAccountAlarm
 	cueCallToAction
 	cueCredentialRequest
@@ -29,11 +31,16 @@ const (
 	cueAdultOffer
 	cueTestRequest
 	cueMassMention
+	cueAdvertisement
+	cueSale
+	cuePayment
+	cueScamScript
 
 	// Cues that come from links.
 	cueUnknownLink
 	cueLookalikeLink
 	cueDisguisedLink
+	cueSuspiciousDomain
 	cueShortenedLink
 	cueExternalInvite
 	cueExecutable
@@ -47,6 +54,7 @@ var cuesBySection = map[string]cueSet{
 	"[threat]":            cueThreat,
 	"[violence]":          cueViolence,
 	"[realWorld]":         cueRealWorld,
+	"[gameTalk]":          cueGameTalk,
 	"[selfHarm]":          cueSelfHarm,
 	"[deathWish]":         cueDeathWish,
 	"[sexualRequest]":     cueSexualRequest,
@@ -55,6 +63,7 @@ var cuesBySection = map[string]cueSet{
 	"[secrecy]":           cueSecrecy,
 	"[giveaway]":          cueGiveaway,
 	"[prize]":             cuePrize,
+	"[itemOffer]":         cueItemOffer,
 	"[accountAlarm]":      cueAccountAlarm,
 	"[callToAction]":      cueCallToAction,
 	"[credentialRequest]": cueCredentialRequest,
@@ -62,5 +71,9 @@ var cuesBySection = map[string]cueSet{
 	"[investment]":        cueInvestment,
 	"[adultOffer]":        cueAdultOffer,
 	"[testRequest]":       cueTestRequest,
+	"[advertisement]":     cueAdvertisement,
+	"[sale]":              cueSale,
+	"[payment]":           cuePayment,
+	"[scamScript]":        cueScamScript,
 	"[massMention]":       cueMassMention,
 }

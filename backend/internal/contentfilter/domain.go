@@ -35,6 +35,13 @@ var (
 	domainLures      = []string{"free", "gift", "claim", "promo", "login", "verif", "airdrop", "giveaway", "reward"}
 )
 
+// suspiciousHostParts holds the words that are frequent in throwaway domains, besides the lures.
+var suspiciousHostParts = []string{
+	"secure", "account", "support", "appeal", "confirm", "wallet", "bonus", "prize", "leak", "nude", "xn--",
+}
+
+var suspiciousTopLevelDomains = []string{"xyz", "top", "click", "icu", "tk", "ml", "cf", "gq", "gift", "zip"}
+
 // maxHostLength is the limit of DNS. A longer host does not resolve.
 const maxHostLength = 253
 
@@ -47,6 +54,14 @@ func isInDomains(host string, domains []string) bool {
 		subdomain, ok := strings.CutSuffix(host, domain)
 		return ok && (subdomain == "" || strings.HasSuffix(subdomain, "."))
 	})
+}
+
+func isSuspiciousHost(host string) bool {
+	// A subdomain such as "support.example.com" is ordinary, so only the last two labels count.
+	labels := strings.Split(host, ".")
+	domain := strings.Join(labels[max(0, len(labels)-2):], ".")
+	return containsAny(domain, domainLures) || containsAny(domain, suspiciousHostParts) ||
+		isInDomains(domain, suspiciousTopLevelDomains)
 }
 
 // isLookalikeHost reports whether host, which is not trusted, imitates a brand.

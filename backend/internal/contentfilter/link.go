@@ -69,7 +69,10 @@ func getLinkCues(link link) cueSet {
 	case isExecutable(link.host): // A file name, not a host.
 	case isLookalikeHost(link.host):
 		cues |= cueUnknownLink | cueLookalikeLink
-	case !isOwnInvitePath(link.path):
+	case isOwnInvitePath(link.path):
+	case isSuspiciousHost(link.host):
+		cues |= cueUnknownLink | cueSuspiciousDomain
+	default:
 		cues |= cueUnknownLink
 	}
 	return cues

@@ -5,6 +5,7 @@
 package contentfilter
 
 import (
+	"slices"
 	"strings"
 	"unicode"
 )
@@ -39,11 +40,15 @@ func Mask(text string, level Level, locales ...string) string {
 	if cues == 0 {
 		return text
 	}
-	runs := splitRuns(text, findReferences(text))
+	// A bare name is not a link in the app, and is often a missing space: "noob.gg".
+	references := slices.DeleteFunc(findReferences(text), func(reference reference) bool {
+		return !strings.ContainsAny(text[reference.start:reference.end], "/<")
+	})
+	runs := splitRuns(text, references)
 
 	var masked strings.Builder
 	offset := 0
-	for _, match := range findMatches(runs, selectLists(locales)) {
+	for _, match := range findMatches(runs, selectSearches(locales)) {
 		start, end := max(offset, runs[match.first].start), runs[match.last].end
 		if match.cues&cues == 0 || start >= end {
 			continue

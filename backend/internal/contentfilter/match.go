@@ -8,11 +8,11 @@ type match struct {
 	cues        cueSet
 }
 
-// matcher walks the tries of a list from one run. The depth of a trie bounds the walk, so the
+// matcher walks a trie from one run. The depth of a trie bounds the walk, so the
 // time to match a text is linear in its length.
 type matcher struct {
 	runs    []run
-	list    *wordList
+	search  *search
 	first   int
 	matches []match
 	// isAllowed marks the runs that an [allowed] entry covers. It is nil until one matches.
@@ -21,14 +21,15 @@ type matcher struct {
 
 // findMatches returns the matches that overlap no [allowed] entry, ordered by their first run.
 // A match of an entry with a wildcard extends to the whole word.
-func findMatches(runs []run, lists []*wordList) []match {
+func findMatches(runs []run, searches []search) []match {
 	m := matcher{runs: runs}
-	for m.first = range runs {
-		for _, m.list = range lists {
-			if runs[m.first].gap != gapNone {
-				m.consumeRun(m.list.wordStarts, m.first, true)
+	for first := range runs {
+		m.first = first
+		for index := range searches {
+			m.search = &searches[index]
+			if m.search.isInfix || runs[first].canStartWord() {
+				m.consumeRun(m.search.root, m.first, true)
 			}
-			m.consumeRun(m.list.infixes, m.first, true)
 		}
 	}
 	if m.isAllowed != nil {
@@ -44,9 +45,11 @@ func findMatches(runs []run, lists []*wordList) []match {
 // used no look-alike and skipped no repetition.
 func (m *matcher) consumeRun(parent *node, index int, isLiteral bool) {
 	run := &m.runs[index]
-	m.consumeLetter(parent, m.list.getKey(run), index, isLiteral)
-	for _, letter := range run.lookalikes {
-		m.consumeLetter(parent, letter, index, false)
+	m.consumeLetter(parent, m.search.spelling.getKey(run), index, isLiteral)
+	if run.isSubstitute {
+		for _, letter := range lookalikes[run.base] {
+			m.consumeLetter(parent, letter, index, false)
+		}
 	}
 }
 
@@ -58,7 +61,7 @@ func (m *matcher) consumeLetter(parent *node, letter rune, index int, isLiteral 
 	for consumed := 1; current != nil && consumed <= count; consumed++ {
 		if consumed == count {
 			m.visitNode(current, index, isLiteral)
-		} else if count > 2 || !m.list.distinctDoubles[letter] {
+		} else if m.search.spelling.isElongation(letter, count) {
 			m.visitNode(current, index, false)
 		}
 		current = current.getChild(letter)

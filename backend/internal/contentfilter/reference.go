@@ -5,15 +5,16 @@ import (
 	"strings"
 )
 
-// reference is the byte range of a mention, a URL or an executable's name. Its text is not prose,
-// so no word list applies to it.
+// reference is the byte range of a mention, a URL or an executable's name.
 type reference struct {
 	start, end int
 }
 
 const (
-	mentionPattern = `<[@#]&?[0-9a-f-]{36}>`
-	urlTailPattern = "[^\\s\\pZ<>()\\[\\]*|`\"]"
+	mentionPattern      = `<[@#]&?[0-9a-f-]{36}>`
+	urlCharacterPattern = "[^\\s\\pZ<>()\\[\\]*|`\"]"
+	// Parentheses belong to a URL only in pairs, as in "/wiki/Go_(game)".
+	urlTailPattern = `(?:` + urlCharacterPattern + `|\(` + urlCharacterPattern + `*\))`
 	// A name without a scheme is a reference only with one of these endings.
 	bareNameEndings = `com|net|org|io|gg|co|me|ru|xyz|ly|gd|tv|app|gift|info|link|site|shop|exe|scr|msi|apk`
 )

@@ -7,49 +7,60 @@ type rule struct {
 	weight   float64
 	allOf    cueSet // The message has every one of these cues.
 	anyOf    cueSet // The message has at least one of these cues, unless the set is empty.
+	noneOf   cueSet // The message has none of these cues.
 }
 
 // cueDestination holds the cues that send the reader away from the conversation.
 const cueDestination = cueUnknownLink | cueExternalInvite | cueExecutable
 
+// cueAction holds the cues that ask the reader to do something.
+const cueAction = cueDestination | cueCallToAction
+
 // A weight of holdThreshold or more holds a message alone. A lower weight needs another signal of
 // the same category.
 var rules = []rule{
-	{CategorySlur, "slur", 0.9, cueSlur, 0},
+	{category: CategorySlur, name: "slur", weight: 0.9, allOf: cueSlur},
 
-	{CategoryThreat, "explicitThreat", 0.9, cueThreat, 0},
-	{CategoryThreat, "violentLanguage", 0.3, cueViolence, 0},
-	{CategoryThreat, "violenceOutsideGame", 0.8, cueViolence | cueRealWorld, 0},
+	{category: CategoryThreat, name: "explicitThreat", weight: 0.9, allOf: cueThreat},
+	{category: CategoryThreat, name: "violentLanguage", weight: 0.3, allOf: cueViolence},
+	{category: CategoryThreat, name: "violenceOutsideGame", weight: 0.8, allOf: cueViolence | cueRealWorld, noneOf: cueGameTalk},
 
-	{CategorySelfHarm, "incitementToSelfHarm", 0.9, cueSelfHarm, 0},
-	{CategorySelfHarm, "deathWish", 0.5, cueDeathWish, 0},
-	{CategorySelfHarm, "deathWishOutsideGame", 0.7, cueDeathWish | cueRealWorld, 0},
+	{category: CategorySelfHarm, name: "incitementToSelfHarm", weight: 0.9, allOf: cueSelfHarm},
+	{category: CategorySelfHarm, name: "deathWish", weight: 0.5, allOf: cueDeathWish},
+	{category: CategorySelfHarm, name: "deathWishOutsideGame", weight: 0.7, allOf: cueDeathWish | cueRealWorld, noneOf: cueGameTalk},
 
-	{CategorySexualSolicitation, "sexualRequest", 0.9, cueSexualRequest, 0},
-	{CategorySexualSolicitation, "sexualTopic", 0.4, cueSexualTopic, 0},
-	{CategorySexualSolicitation, "sexualTopicWithAgeOrSecrecy", 0.7, cueSexualTopic, cueAgeProbe | cueSecrecy},
-	{CategorySexualSolicitation, "ageProbeWithSecrecy", 0.8, cueAgeProbe | cueSecrecy, 0},
+	{category: CategorySexualSolicitation, name: "sexualRequest", weight: 0.9, allOf: cueSexualRequest},
+	{category: CategorySexualSolicitation, name: "sexualTopic", weight: 0.4, allOf: cueSexualTopic},
+	{category: CategorySexualSolicitation, name: "sexualTopicWithAgeOrSecrecy", weight: 0.7, allOf: cueSexualTopic, anyOf: cueAgeProbe | cueSecrecy},
+	{category: CategorySexualSolicitation, name: "ageProbeWithSecrecy", weight: 0.8, allOf: cueAgeProbe | cueSecrecy},
 
-	{CategoryScam, "lookalikeDomain", 0.85, cueLookalikeLink, 0},
-	{CategoryScam, "disguisedLink", 0.85, cueDisguisedLink, 0},
-	{CategoryScam, "credentialRequest", 0.85, cueCredentialRequest, 0},
-	{CategoryScam, "shortenedLink", 0.3, cueShortenedLink, 0},
-	{CategoryScam, "externalInvite", 0.4, cueExternalInvite, 0},
-	{CategoryScam, "executableFile", 0.5, cueExecutable, 0},
-	{CategoryScam, "massMentionWithLink", 0.4, cueMassMention, cueDestination},
-	{CategoryScam, "callToActionWithLink", 0.3, cueCallToAction, cueDestination},
-	{CategoryScam, "prizeOffer", 0.5, cueGiveaway | cuePrize, 0},
-	{CategoryScam, "prizeOfferWithAction", 0.6, cueGiveaway | cuePrize, cueDestination | cueCallToAction},
-	{CategoryScam, "accountAlarm", 0.5, cueAccountAlarm, 0},
-	{CategoryScam, "accountAlarmWithAction", 0.6, cueAccountAlarm, cueDestination | cueCallToAction},
-	{CategoryScam, "profitPromise", 0.5, cueProfitPromise, 0},
-	{CategoryScam, "profitPromiseWithPitch", 0.6, cueProfitPromise, cueDestination | cueCallToAction | cueInvestment},
-	{CategoryScam, "investmentWithLink", 0.4, cueInvestment, cueDestination},
-	{CategoryScam, "adultOffer", 0.5, cueAdultOffer, 0},
-	{CategoryScam, "adultOfferWithAction", 0.6, cueAdultOffer, cueDestination | cueCallToAction},
-	{CategoryScam, "testRequestWithDownload", 0.6, cueTestRequest, cueDestination},
+	{category: CategoryScam, name: "lookalikeDomain", weight: 0.85, allOf: cueLookalikeLink},
+	{category: CategoryScam, name: "disguisedLink", weight: 0.85, allOf: cueDisguisedLink},
+	{category: CategoryScam, name: "credentialRequest", weight: 0.85, allOf: cueCredentialRequest},
+	{category: CategoryScam, name: "knownScamScript", weight: 0.8, allOf: cueScamScript},
+	{category: CategoryScam, name: "suspiciousDomain", weight: 0.5, allOf: cueSuspiciousDomain},
+	{category: CategoryScam, name: "shortenedLink", weight: 0.3, allOf: cueShortenedLink},
+	{category: CategoryScam, name: "externalInvite", weight: 0.4, allOf: cueExternalInvite},
+	{category: CategoryScam, name: "executableFile", weight: 0.5, allOf: cueExecutable},
+	{category: CategoryScam, name: "massMentionWithLink", weight: 0.4, allOf: cueMassMention, anyOf: cueDestination},
+	{category: CategoryScam, name: "massMentionWithInvite", weight: 0.5, allOf: cueMassMention | cueExternalInvite},
+	{category: CategoryScam, name: "advertisementWithInvite", weight: 0.7, allOf: cueAdvertisement | cueExternalInvite},
+	{category: CategoryScam, name: "paidOffer", weight: 0.6, allOf: cueSale | cuePayment},
+	{category: CategoryScam, name: "saleWithAction", weight: 0.5, allOf: cueSale, anyOf: cueAction},
+	{category: CategoryScam, name: "callToActionWithLink", weight: 0.3, allOf: cueCallToAction, anyOf: cueDestination},
+	{category: CategoryScam, name: "prizeOffer", weight: 0.5, allOf: cueGiveaway | cuePrize},
+	{category: CategoryScam, name: "prizeOfferWithAction", weight: 0.6, allOf: cueGiveaway | cuePrize, anyOf: cueAction},
+	{category: CategoryScam, name: "itemOfferWithLink", weight: 0.65, allOf: cueItemOffer, anyOf: cueDestination},
+	{category: CategoryScam, name: "accountAlarm", weight: 0.5, allOf: cueAccountAlarm},
+	{category: CategoryScam, name: "accountAlarmWithAction", weight: 0.6, allOf: cueAccountAlarm, anyOf: cueAction},
+	{category: CategoryScam, name: "profitPromise", weight: 0.5, allOf: cueProfitPromise},
+	{category: CategoryScam, name: "profitPromiseWithPitch", weight: 0.6, allOf: cueProfitPromise, anyOf: cueAction | cueInvestment},
+	{category: CategoryScam, name: "investmentWithLink", weight: 0.4, allOf: cueInvestment, anyOf: cueDestination},
+	{category: CategoryScam, name: "adultOffer", weight: 0.5, allOf: cueAdultOffer},
+	{category: CategoryScam, name: "adultOfferWithAction", weight: 0.6, allOf: cueAdultOffer, anyOf: cueAction},
+	{category: CategoryScam, name: "testRequestWithDownload", weight: 0.6, allOf: cueTestRequest, anyOf: cueDestination},
 }
 
 func (r rule) matchesCues(cues cueSet) bool {
-	return cues&r.allOf == r.allOf && (r.anyOf == 0 || cues&r.anyOf != 0)
+	return cues&r.allOf == r.allOf && (r.anyOf == 0 || cues&r.anyOf != 0) && cues&r.noneOf == 0
 }

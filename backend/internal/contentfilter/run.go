@@ -1,7 +1,6 @@
 package contentfilter
 
 import (
-	"math/bits"
 	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
@@ -19,14 +18,23 @@ const (
 
 // run is one normalized character and its consecutive repetitions.
 type run struct {
-	start, end int    // Byte offsets in the text.
-	count      int    // Number of repetitions.
-	lookalikes string // Other letters that the character can stand for in its word.
-	letter     rune   // Lowercase, with accents.
-	base       rune   // Lowercase, without accents.
+	start, end int  // Byte offsets in the text.
+	count      int  // Number of repetitions.
+	letter     rune // Lowercase, with accents.
+	base       rune // Lowercase, without accents.
 	script     script
 	gap        gap
+	// isSubstitute states that the character can stand for its look-alikes in this word.
+	isSubstitute bool
 }
+
+// canStartWord is false inside a word, which includes a symbol that follows a letter: "cl@ss".
+func (r *run) canStartWord() bool {
+	return r.gap > gapOptional || r.gap == gapOptional && r.script != scriptSymbol
+}
+
+// maxDecompositionBytes limits the work on ligatures such as "ﷺ", whose NFKC form has 18 characters.
+const maxDecompositionBytes = 9
 
 type runSplitter struct {
 	runs    []run
@@ -50,28 +58,34 @@ func splitRuns(text string, references []reference) []run {
 // every run keeps its offsets in text.
 func (s *runSplitter) addRange(text string, start, end int) {
 	s.nextGap = gapSentence
-	var segment []byte
 	for start < end {
-		next := start + 1
-		if text[start] < utf8.RuneSelf && (next == end || text[next] < utf8.RuneSelf) {
-			s.addCharacter(rune(text[start]), start, next)
+		character, size := measureNormalizedCharacter(text[start:end])
+		if size > 0 {
+			s.addCharacter(character, start, start+size)
 		} else {
-			next = start + norm.NFKC.NextBoundaryInString(text[start:end], true)
-			segment = norm.NFKC.AppendString(segment[:0], text[start:next])
-			for _, character := range string(segment) {
-				s.addCharacter(character, start, next)
-			}
+			size = norm.NFKC.NextBoundaryInString(text[start:end], true)
+			s.addSegment(text[start:start+size], start)
 		}
-		start = next
+		start += size
+	}
+}
+
+func (s *runSplitter) addSegment(segment string, start int) {
+	normalized := segment
+	if len(norm.NFKC.PropertiesString(segment).Decomposition()) <= maxDecompositionBytes {
+		normalized = norm.NFKC.String(segment)
+	}
+	for _, character := range normalized {
+		s.addCharacter(character, start, start+len(segment))
 	}
 }
 
 func (s *runSplitter) addCharacter(character rune, start, end int) {
-	if isIgnorable(character) {
+	info := getCharacterInfo(character)
+	if info.isIgnorable {
 		return
 	}
-	letter := foldCase(character)
-	script := getScript(letter)
+	letter, script := info.letter, info.script
 	if script == scriptNone {
 		s.nextGap = max(s.nextGap, getSeparatorGap(letter))
 		return
@@ -89,7 +103,7 @@ func (s *runSplitter) addCharacter(character rune, start, end int) {
 	}
 	s.runs = append(s.runs, run{
 		start: start, end: end, count: 1,
-		letter: letter, base: removeAccents(letter), script: script, gap: s.nextGap,
+		letter: letter, base: info.base, script: script, gap: s.nextGap,
 	})
 	s.nextGap = gapNone
 }
@@ -104,60 +118,5 @@ func getSeparatorGap(separator rune) gap {
 		return gapSentence
 	default:
 		return gapWord
-	}
-}
-
-// analyzeWords applies the rules that depend on a whole word.
-func analyzeWords(runs []run) {
-	wasSingleLetter := false
-	for first := 0; first < len(runs); {
-		end := first + 1
-		for end < len(runs) && runs[end].gap < gapWord {
-			end++
-		}
-		word := runs[first:end]
-		assignLookalikes(word)
-		separateTrailingDigits(word)
-
-		// Consecutive single letters can spell a word: "w o r d", "w.o.r.d".
-		isSingleLetter := word[0].count == 1 && (len(word) == 1 || word[1].script == scriptSymbol)
-		if isSingleLetter && wasSingleLetter {
-			word[0].gap = gapOptional
-		}
-		wasSingleLetter = isSingleLetter
-		first = end
-	}
-}
-
-// assignLookalikes lets digits and symbols stand for letters unless word is a number ("455",
-// "45s"), and lets letters stand for those of another script only if word mixes scripts.
-func assignLookalikes(word []run) {
-	var scripts script
-	leadingDigitCount := 0
-	for _, run := range word {
-		scripts |= run.script
-		if scripts == scriptDigit {
-			leadingDigitCount += run.count
-		}
-	}
-	letterScriptCount := bits.OnesCount8(uint8(scripts & scriptAnyLetter &^ scriptUnspaced))
-	if letterScriptCount == 0 || leadingDigitCount > 1 {
-		return
-	}
-	for index, run := range word {
-		if letterScriptCount > 1 || run.script&scriptAnyLetter == 0 {
-			word[index].lookalikes = lookalikes[run.base]
-		}
-	}
-}
-
-// separateTrailingDigits lets a word end before its numeric suffix: "word123".
-func separateTrailingDigits(word []run) {
-	index := len(word)
-	for index > 0 && word[index-1].script == scriptDigit {
-		index--
-	}
-	if index < len(word) {
-		word[index].gap = max(word[index].gap, gapOptional)
 	}
 }
