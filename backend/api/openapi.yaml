@@ -1633,6 +1633,38 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/ImportResult' }
         default: { $ref: '#/components/responses/Failure' }
+  /reports:
+    get:
+      operationId: listReports
+      tags: [report]
+      summary: List the caller's reports, newest first
+      description: '`report:update` announces a change of status.'
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReportPage' }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: createReport
+      tags: [report]
+      summary: Report another user, a message that the caller can see, or a server of which the caller is a member
+      description: Repeating an open report returns it. The reported person never learns who reported them.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ReportCreation' }
+      responses:
+        '201':
+          description: The report.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Report' }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   securitySchemes:
     accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -1757,6 +1789,8 @@ components:
         - invalid_video
         - invalid_emoji
         - reaction_limit_reached
+        - message_held
+        - report_note_too_long
     Limits:
       type: object
       description: Limits that both the backend and the app check. Each property has one value.
@@ -1883,7 +1917,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/ServerSummary' } }
     Server:
       type: object
-      required: [id, name, ownerId, memberCount, permissions, categories, channels, roles, createdAt, areInvitesPaused]
+      required: [id, name, ownerId, memberCount, permissions, categories, channels, roles, createdAt, areInvitesPaused, filterLevel]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -1914,6 +1948,7 @@ components:
           description: 'While the caller is muted. Their channels lack `sendMessages`, `addReactions` and `speak` until then; no event marks the end, so refetch.'
         ticketConfig: { $ref: '#/components/schemas/TicketConfig' }
         activeInviteCount: { type: integer, description: Present with `manageServer`. }
+        filterLevel: { $ref: '#/components/schemas/FilterLevel' }
     Category:
       type: object
       required: [id, name]
@@ -2041,6 +2076,7 @@ components:
         - ticket_config_delete
         - ticket_open
         - ticket_close
+        - filter_level_update
     AuditDetail:
       type: object
       properties:
@@ -2055,6 +2091,7 @@ components:
         slowModeSec: { type: integer }
         allowed: { type: array, items: { $ref: '#/components/schemas/Permission' } }
         denied: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        filterLevel: { $ref: '#/components/schemas/FilterLevel' }
     AuditEntry:
       type: object
       required: [id, action, actor, targetId, detail, createdAt]
@@ -2083,8 +2120,10 @@ components:
         sequence:
           type: integer
           format: int64
-          description: Increases by one per message of the channel, in commit order.
-        revision: { type: integer, description: Starts at 0 and increases with each edit. }
+          description: |
+            Increases with each message of the channel, in commit order. A message that was held since
+            it was sent gets a new sequence and `createdAt` when it is released.
+        revision: { type: integer, description: 'Starts at 0 and increases with each edit, hold and release.' }
         clientId: { type: string, format: uuid }
         author: { $ref: '#/components/schemas/User' }
         content: { type: string }
@@ -2103,6 +2142,13 @@ components:
         mentions: { $ref: '#/components/schemas/Mentions' }
         reactions: { $ref: '#/components/schemas/Reactions' }
         ownReactions: { $ref: '#/components/schemas/UserReactions' }
+        filtered:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          description: |
+            The message is held for review. Only its author receives it, and can only delete it. When an
+            edit is held, the channel gets `message:delete` and then the author `message:new`. A release,
+            and the reversal of a removal, arrive as `message:new` with a higher `revision`.
     MessagePage:
       type: object
       required: [items]
@@ -2356,6 +2402,7 @@ components:
       properties:
         name: { type: string, description: As in `ServerCreation`. }
         areInvitesPaused: { type: boolean }
+        filterLevel: { $ref: '#/components/schemas/FilterLevel' }
     ServerTransfer:
       type: object
       required: [userId]
@@ -2596,11 +2643,13 @@ components:
         nextCursor: { type: string, description: Absent on the last page. }
     NoticeKind:
       type: string
-      enum: [warn, mute, unmute, kick, ban]
+      enum: [warn, mute, unmute, kick, ban, safetyWarning, contentRemoval, serverRemoval]
     Notice:
       type: object
-      description: Tells a user about a moderation action against them.
-      required: [id, kind, serverId, serverName, createdAt]
+      description: |
+        Tells a user about a moderation action against them. The safety team's notices (`safetyWarning`,
+        `contentRemoval` and `serverRemoval`) have no `serverId`, and only the last has `serverName`.
+      required: [id, kind, createdAt]
       properties:
         id: { type: string, format: uuid }
         kind: { $ref: '#/components/schemas/NoticeKind' }
@@ -3137,6 +3186,7 @@ components:
         - 'notice:new'
         - 'notice:delete'
         - 'ticket:closed'
+        - 'report:update'
       properties:
         'reaction:update': { $ref: '#/components/schemas/ReactionChange' }
         'read-state:update': { $ref: '#/components/schemas/ReadState' }
@@ -3165,6 +3215,7 @@ components:
         'notice:new': { $ref: '#/components/schemas/Notice' }
         'notice:delete': { $ref: '#/components/schemas/NoticeReference' }
         'ticket:closed': { $ref: '#/components/schemas/Ticket' }
+        'report:update': { $ref: '#/components/schemas/ReportReference' }
     MessageSendRequest:
       type: object
       required: [channelId, clientId, content]
@@ -3188,6 +3239,9 @@ components:
       properties:
         id: { type: string, format: uuid }
         channelId: { type: string, format: uuid }
+        revision:
+          type: integer
+          description: Present when a hold or a removal hid the message. It can return with a higher revision.
     TypingRequest:
       type: object
       required: [channelId]
@@ -3213,3 +3267,57 @@ components:
         serverId: { type: string, format: uuid }
         user: { $ref: '#/components/schemas/User' }
         memberCount: { type: integer }
+    FilterLevel:
+      type: string
+      description: |
+        The words that are masked in new messages and edits. `standard`: slurs and strong profanity.
+        `strict`: also mild swearing and insults.
+      enum: ['off', standard, strict]
+    ReportTargetType:
+      type: string
+      enum: [message, user, server]
+    ReportReason:
+      type: string
+      enum: [spam, harassment, sexual, violence, other]
+    ReportStatus:
+      type: string
+      enum: [open, actioned, dismissed]
+    ReportCreation:
+      type: object
+      required: [targetType, targetId, reason]
+      properties:
+        targetType: { $ref: '#/components/schemas/ReportTargetType' }
+        targetId: { type: string, format: uuid }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        note: { type: string, description: At most 1000 code points. }
+    Report:
+      type: object
+      required: [id, targetType, targetId, reason, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        targetType: { $ref: '#/components/schemas/ReportTargetType' }
+        targetId: { type: string, format: uuid }
+        user: { $ref: '#/components/schemas/User' }
+        serverName: { type: string, description: The name of a reported server. Other reports have `user`. }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        note: { type: string }
+        status: { $ref: '#/components/schemas/ReportStatus' }
+        createdAt: { type: string, format: date-time }
+        resolvedAt: { type: string, format: date-time }
+    ReportPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Report' } }
+        nextCursor: { type: string, description: Absent on the last page. }
+    ReportReference:
+      type: object
+      required: [id]
+      properties:
+        id: { type: string, format: uuid }
+    SafetyLimits:
+      type: object
+      description: Like `Limits`, for reports.
+      required: [reportNoteLength]
+      properties:
+        reportNoteLength: { type: integer, enum: [1000], x-enum-varnames: [Max] }

@@ -240,7 +240,7 @@ func startRouteFixture(t *testing.T) routeFixture {
 		)...),
 		body: map[string]any{
 			"email": "someone@example.com", "code": "123456", "deviceName": "Phone", "refreshToken": "unknown",
-			"name": "Name", "content": "hello", "type": "text", "volume": 50, "nickname": "Nick", "reason": "Spam",
+			"name": "Name", "content": "hello", "type": "text", "volume": 50, "nickname": "Nick", "reason": "spam",
 			"durationSec": 60, "link": templates.SampleLink, "userId": targetID, "userIds": []uuid.UUID{targetID},
 			"roleIds": []uuid.UUID{roleID}, "categoryIds": []uuid.UUID{category.ID}, "channels": []any{},
 			"token": "push-token", "choice": testsupport.DuoChoice, "isVideo": false, "sequence": 1,

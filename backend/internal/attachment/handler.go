@@ -51,23 +51,28 @@ type download struct {
 }
 
 func (d download) VisitDownloadAttachmentResponse(w http.ResponseWriter) error {
-	defer d.object.Close()
+	return WriteContent(w, d.attachment, d.object, d.byteRange)
+}
+
+// WriteContent sends object, or its byteRange, and closes it. Only media is served inline.
+func WriteContent(w http.ResponseWriter, stored database.Attachment, object storage.Object, byteRange *string) error {
+	defer object.Close()
 	if err := http.NewResponseController(w).SetWriteDeadline(time.Now().Add(downloadTimeout)); err != nil {
 		return err
 	}
-	contentType, disposition := d.object.ContentType, "inline"
-	if api.AttachmentKind(d.attachment.Kind) == api.AttachmentKindFile {
+	contentType, disposition := object.ContentType, "inline"
+	if api.AttachmentKind(stored.Kind) == api.AttachmentKindFile {
 		contentType, disposition = "application/octet-stream", "attachment"
 	}
 	w.Header().Set("Content-Type", contentType)
-	w.Header().Set("Content-Disposition", mime.FormatMediaType(disposition, map[string]string{"filename": d.attachment.Name}))
+	w.Header().Set("Content-Disposition", mime.FormatMediaType(disposition, map[string]string{"filename": stored.Name}))
 	w.Header().Set("Content-Security-Policy", "sandbox")
 	w.Header().Set("Cache-Control", "private, max-age=1800")
 
 	request := &http.Request{Method: http.MethodGet, Header: http.Header{}}
-	if d.byteRange != nil {
-		request.Header.Set("Range", *d.byteRange)
+	if byteRange != nil {
+		request.Header.Set("Range", *byteRange)
 	}
-	http.ServeContent(w, request, "", time.Time{}, d.object)
+	http.ServeContent(w, request, "", time.Time{}, object)
 	return nil
 }

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/task"
 )
 
@@ -29,7 +30,7 @@ func (s *Service) purgeDiscarded(ctx context.Context) error {
 		return fmt.Errorf("discard unsent attachments: %w", err)
 	}
 	for {
-		ids, err := s.DB.ListDiscardedAttachments(ctx, purgeBatchSize)
+		ids, err := s.DB.ListDiscardedAttachments(ctx, database.ListDiscardedAttachmentsParams{Now: s.Clock.Now(), RowLimit: purgeBatchSize})
 		if err != nil || len(ids) == 0 {
 			return err
 		}

@@ -1,4 +1,6 @@
 package config
 
 // Safety holds the settings of reports.
-type Safety struct{}
+type Safety struct {
+	ReportCreate Rate `env:"RATE_LIMIT_REPORT_CREATE" envDefault:"30/1h"`
+}

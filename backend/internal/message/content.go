@@ -33,6 +33,7 @@ func convertMessage(stored database.Message, author api.User) api.Message {
 		ClientID:  stored.ClientID,
 		Author:    author,
 		Content:   stored.Content,
+		Filtered:  stored.Filtered,
 		CreatedAt: stored.CreatedAt,
 		EditedAt:  stored.EditedAt,
 		DeletedAt: stored.DeletedAt,

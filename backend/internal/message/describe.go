@@ -149,6 +149,9 @@ func (s *Service) loadAttachments(ctx context.Context, stored []database.Message
 func (r references) describeOriginal(id uuid.UUID) *api.ReplyPreview {
 	original := r.originals[id]
 	author := r.profiles[original.AuthorID]
+	if original.Filtered {
+		return &api.ReplyPreview{ID: id, Sequence: original.Sequence, Author: author.user, IsDeleted: true}
+	}
 	return &api.ReplyPreview{
 		ID: id, Sequence: original.Sequence, Author: author.user, AuthorNickname: author.nickname, AuthorColor: author.color,
 		Content: original.Content, Mentions: r.describeMentions(original), AttachmentCount: original.AttachmentCount,

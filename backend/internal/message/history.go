@@ -27,7 +27,7 @@ func (s *Service) List(
 	if err != nil {
 		return api.MessagePage{}, err
 	}
-	selected, err := s.resolveWindow(ctx, channelID, params)
+	selected, err := s.resolveWindow(ctx, caller, channelID, params)
 	if err != nil {
 		return api.MessagePage{}, err
 	}
@@ -35,7 +35,7 @@ func (s *Service) List(
 	// Each query asks for one extra row, which shows that a further page exists.
 	var page api.MessagePage
 	older, err := s.DB.ListOlderMessages(ctx, database.ListOlderMessagesParams{
-		ChannelID: channelID, BeforeSequence: selected.boundary, RowLimit: int32(selected.olderCount + 1),
+		ChannelID: channelID, ViewerID: caller.UserID, BeforeSequence: selected.boundary, RowLimit: int32(selected.olderCount + 1),
 	})
 	if err != nil {
 		return page, fmt.Errorf("list older messages: %w", err)
@@ -50,7 +50,7 @@ func (s *Service) List(
 	var newer []database.Message
 	if selected.newerCount > 0 {
 		newer, err = s.DB.ListNewerMessages(ctx, database.ListNewerMessagesParams{
-			ChannelID: channelID, AfterSequence: selected.boundary - 1, RowLimit: int32(selected.newerCount + 1),
+			ChannelID: channelID, ViewerID: caller.UserID, AfterSequence: selected.boundary - 1, RowLimit: int32(selected.newerCount + 1),
 		})
 		if err != nil {
 			return page, fmt.Errorf("list newer messages: %w", err)
@@ -65,7 +65,9 @@ func (s *Service) List(
 	return page, err
 }
 
-func (s *Service) resolveWindow(ctx context.Context, channelID uuid.UUID, params api.ListMessagesParams) (window, error) {
+func (s *Service) resolveWindow(
+	ctx context.Context, caller api.Caller, channelID uuid.UUID, params api.ListMessagesParams,
+) (window, error) {
 	switch {
 	case params.After == nil && params.Around == nil:
 		sequence, err := api.ParseCursor(params.Cursor)
@@ -74,7 +76,7 @@ func (s *Service) resolveWindow(ctx context.Context, channelID uuid.UUID, params
 		sequence, err := api.ParseCursor(params.After)
 		return window{boundary: sequence + 1, newerCount: api.PageSize}, err
 	case params.Cursor == nil && params.After == nil:
-		anchor, err := s.getStored(ctx, channelID, *params.Around)
+		anchor, err := s.getStored(ctx, caller, channelID, *params.Around)
 		return window{boundary: anchor.Sequence + 1, olderCount: api.PageSize / 2, newerCount: api.PageSize / 2}, err
 	default:
 		return window{}, api.NewError(api.ErrorCodeInvalidRequest, "give at most one of cursor, after and around")

@@ -44,7 +44,7 @@ func (s *Service) enqueueNotification(ctx context.Context, messageID uuid.UUID) 
 
 func (s *Service) notifyRecipients(ctx context.Context, payload []byte) error {
 	found, err := s.DB.ListMessagesByID(ctx, []uuid.UUID{uuid.UUID(payload)})
-	if err != nil || len(found) == 0 || found[0].DeletedAt != nil {
+	if err != nil || len(found) == 0 || found[0].DeletedAt != nil || found[0].Filtered {
 		return err
 	}
 	stored := found[0]

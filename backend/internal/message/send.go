@@ -10,7 +10,6 @@ import (
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/attachment"
 	"fivestack/backend/internal/database"
-	"fivestack/backend/internal/event"
 	"fivestack/backend/internal/permission"
 )
 
@@ -18,6 +17,7 @@ import (
 type draft struct {
 	database.CreateMessageParams
 	attachmentIDs []uuid.UUID
+	screened      screening
 }
 
 // Send stores and publishes a message. A repeated client id returns the original message without
@@ -52,8 +52,7 @@ func (s *Service) Send(ctx context.Context, caller api.Caller, request api.Messa
 	if err != nil {
 		return api.Message{}, err
 	}
-	s.Events.Publish(ctx, event.ChannelTopic(channel.ID), event.MessageNew, message)
-	s.enqueueNotification(ctx, stored.ID)
+	s.publishNew(ctx, stored, message)
 	return message, nil
 }
 
@@ -74,7 +73,7 @@ func (s *Service) prepareDraft(
 			api.ErrorCodeTooManyAttachments, "attachmentIds exceeds %d items", api.MaxAttachmentsPerMessage)
 	}
 	if request.ReplyToID != nil {
-		if _, err := s.getStored(ctx, channel.ID, *request.ReplyToID); err != nil {
+		if _, err := s.getStored(ctx, caller, channel.ID, *request.ReplyToID); err != nil {
 			return prepared, err
 		}
 	}
@@ -82,17 +81,20 @@ func (s *Service) prepareDraft(
 		ChannelID: channel.ID, AuthorID: caller.UserID, ClientID: request.ClientID, ReplyToID: request.ReplyToID,
 		AttachmentCount: len(prepared.attachmentIDs), Now: s.Clock.Now(),
 	}
-	if prepared.Content, err = normalizeContent(request.Content, prepared.AttachmentCount); err != nil {
+	content, err := normalizeContent(request.Content, prepared.AttachmentCount)
+	if err != nil {
 		return prepared, err
 	}
+	prepared.screened = screenContent(channel, content)
+	prepared.Content, prepared.Filtered = prepared.screened.masked, prepared.screened.verdict.IsHeld()
 	prepared.MentionIDs, err = s.resolveMentions(ctx, channel, prepared.Content)
 	return prepared, err
 }
 
-// storeDraft inserts a message with its mentions and attachments, unless slow mode rejects it.
+// storeDraft inserts a message with its attachments and its mentions or report, unless slow mode rejects it.
 func (s *Service) storeDraft(ctx context.Context, channel permission.Channel, prepared draft) (stored database.Message, err error) {
 	hasMentions := len(prepared.MentionIDs) > 0 || prepared.ReplyToID != nil
-	if channel.GetSlowModeInterval() == 0 && !hasMentions && prepared.AttachmentCount == 0 {
+	if channel.GetSlowModeInterval() == 0 && !hasMentions && prepared.AttachmentCount == 0 && !prepared.Filtered {
 		return s.DB.CreateMessage(ctx, prepared.CreateMessageParams) // One statement holds the channel's lock for less time.
 	}
 	err = s.DB.Transact(ctx, func(tx *database.Queries) error {
@@ -107,12 +109,10 @@ func (s *Service) storeDraft(ctx context.Context, channel permission.Channel, pr
 		if nextSendAt != nil {
 			return newSlowModeError(s.Clock.Until(*nextSendAt))
 		}
-		if hasMentions {
-			if err := tx.CreateMentions(ctx, stored.ID); err != nil {
-				return err
-			}
+		if err := attachUploads(ctx, tx, stored, prepared.attachmentIDs); err != nil {
+			return err
 		}
-		return attachUploads(ctx, tx, stored, prepared.attachmentIDs)
+		return s.recordScreening(ctx, tx, stored, prepared.screened)
 	})
 	return stored, err
 }

@@ -59,20 +59,24 @@ func (s *Service) Edit(
 	if err != nil {
 		return api.Message{}, err
 	}
-	if content == stored.Content {
+	screened := screenContent(channel, content)
+	if screened.masked == stored.Content {
 		return s.describeOwn(ctx, caller, channel, stored)
+	}
+	if stored.Filtered {
+		return api.Message{}, api.NewError(api.ErrorCodeMessageHeld, "a held message cannot be edited")
 	}
 	if err := s.EditLimiter.Admit(ctx, caller.UserID.String()); err != nil {
 		return api.Message{}, err
 	}
 
-	mentionIDs, err := s.resolveMentions(ctx, channel, content)
+	mentionIDs, err := s.resolveMentions(ctx, channel, screened.masked)
 	if err != nil {
 		return api.Message{}, err
 	}
 	err = s.DB.Transact(ctx, func(tx *database.Queries) (err error) {
 		stored, err = tx.EditMessage(ctx, database.EditMessageParams{
-			ID: messageID, Content: content, MentionIDs: mentionIDs, Now: s.Clock.Now(),
+			ID: messageID, Content: screened.masked, MentionIDs: mentionIDs, Filtered: screened.verdict.IsHeld(), Now: s.Clock.Now(),
 		})
 		if err != nil {
 			return err
@@ -80,7 +84,7 @@ func (s *Service) Edit(
 		if err := tx.DeleteMentions(ctx, database.DeleteMentionsParams{ChannelID: channelID, Sequence: stored.Sequence}); err != nil {
 			return err
 		}
-		return tx.CreateMentions(ctx, messageID)
+		return s.recordScreening(ctx, tx, stored, screened)
 	})
 	if database.IsNoRows(err) {
 		return api.Message{}, errMessageNotFound // The message is deleted.
@@ -92,7 +96,12 @@ func (s *Service) Edit(
 	if err != nil {
 		return api.Message{}, err
 	}
-	s.Events.Publish(ctx, event.ChannelTopic(channelID), event.MessageEdit, message)
+	if stored.Filtered {
+		s.publishHiding(ctx, stored)
+		s.publishNew(ctx, stored, message)
+	} else {
+		s.Events.Publish(ctx, event.ChannelTopic(channelID), event.MessageEdit, message)
+	}
 	return message, nil
 }
 
@@ -131,7 +140,7 @@ func (s *Service) Delete(ctx context.Context, caller api.Caller, channelID, mess
 	}
 	if rowCount > 0 {
 		deletion := api.MessageDeletion{ID: messageID, ChannelID: channelID}
-		s.Events.Publish(ctx, event.ChannelTopic(channelID), event.MessageDelete, deletion)
+		s.Events.Publish(ctx, getAudience(stored), event.MessageDelete, deletion)
 	}
 	return nil
 }
@@ -160,15 +169,15 @@ func (s *Service) getMessage(
 	if err != nil {
 		return channel, database.Message{}, err
 	}
-	stored, err := s.getStored(ctx, channelID, messageID)
+	stored, err := s.getStored(ctx, caller, channelID, messageID)
 	return channel, stored, err
 }
 
-// getStored also returns a deleted message. The caller authorizes the channel.
-func (s *Service) getStored(ctx context.Context, channelID, messageID uuid.UUID) (database.Message, error) {
+// getStored also returns a deleted message, but not another author's held one. Its caller authorizes the channel.
+func (s *Service) getStored(ctx context.Context, caller api.Caller, channelID, messageID uuid.UUID) (database.Message, error) {
 	stored, err := s.DB.GetMessage(ctx, database.GetMessageParams{ID: messageID, ChannelID: channelID})
-	if database.IsNoRows(err) {
-		return stored, errMessageNotFound
+	if database.IsNoRows(err) || stored.Filtered && stored.AuthorID != caller.UserID {
+		return database.Message{}, errMessageNotFound
 	}
 	if err != nil {
 		return stored, fmt.Errorf("get message: %w", err)

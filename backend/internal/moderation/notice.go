@@ -26,7 +26,7 @@ func (s *Service) ListNotices(ctx context.Context, caller api.Caller) (api.Notic
 	if err != nil {
 		return api.NoticeList{}, fmt.Errorf("list notices: %w", err)
 	}
-	return api.NoticeList{Items: api.ConvertAll(notices, convertNotice)}, nil
+	return api.NoticeList{Items: api.ConvertAll(notices, ConvertNotice)}, nil
 }
 
 // AcknowledgeNotice deletes one of the caller's notices from all of their devices.
@@ -47,8 +47,8 @@ func reportAction(
 ) error {
 	notice, err := change.Tx.CreateNotice(ctx, database.CreateNoticeParams{
 		UserID:     userID,
-		ServerID:   change.Server.ID,
-		ServerName: change.Server.Name,
+		ServerID:   &change.Server.ID,
+		ServerName: &change.Server.Name,
 		Kind:       string(kind),
 		Reason:     detail.Reason,
 		MutedUntil: detail.ExpiresAt,
@@ -57,11 +57,12 @@ func reportAction(
 	if err != nil {
 		return fmt.Errorf("create notice: %w", err)
 	}
-	change.Publish(event.UserTopic(userID), event.NoticeNew, convertNotice(notice))
+	change.Publish(event.UserTopic(userID), event.NoticeNew, ConvertNotice(notice))
 	return change.Audit(ctx, auditActionByKind[kind], userID, detail)
 }
 
-func convertNotice(notice database.Notice) api.Notice {
+// ConvertNotice returns the API form of a notice.
+func ConvertNotice(notice database.Notice) api.Notice {
 	return api.Notice{
 		ID:         notice.ID,
 		Kind:       api.NoticeKind(notice.Kind),

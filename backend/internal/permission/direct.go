@@ -36,7 +36,13 @@ func (s *Service) getDirectChannel(ctx context.Context, userID, channelID uuid.U
 		granted |= NewSet(api.PermissionConnect, api.PermissionSpeak)
 	}
 	access := database.ChannelAccess{ID: row.ID, Type: row.Type, Name: row.Name}
-	return Channel{ChannelAccess: access, IsPrivate: true, Permissions: granted}, nil
+	channel := Channel{
+		ChannelAccess: access, IsPrivate: true, Permissions: granted, FilterLevel: api.FilterLevelOff, Locales: []string{row.Locale},
+	}
+	if api.ChannelType(row.Type) == api.ChannelTypeMatch {
+		channel.FilterLevel = api.FilterLevelStandard // Its members are strangers.
+	}
+	return channel, nil
 }
 
 func (s *Service) resolveDirectTopics(ctx context.Context, userIDs []uuid.UUID) (map[uuid.UUID][]event.Topic, error) {

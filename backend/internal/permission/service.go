@@ -29,6 +29,9 @@ type Channel struct {
 	Permissions Set
 	// Viewer is that member.
 	Viewer Member
+	// FilterLevel and Locales select the word lists for what the member writes. Only GetChannel sets them.
+	FilterLevel api.FilterLevel
+	Locales     []string
 }
 
 // Service loads the inputs of Compute from PostgreSQL.
@@ -77,6 +80,7 @@ func (s *Service) GetChannel(ctx context.Context, userID, channelID uuid.UUID) (
 	if !isVisible {
 		return Channel{}, errChannelNotFound
 	}
+	channel.FilterLevel, channel.Locales = api.FilterLevel(row.FilterLevel), row.Locales
 	return channel, nil
 }
 

@@ -13,13 +13,16 @@ import (
 	"fivestack/backend/internal/event"
 )
 
-// Update renames a server, or pauses or resumes its invites.
+// Update renames a server, sets its filter level, or pauses or resumes its invites.
 func (s *Service) Update(
 	ctx context.Context, caller api.Caller, serverID uuid.UUID, update api.ServerUpdate,
 ) (api.Server, error) {
 	err := s.Changes.RunWithPermission(ctx, caller, serverID, api.PermissionManageServer, func(change *admin.Change) error {
 		change.PublishServerUpdate()
 		if err := renameServer(ctx, change, update.Name); err != nil {
+			return err
+		}
+		if err := setFilterLevel(ctx, change, update.FilterLevel); err != nil {
 			return err
 		}
 		return setInvitesPaused(ctx, change, update.AreInvitesPaused)
@@ -92,6 +95,16 @@ func renameServer(ctx context.Context, change *admin.Change, input *string) erro
 	}
 	detail := api.AuditDetail{ServerName: &name, PreviousName: &change.Server.Name}
 	return change.Audit(ctx, api.AuditActionServerRename, change.Server.ID, detail)
+}
+
+func setFilterLevel(ctx context.Context, change *admin.Change, level *api.FilterLevel) error {
+	if level == nil || string(*level) == change.Server.FilterLevel {
+		return nil
+	}
+	if err := change.Tx.SetFilterLevel(ctx, database.SetFilterLevelParams{ID: change.Server.ID, FilterLevel: string(*level)}); err != nil {
+		return fmt.Errorf("set filter level: %w", err)
+	}
+	return change.Audit(ctx, api.AuditActionFilterLevelUpdate, change.Server.ID, api.AuditDetail{FilterLevel: level})
 }
 
 func setInvitesPaused(ctx context.Context, change *admin.Change, isPaused *bool) error {

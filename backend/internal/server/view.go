@@ -33,6 +33,7 @@ func (s *Service) Get(ctx context.Context, caller api.Caller, serverID uuid.UUID
 		OwnerID:          stored.OwnerID,
 		MemberCount:      stored.MemberCount,
 		AreInvitesPaused: stored.AreInvitesPaused,
+		FilterLevel:      api.FilterLevel(stored.FilterLevel),
 		Permissions:      viewer.Permissions.ToNames(),
 		MutedUntil:       viewer.ActiveMuteEnd,
 		CreatedAt:        stored.CreatedAt,

@@ -17,7 +17,7 @@ SELECT * FROM attachments WHERE message_id = ANY(@ids::uuid[]) ORDER BY position
 UPDATE attachments SET channel_id = NULL WHERE message_id IS NULL AND channel_id IS NOT NULL AND created_at < @cutoff;
 
 -- name: ListDiscardedAttachments :many
-SELECT id FROM attachments WHERE channel_id IS NULL LIMIT @row_limit;
+SELECT id FROM attachments WHERE channel_id IS NULL AND (retained_until > @now::timestamptz) IS NOT TRUE LIMIT @row_limit;
 
 -- name: DeleteAttachment :exec
 DELETE FROM attachments WHERE id = @id;

@@ -11,10 +11,11 @@ WITH channel AS (
     ON CONFLICT (user_id, channel_id) DO UPDATE SET read_sequence = excluded.read_sequence
 )
 INSERT INTO messages (
-    channel_id, sequence, author_id, client_id, content, call, reply_to_id, mention_ids, attachment_count, created_at
+    channel_id, sequence, author_id, client_id, content, call, reply_to_id, mention_ids, attachment_count, filtered,
+    created_at
 )
 SELECT channel.id, channel.last_sequence, @author_id, @client_id, @content, @call, @reply_to_id, @mention_ids,
-    @attachment_count, @now
+    @attachment_count, @filtered, @now
 FROM channel
 RETURNING *;
 
@@ -30,12 +31,14 @@ SELECT * FROM messages WHERE id = ANY(@ids::uuid[]);
 -- name: ListOlderMessages :many
 SELECT * FROM messages
 WHERE channel_id = @channel_id AND sequence < @before_sequence AND deleted_at IS NULL
+    AND (NOT filtered OR author_id = @viewer_id)
 ORDER BY sequence DESC
 LIMIT @row_limit;
 
 -- name: ListNewerMessages :many
 SELECT * FROM messages
 WHERE channel_id = @channel_id AND sequence > @after_sequence AND deleted_at IS NULL
+    AND (NOT filtered OR author_id = @viewer_id)
 ORDER BY sequence
 LIMIT @row_limit;
 
@@ -50,8 +53,9 @@ WHERE u.id = ANY(@user_ids::uuid[]);
 
 -- name: EditMessage :one
 UPDATE messages
-SET content = @content, mention_ids = @mention_ids, revision = revision + 1, edited_at = @now::timestamptz
-WHERE id = @id AND deleted_at IS NULL
+SET content = @content, mention_ids = @mention_ids, filtered = @filtered, revision = revision + 1,
+    edited_at = @now::timestamptz
+WHERE id = @id AND deleted_at IS NULL AND NOT filtered
 RETURNING *;
 
 -- name: DeleteMessage :execrows
@@ -64,8 +68,37 @@ FROM messages m
 WHERE m.id IN (
     SELECT (
         SELECT latest.id FROM messages latest
-        WHERE latest.channel_id = c.id AND latest.deleted_at IS NULL
+        WHERE latest.channel_id = c.id AND latest.deleted_at IS NULL AND NOT latest.filtered
         ORDER BY latest.sequence DESC LIMIT 1
     )
     FROM channels c WHERE c.id = ANY(@channel_ids::uuid[])
 );
+
+-- name: ReleaseMessage :one
+-- A held message of revision 0 was never visible. Returns whether it moved to the end of its channel.
+WITH held AS (
+    SELECT m.id, m.channel_id, m.revision FROM messages m
+    WHERE m.id = @id AND m.filtered AND m.deleted_at IS NULL
+    FOR NO KEY UPDATE
+), channel AS (
+    UPDATE channels SET last_sequence = last_sequence + 1
+    FROM held WHERE channels.id = held.channel_id AND held.revision = 0
+    RETURNING last_sequence
+)
+UPDATE messages
+SET filtered = false, revision = messages.revision + 1,
+    sequence = coalesce((SELECT last_sequence FROM channel), sequence),
+    created_at = CASE WHEN held.revision = 0 THEN @now::timestamptz ELSE created_at END
+FROM held WHERE messages.id = held.id
+RETURNING (held.revision = 0)::boolean;
+
+-- name: HoldMessage :exec
+WITH held AS (
+    UPDATE messages SET filtered = true, revision = revision + 1
+    WHERE id = @id AND NOT filtered AND deleted_at IS NULL
+    RETURNING channel_id, sequence
+)
+DELETE FROM message_mentions mm USING held WHERE mm.channel_id = held.channel_id AND mm.sequence = held.sequence;
+
+-- name: GetServerIDOfChannel :one
+SELECT server_id FROM channels WHERE id = @id;

@@ -5,9 +5,12 @@ SELECT * FROM member_access WHERE server_id = @server_id AND user_id = @user_id;
 SELECT * FROM member_access WHERE user_id = ANY(@user_ids::uuid[]);
 
 -- name: GetChannelAccess :one
-SELECT sqlc.embed(channel_access), sqlc.embed(member_access)
+SELECT sqlc.embed(channel_access), sqlc.embed(member_access), s.filter_level, ARRAY[viewer.locale, owner.locale]::text[] AS locales
 FROM channel_access
 JOIN member_access ON member_access.server_id = channel_access.server_id
+JOIN servers s ON s.id = channel_access.server_id
+JOIN users viewer ON viewer.id = member_access.user_id
+JOIN users owner ON owner.id = s.owner_id
 WHERE channel_access.id = @channel_id AND member_access.user_id = @user_id;
 
 -- name: ListChannelAccess :many

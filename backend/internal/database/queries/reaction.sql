@@ -1,5 +1,7 @@
 -- name: LockMessage :one
-SELECT reaction_version FROM messages WHERE id = @id AND channel_id = @channel_id AND deleted_at IS NULL FOR NO KEY UPDATE;
+SELECT reaction_version FROM messages
+WHERE id = @id AND channel_id = @channel_id AND deleted_at IS NULL AND NOT filtered
+FOR NO KEY UPDATE;
 
 -- name: CreateReaction :execrows
 INSERT INTO reactions (message_id, emoji, user_id, position)

@@ -14,7 +14,7 @@ WHERE m.id IN (
     CROSS JOIN LATERAL (
         SELECT candidate.id, candidate.created_at, candidate.sequence
         FROM messages candidate
-        WHERE candidate.channel_id = channel.id
+        WHERE candidate.channel_id = channel.id AND NOT candidate.filtered
             AND candidate.search_text LIKE @indexed_pattern::text
             AND candidate.search_text LIKE ALL(@patterns::text[])
             AND (candidate.created_at, candidate.sequence, candidate.id)

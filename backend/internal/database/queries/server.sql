@@ -13,7 +13,7 @@ SELECT id FROM servers WHERE owner_id = @owner_id AND client_id = @client_id;
 SELECT s.id, s.name, s.icon_id
 FROM memberships m
 JOIN servers s ON s.id = m.server_id
-WHERE m.user_id = @user_id
+WHERE m.user_id = @user_id AND s.removed_at IS NULL
 ORDER BY m.sequence;
 
 -- name: CreateChannel :one
@@ -68,7 +68,7 @@ SELECT
 FROM invites i
 JOIN servers s ON s.id = i.server_id
 JOIN users creator ON creator.id = i.creator_id
-WHERE i.code = @code;
+WHERE i.code = @code AND s.removed_at IS NULL;
 
 -- name: ConsumeInviteUse :execrows
 -- Updates no row when the invite has no use left.
@@ -85,6 +85,9 @@ UPDATE servers SET name = @name WHERE id = @id;
 
 -- name: SetInvitesPaused :exec
 UPDATE servers SET are_invites_paused = @are_invites_paused WHERE id = @id;
+
+-- name: SetFilterLevel :exec
+UPDATE servers SET filter_level = @filter_level WHERE id = @id;
 
 -- name: SetServerIcon :exec
 UPDATE servers SET icon_id = @icon_id WHERE id = @id;

@@ -1,0 +1,37 @@
+-- name: CreateReport :one
+INSERT INTO reports (reporter_id, target_type, target_id, subject_id, reason, note, snapshot, created_at)
+VALUES (@reporter_id, @target_type, @target_id, @subject_id, @reason, @note, @snapshot, @now)
+RETURNING *;
+
+-- name: GetRepeatedReport :one
+SELECT * FROM reports
+WHERE reporter_id = @reporter_id AND target_id = @target_id AND status = 'open' AND reason = @reason
+    AND note IS NOT DISTINCT FROM sqlc.narg(note) AND snapshot = @snapshot
+LIMIT 1;
+
+-- name: ListReportsOfReporter :many
+SELECT sqlc.embed(r), subject.username, subject.appearance
+FROM reports r
+JOIN users subject ON subject.id = r.subject_id
+WHERE r.reporter_id = @reporter_id AND r.sequence < @before_sequence
+ORDER BY r.sequence DESC
+LIMIT @row_limit;
+
+-- name: RetainAttachments :many
+UPDATE attachments SET retained_until = greatest(retained_until, @retained_until::timestamptz)
+WHERE message_id = @message_id::uuid
+RETURNING id;
+
+-- name: ListChannelNames :many
+SELECT name FROM channels WHERE server_id = @server_id AND type <> 'ticket' ORDER BY position, id;
+
+-- name: EraseSafetyData :exec
+-- Removes what reports keep of an account besides its id and the text of its messages.
+WITH profile_reports AS (
+    UPDATE reports SET snapshot = '{}' WHERE target_type = 'user' AND target_id = @user_id::uuid RETURNING reports.id
+), removed_profiles AS (
+    UPDATE safety_actions SET removed_content = NULL WHERE report_id IN (SELECT profile_reports.id FROM profile_reports)
+), uploads AS (
+    UPDATE attachments SET retained_until = NULL WHERE uploader_id = @user_id::uuid AND retained_until IS NOT NULL
+)
+DELETE FROM reviewers WHERE reviewers.user_id = @user_id::uuid;
