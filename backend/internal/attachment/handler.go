@@ -66,7 +66,8 @@ func WriteContent(w http.ResponseWriter, stored database.Attachment, object stor
 	}
 	w.Header().Set("Content-Type", contentType)
 	w.Header().Set("Content-Disposition", mime.FormatMediaType(disposition, map[string]string{"filename": stored.Name}))
-	w.Header().Set("Content-Security-Policy", "sandbox")
+	// Scripts stay blocked. A browser's video page cannot load its source from an opaque origin.
+	w.Header().Set("Content-Security-Policy", "sandbox allow-same-origin")
 	w.Header().Set("Cache-Control", "private, max-age=1800")
 
 	request := &http.Request{Method: http.MethodGet, Header: http.Header{}}
