@@ -49,7 +49,9 @@ func Classify(text string, locales ...string) Verdict {
 	cues := findWordCues(splitRuns(text, references), searches) | findLinkCues(text, references)
 	// Mask preserves URLs, so a slur inside one would otherwise be delivered.
 	for _, reference := range references {
-		cues |= findWordCues(splitRuns(text[reference.start:reference.end], nil), searches) & cueSlur
+		if source := text[reference.start:reference.end]; !isMention(source) {
+			cues |= findWordCues(splitRuns(source, nil), searches) & cueSlur
+		}
 	}
 
 	var signals []Signal

@@ -22,7 +22,7 @@ func findLinkCues(text string, references []reference) cueSet {
 	previousEnd := 0
 	for _, reference := range references {
 		source := strings.ToLower(text[reference.start:reference.end])
-		if source[0] == '<' || strings.HasPrefix(source, "fivestack:") {
+		if isMention(source) || strings.HasPrefix(source, "fivestack:") {
 			continue
 		}
 		current := parseLink(source)

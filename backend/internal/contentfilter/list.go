@@ -20,14 +20,14 @@ var listsByLocale = mustLoadLists()
 
 // wordList is the compiled list of one locale.
 type wordList struct {
-	wordStarts *node // Entries that match at the start of a word.
-	infixes    *node // Entries with a leading wildcard.
+	wordStarts trie // Entries that match at the start of a word.
+	infixes    trie // Entries with a leading wildcard.
 	spelling   spelling
 }
 
 // search is a trie with the spelling under which a text is read for it.
 type search struct {
-	root     *node
+	trie     trie
 	spelling spelling
 	isInfix  bool
 }
@@ -54,8 +54,8 @@ func selectSearches(locales []string) []search {
 
 func (l *wordList) appendSearches(searches []search, wordSpelling spelling) []search {
 	return append(searches,
-		search{root: l.wordStarts, spelling: wordSpelling},
-		search{root: l.infixes, spelling: l.spelling, isInfix: true})
+		search{trie: l.wordStarts, spelling: wordSpelling},
+		search{trie: l.infixes, spelling: l.spelling, isInfix: true})
 }
 
 func mustLoadLists() map[string]*wordList {

@@ -28,7 +28,7 @@ func findMatches(runs []run, searches []search) []match {
 		for index := range searches {
 			m.search = &searches[index]
 			if m.search.isInfix || runs[first].canStartWord() {
-				m.consumeRun(m.search.root, m.first, true)
+				m.consumeRun(rootNode, m.first, true)
 			}
 		}
 	}
@@ -43,7 +43,7 @@ func findMatches(runs []run, searches []search) []match {
 
 // consumeRun follows every reading of runs[index] from parent. isLiteral states that the walk has
 // used no look-alike and skipped no repetition.
-func (m *matcher) consumeRun(parent *node, index int, isLiteral bool) {
+func (m *matcher) consumeRun(parent nodeIndex, index int, isLiteral bool) {
 	run := &m.runs[index]
 	m.consumeLetter(parent, m.search.spelling.getKey(run), index, isLiteral)
 	if run.isSubstitute {
@@ -55,28 +55,28 @@ func (m *matcher) consumeRun(parent *node, index int, isLiteral bool) {
 
 // consumeLetter follows letter once for each repetition in runs[index], and continues the walk
 // wherever the remaining repetitions can be ignored.
-func (m *matcher) consumeLetter(parent *node, letter rune, index int, isLiteral bool) {
+func (m *matcher) consumeLetter(parent nodeIndex, letter rune, index int, isLiteral bool) {
 	count := m.runs[index].count
-	current := parent.getChild(letter)
-	for consumed := 1; current != nil && consumed <= count; consumed++ {
+	current := m.search.trie.getChild(parent, letter)
+	for consumed := 1; current != noNode && consumed <= count; consumed++ {
 		if consumed == count {
 			m.visitNode(current, index, isLiteral)
 		} else if m.search.spelling.isElongation(letter, count) {
 			m.visitNode(current, index, false)
 		}
-		current = current.getChild(letter)
+		current = m.search.trie.getChild(current, letter)
 	}
 }
 
 // visitNode records the entries that end with runs[index] and continues with the next run.
-func (m *matcher) visitNode(current *node, index int, isLiteral bool) {
+func (m *matcher) visitNode(current nodeIndex, index int, isLiteral bool) {
 	nextGap := gapSentence
 	if index+1 < len(m.runs) {
 		nextGap = m.runs[index+1].gap
 	}
-	cues := current.prefixCues
+	cues := m.search.trie[current].prefixCues
 	if nextGap != gapNone {
-		cues |= current.wordCues
+		cues |= m.search.trie[current].wordCues
 	}
 	if cues&cueAllowed != 0 && isLiteral {
 		m.allowRuns(index)
@@ -89,7 +89,7 @@ func (m *matcher) visitNode(current *node, index int, isLiteral bool) {
 		m.consumeRun(current, index+1, isLiteral)
 	}
 	if nextGap == gapOptional || nextGap == gapWord {
-		if space := current.getChild(' '); space != nil {
+		if space := m.search.trie.getChild(current, ' '); space != noNode {
 			m.consumeRun(space, index+1, isLiteral)
 		}
 	}

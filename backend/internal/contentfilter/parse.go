@@ -7,7 +7,7 @@ import (
 
 // parseList compiles the source of one list file.
 func parseList(source string) (*wordList, error) {
-	list := &wordList{wordStarts: &node{}, infixes: &node{}}
+	list := &wordList{wordStarts: newTrie(), infixes: newTrie()}
 	var cue cueSet
 	for index, line := range strings.Split(source, "\n") {
 		line = strings.TrimSpace(line)
@@ -48,22 +48,22 @@ func (l *wordList) addEntries(line string, cue cueSet) error {
 }
 
 func (l *wordList) addEntry(entry string, runs []run, cue cueSet) {
-	current := l.wordStarts
+	target, current := &l.wordStarts, rootNode
 	if strings.HasPrefix(entry, "*") {
-		current = l.infixes
+		target = &l.infixes
 	}
 	for index, run := range runs {
 		if index > 0 && run.start > runs[index-1].end {
-			current = current.ensureChild(' ')
+			current = target.ensureChild(current, ' ')
 		}
 		for range run.count {
-			current = current.ensureChild(l.spelling.getKey(&run))
+			current = target.ensureChild(current, l.spelling.getKey(&run))
 		}
 	}
 	if strings.HasSuffix(entry, "*") {
-		current.prefixCues |= cue
+		(*target)[current].prefixCues |= cue
 	} else {
-		current.wordCues |= cue
+		(*target)[current].wordCues |= cue
 	}
 }
 

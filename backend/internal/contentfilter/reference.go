@@ -38,3 +38,8 @@ func findReferences(text string) []reference {
 	}
 	return references
 }
+
+// isMention distinguishes the text of a mention from that of another reference.
+func isMention(source string) bool {
+	return source[0] == '<'
+}

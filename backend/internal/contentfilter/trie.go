@@ -1,32 +1,45 @@
 package contentfilter
 
-// node is a node of a trie whose edges are letters, with a space between the words of a phrase.
+// trie stores entries letter by letter, with a space between the words of a phrase. Nodes refer to
+// each other by index, so that the garbage collector has no pointers to scan.
+type trie []node
+
+// nodeIndex is an index in a trie.
+type nodeIndex int32
+
+const (
+	rootNode nodeIndex = 0
+	// noNode can equal rootNode because the root is no node's child or sibling.
+	noNode nodeIndex = 0
+)
+
 type node struct {
-	edges      []edge
-	wordCues   cueSet // Cues of the entries that end here and require the word to end.
-	prefixCues cueSet // Cues of the entries that end here with a wildcard.
+	wordCues    cueSet // Cues of the entries that end here and require the word to end.
+	prefixCues  cueSet // Cues of the entries that end here with a wildcard.
+	letter      rune
+	firstChild  nodeIndex
+	nextSibling nodeIndex
 }
 
-type edge struct {
-	letter rune
-	child  *node
+func newTrie() trie {
+	return trie{rootNode: {}}
 }
 
-// getChild returns nil if n has no edge for letter.
-func (n *node) getChild(letter rune) *node {
-	for _, edge := range n.edges {
-		if edge.letter == letter {
-			return edge.child
-		}
+// getChild returns noNode if parent has no child for letter.
+func (t trie) getChild(parent nodeIndex, letter rune) nodeIndex {
+	child := t[parent].firstChild
+	for child != noNode && t[child].letter != letter {
+		child = t[child].nextSibling
 	}
-	return nil
+	return child
 }
 
-func (n *node) ensureChild(letter rune) *node {
-	child := n.getChild(letter)
-	if child == nil {
-		child = &node{}
-		n.edges = append(n.edges, edge{letter: letter, child: child})
+func (t *trie) ensureChild(parent nodeIndex, letter rune) nodeIndex {
+	child := t.getChild(parent, letter)
+	if child == noNode {
+		child = nodeIndex(len(*t))
+		*t = append(*t, node{letter: letter, nextSibling: (*t)[parent].firstChild})
+		(*t)[parent].firstChild = child
 	}
 	return child
 }
