@@ -55,6 +55,7 @@ export function buildServer(overrides = {}): Schemas['Server'] {
   return {
     id,
     areInvitesPaused: false,
+    filterLevel: 'standard',
     name: 'Night Shift',
     ownerId: otherUser.id,
     memberCount: 2,

@@ -1,3 +1,4 @@
+import { MyReportsScreen } from '@features/report';
 import {
   ChannelsScreen,
   CreateChannelScreen,
@@ -30,7 +31,7 @@ import {
 import { TicketSettingsScreen } from '@features/ticket';
 import { Stack } from './NavigationRoot';
 
-/** The screens for running a server. */
+/** The screens for running a server and for reports. */
 export const communityScreens = (
   <Stack.Group>
     <Stack.Screen name="ServerSettings" component={ServerSettingsScreen} />
@@ -58,5 +59,6 @@ export const communityScreens = (
     <Stack.Screen name="TicketSettings" component={TicketSettingsScreen} />
     <Stack.Screen name="ImportServer" component={ImportServerScreen} />
     <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
+    <Stack.Screen name="MyReports" component={MyReportsScreen} />
   </Stack.Group>
 );

@@ -63,3 +63,22 @@ test('a notice that arrived while the app was closed shows its reason', async ()
 
   expect(await screen.findByText('Spam links')).toBeOnTheScreen();
 });
+
+test('a notice of the safety team needs no server', async () => {
+  const app = await prepareSignedInApp();
+  const notice = { id: 'notice-1', kind: 'contentRemoval', createdAt: '2027-01-01T12:00:00Z' };
+  app.backend.setRoute('GET /me/notices', { items: [notice] });
+
+  app.launch();
+
+  expect(await screen.findByText('Your message was removed')).toBeOnTheScreen();
+});
+
+test('saves the chosen filter level', async () => {
+  const app = await launchSettings(buildOwnedServer(), {});
+  await pressButton(/^Moderation/);
+
+  await pressButton('Strict', 'radio');
+
+  await waitFor(() => expect(app.getLastBody('PATCH ~')).toEqual({ filterLevel: 'strict' }));
+});

@@ -65,6 +65,7 @@ export type StackRoutes = {
   /** `isUserAction` is false when a new match opens the screen. */
   MatchRoom: { matchId: string; isUserAction: boolean };
   MatchChat: { matchId: string };
+  MyReports: undefined;
   Shop: undefined;
   VoicePanel: undefined;
   ScreenShare: { participantId: string };

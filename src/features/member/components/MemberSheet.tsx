@@ -1,3 +1,7 @@
+import { ReportAction } from '@features/report';
+import { BlockAction } from '@features/friend';
+import { ListGroup } from '@shared/components/ListGroup';
+import { useCurrentUser } from '@shared/account/AccountContext';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,6 +32,7 @@ interface MemberSheetProps {
 export function MemberSheet({ serverId, user, onClose }: MemberSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const currentUser = useCurrentUser();
   const server = useServer(serverId).data;
   const query = useMember(serverId, user.id);
   const hasLeft = hasFailureCode(query.error, 'member_not_found');
@@ -100,6 +105,12 @@ export function MemberSheet({ serverId, user, onClose }: MemberSheetProps): Reac
                 </>
               )}
             </QueryView>
+          )}
+          {user.id !== currentUser.id && (
+            <ListGroup isNested>
+              <ReportAction target={{ type: 'user', user }} onDone={close} />
+              <BlockAction user={user} />
+            </ListGroup>
           )}
         </>
       )}

@@ -1,3 +1,4 @@
+import { ReportAction } from '@features/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -62,7 +63,8 @@ export function MessageActionsSheet({
       run: () => outbox.remove([entry.id]),
     });
   }
-  const canRespond = message && !message.call && permissions.includes('sendMessages');
+  const isInteractive = message && !message.call && !message.filtered;
+  const canRespond = isInteractive && permissions.includes('sendMessages');
   if (canRespond) {
     actions.push({ icon: 'reply', label: t('reply.action'), run: () => onReply(message) });
   }
@@ -105,7 +107,7 @@ export function MessageActionsSheet({
           <View className="rounded-card bg-background px-4 py-3">
             <MessageBody row={{ ...row, content, isGroupStart: true }} numberOfLines={3} />
           </View>
-          {message && !message.call && permissions.includes('addReactions') && (
+          {isInteractive && permissions.includes('addReactions') && (
             <QuickReactions
               message={message}
               onDone={close}
@@ -120,6 +122,7 @@ export function MessageActionsSheet({
           {(destructiveActions.length > 0 || !isOwn) && (
             <ListGroup isNested>
               <ActionRows isDestructive actions={destructiveActions} onDone={close} />
+              {message && !message.call && <ReportAction target={{ type: 'message', message }} onDone={close} />}
               {!isAuthorDeleted && <BlockAction user={row.author} onDone={close} />}
             </ListGroup>
           )}

@@ -19,7 +19,7 @@ import { MessageBody } from './MessageBody';
 import { MessageBubble } from './MessageBubble';
 import { ReactionBar } from './ReactionBar';
 import { ReplyPreview } from './ReplyPreview';
-import { BlockedMessage, DayMarker, UnreadMarker } from './RowMarkers';
+import { BlockedMessage, DayMarker, HeldMarker, UnreadMarker } from './RowMarkers';
 
 const FAILED_TINT = [`${colors.dangerFill}33`, `${colors.dangerFill}0D`];
 const MENTION_TINT = [`${colors.primaryStrong}33`, `${colors.primaryStrong}0D`];
@@ -77,7 +77,8 @@ function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>)
         {attachments && (
           <AttachmentList channelId={channelId} attachments={attachments} onLongPress={selectRow} />
         )}
-        {message && <ReactionBar message={message} />}
+        {message?.filtered && <HeldMarker />}
+        {message && !message.filtered && <ReactionBar message={message} />}
         {entry && <DeliveryStatus entry={entry} />}
       </>
     );

@@ -54,3 +54,15 @@ export function BlockedMessage({ onShow }: { onShow: () => void }): ReactElement
     </View>
   );
 }
+
+export function HeldMarker(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1.5 pb-1 pt-0.5">
+      <Icon name="eye-off-outline" size={14} color="warning" />
+      <Text variant="caption" color="warning" className="shrink">
+        {t('message.held')}
+      </Text>
+    </View>
+  );
+}

@@ -58,7 +58,7 @@ test('keeps the highest revision, whatever the arrival order', () => {
 test('does not restore a deleted message when its acknowledgement arrives late', () => {
   const { cache, listSequences } = createCache([1]);
 
-  cache.deleteMessage(buildMessage(2));
+  cache.deleteMessage({ id: 'message-2', channelId: 'channel-1' });
   cache.addMessage(buildMessage(2));
 
   expect(listSequences()).toEqual([1]);
@@ -120,7 +120,32 @@ test('erases the text of a deleted message from its replies', () => {
   const { cache, getHistory } = createCache([1]);
   cache.addMessage(buildMessage(2, { replyTo: buildReplyPreview(buildMessage(1)) }));
 
-  cache.deleteMessage(buildMessage(1));
+  cache.deleteMessage({ id: 'message-1', channelId: 'channel-1' });
 
   expect(listMessages(getHistory())).toMatchObject([{ replyTo: { content: '', isDeleted: true } }]);
 });
+
+test('moves a released message to its new sequence', () => {
+  const { cache, listSequences } = createCache([2]);
+  cache.addMessage(buildMessage(1, { filtered: true }));
+
+  cache.addMessage(buildMessage(1, { sequence: 3, revision: 1 }));
+
+  expect(listSequences()).toEqual([3, 2]);
+});
+
+test.each([
+  { received: { revision: 1 }, expectedSequences: [] },
+  { received: { revision: 1, filtered: true }, expectedSequences: [1] },
+  { received: { revision: 2 }, expectedSequences: [1] },
+])(
+  'lists $expectedSequences when $received follows a hold at revision 1',
+  ({ received, expectedSequences }) => {
+    const { cache, listSequences } = createCache([1]);
+    cache.deleteMessage({ id: 'message-1', channelId: 'channel-1', revision: 1 });
+
+    cache.addMessage(buildMessage(1, received));
+
+    expect(listSequences()).toEqual(expectedSequences);
+  },
+);

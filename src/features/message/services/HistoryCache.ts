@@ -34,19 +34,27 @@ export const persistedHistoryQuery: PersistedQuery<History> = {
 
 /** Applies message events and acknowledgements, in any order, to the cached histories. */
 export class HistoryCache {
-  private readonly deletedIds = new Set<string>();
+  /** By message id, the revision at which it was hidden, or Infinity when it was deleted. */
+  private readonly tombstones = new Map<string, number>();
 
   constructor(private readonly queryClient: QueryClient) {}
 
   addMessage(received: Schemas['Message']): void {
     const originalId = received.replyTo?.id;
     const message =
-      originalId !== undefined && this.deletedIds.has(originalId)
+      originalId !== undefined && this.tombstones.has(originalId)
         ? eraseReplyPreview(received, originalId)
         : received;
     const { channelId } = message;
-    if (message.deletedAt !== undefined || this.deletedIds.has(message.id)) {
-      this.deleteMessage(message);
+    if (message.deletedAt !== undefined) {
+      this.deleteMessage({ id: message.id, channelId });
+      return;
+    }
+    const hiddenRevision = this.tombstones.get(message.id) ?? -1;
+    if (message.revision > hiddenRevision) {
+      this.tombstones.delete(message.id);
+    } else if (!(message.filtered && message.revision === hiddenRevision)) {
+      // Only the author's copy of a held edit has the revision at which it was hidden.
       return;
     }
     this.updateWindows(channelId, history => insertMessage(history, message));
@@ -76,8 +84,8 @@ export class HistoryCache {
     );
   }
 
-  deleteMessage({ id, channelId }: Schemas['MessageDeletion']): void {
-    this.deletedIds.add(id);
+  deleteMessage({ id, channelId, revision = Infinity }: Schemas['MessageDeletion']): void {
+    this.tombstones.set(id, revision);
     this.updateAllHistories(channelId, history => removeMessage(history, id));
   }
 

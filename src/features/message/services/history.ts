@@ -13,9 +13,17 @@ export function listMessages(history: History): Message[] {
 
 /** Inserts `message` in sequence order, or updates it when it is already loaded. */
 export function insertMessage(history: History, message: Message): History {
-  if (history.pages.some(page => page.items.some(({ id }) => id === message.id))) {
-    return replaceMessage(history, message);
+  const loaded = listMessages(history).find(({ id }) => id === message.id);
+  if (!loaded) {
+    return insertNewMessage(history, message);
   }
+  // A held message gets a new sequence when it is released.
+  return message.sequence > loaded.sequence
+    ? insertNewMessage(removeMessage(history, message.id), message)
+    : replaceMessage(history, message);
+}
+
+function insertNewMessage(history: History, message: Message): History {
   if (history.pages[0]?.newerCursor !== undefined) {
     return history;
   }

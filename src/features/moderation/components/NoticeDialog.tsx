@@ -17,9 +17,12 @@ const illustrations: Record<Schemas['NoticeKind'], { icon: IconName; color: Iden
   unmute: { icon: 'microphone', color: 'blue' },
   kick: { icon: 'exit-run', color: 'coral' },
   ban: { icon: 'gavel', color: 'coral' },
+  safetyWarning: { icon: 'shield-alert', color: 'amber' },
+  contentRemoval: { icon: 'message-off', color: 'coral' },
+  serverRemoval: { icon: 'shield-remove', color: 'coral' },
 };
 
-/** Tells the user, one notice at a time, what moderators did to them and why. Mount it once. */
+/** Tells the user, one notice at a time, what moderators or the safety team did and why. Mount it once. */
 export function NoticeDialog(): ReactElement | null {
   const { t } = useTranslation();
   const { notice, acknowledgeNotice } = useNotices();

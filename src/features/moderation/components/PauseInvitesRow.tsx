@@ -1,29 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServerCache } from '@features/server';
-import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { SwitchRow } from '@shared/components/SwitchRow';
-import { useAction } from '@shared/hooks/useAction';
+import { useServerUpdate } from '../hooks/useServerUpdate';
 
 export function PauseInvitesRow({ server }: { server: Schemas['Server'] }): ReactElement {
   const { t } = useTranslation();
-  const { http } = useAccountScope();
-  const cache = useServerCache(server.id);
-  const saving = useAction((areInvitesPaused: boolean) => {
-    const body = { areInvitesPaused };
-    return cache.applyOptimistically(
-      body,
-      http('patch', '/servers/{serverId}', { path: { serverId: server.id }, body }),
-    );
-  });
+  const updateServer = useServerUpdate(server.id);
   return (
     <SwitchRow
       icon="pause"
       label={t('moderation.pauseInvites')}
       description={t('moderation.pauseInvitesDescription')}
       value={server.areInvitesPaused}
-      onChange={saving.mutate}
+      onChange={areInvitesPaused => updateServer({ areInvitesPaused })}
     />
   );
 }

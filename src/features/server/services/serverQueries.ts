@@ -1,7 +1,8 @@
+import type { StoredFormat } from '@shared/storage/StoredFormat';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Schemas } from '@shared/api/types';
 import { updateCachedQuery } from '@shared/api/updateCachedQuery';
-import type { PersistedQuery } from '@shared/storage/persistQueries';
+import type { PersistedQuery, StoredQuery } from '@shared/storage/persistQueries';
 
 export const serverQueryKeys = {
   list: ['servers', 'list'],
@@ -10,9 +11,19 @@ export const serverQueryKeys = {
   getInvitePreview: (code: string): QueryKey => ['invites', code],
 };
 
+export const serverFormat: StoredFormat<StoredQuery<Schemas['Server']>> = {
+  name: 'server',
+  migrations: [
+    stored => {
+      const { queryKey, data } = stored as StoredQuery<object>;
+      return { queryKey, data: { ...data, filterLevel: 'standard' } };
+    },
+  ],
+};
+
 export const persistedServerQueries: PersistedQuery[] = [
   { keyPrefix: serverQueryKeys.list, format: { name: 'server-list', migrations: [] } },
-  { keyPrefix: serverQueryKeys.details, format: { name: 'server', migrations: [] } },
+  { keyPrefix: serverQueryKeys.details, format: serverFormat },
 ];
 
 export function addServerToList(

@@ -11,7 +11,7 @@ function applyMessage(list: ThreadList, message: Schemas['Message'], isNew: bool
   const last = thread?.lastMessage;
   const isNewer = isNew && message.sequence > (last?.sequence ?? 0);
   const isRevision = message.id === last?.id && message.revision > last.revision;
-  if (!thread || !(isNewer || isRevision)) {
+  if (!thread || message.filtered || !(isNewer || isRevision)) {
     return list;
   }
   const updated = { ...thread, lastMessage: message, lastActivityAt: message.createdAt };

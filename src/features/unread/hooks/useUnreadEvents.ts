@@ -18,6 +18,9 @@ export function useUnreadEvents(): void {
   }
 
   useRealtimeEvent('message:new', message => {
+    if (message.filtered) {
+      return;
+    }
     const { channelId, sequence, author } = message;
     const otherSender = blockedUserIds.includes(author.id) ? 'blocked' : 'other';
     const sender = author.id === currentUser.id ? 'self' : otherSender;

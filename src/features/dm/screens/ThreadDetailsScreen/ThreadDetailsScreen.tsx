@@ -1,3 +1,4 @@
+import { ReportAction } from '@features/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -83,7 +84,7 @@ function ThreadDetails({ thread }: { thread: Schemas['DMThread'] }): ReactElemen
             perform={() => leaveGroup(thread.id).then(() => navigation.popTo('Tabs'))}
           />
         ) : (
-          other && <BlockAction user={other} />
+          other && (<><ReportAction target={{ type: 'user', user: other }} /><BlockAction user={other} /></>)
         )}
       </ListGroup>
     </ScrollContent>

@@ -19,6 +19,7 @@ import { useAction } from '@shared/hooks/useAction';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { canSetSlowMode, hasRaidControls } from '../../access';
+import { FilterLevelGroup } from '../../components/FilterLevelGroup';
 import { PauseInvitesRow } from '../../components/PauseInvitesRow';
 
 export function ModerationScreen({ route }: ScreenProps<'Moderation'>): ReactElement {
@@ -43,6 +44,7 @@ export function ModerationScreen({ route }: ScreenProps<'Moderation'>): ReactEle
             channels={server.channels.filter(canSetSlowMode)}
             header={
               <>
+                {server.permissions.includes('manageServer') && <FilterLevelGroup server={server} />}
                 {hasRaidControls(server) && <RaidControls server={server} />}
                 {server.channels.some(canSetSlowMode) && (
                   <View className="gap-2">

@@ -1,0 +1,2 @@
+export { ReportAction, ReportServerRow } from './components/ReportAction';
+export { MyReportsScreen } from './screens/MyReportsScreen/MyReportsScreen';
