@@ -95,3 +95,10 @@ test.each([
     );
   },
 );
+
+test('keeps the identity of a row that a new message does not affect', () => {
+  const messages = [buildMessage(2), buildMessage(1)];
+  const [firstRow] = buildMessageRows(messages, [], currentUser);
+
+  expect(buildMessageRows([buildMessage(3), ...messages], [], currentUser)[0]).toBe(firstRow);
+});

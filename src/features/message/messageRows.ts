@@ -4,7 +4,7 @@ import type { OutboxEntry } from './services/Outbox';
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
-/** One row of the list. Its fields can be compared shallowly, which keeps rows memoized. */
+/** One row of the list. An unchanged row keeps its identity, so the list does not render it again. */
 export interface MessageRowModel {
   /** Stays the same when a queued message becomes a stored one. */
   key: string;
@@ -22,6 +22,10 @@ export interface MessageRowModel {
   isGroupEnd: boolean;
   isDayStart: boolean;
 }
+
+/** The fields that can differ between two rows of the same message or entry. */
+const ROW_INPUTS = ['author', 'entry', 'isGroupStart', 'isGroupEnd', 'isDayStart'] as const;
+const rowsBySource = new WeakMap<object, MessageRowModel>();
 
 type UngroupedRow = Omit<MessageRowModel, 'isGroupStart' | 'isGroupEnd' | 'isDayStart'>;
 
@@ -43,7 +47,21 @@ export function buildMessageRows(
 
   return [...storedRows, ...queuedRows]
     .map((row, index, rows) => groupRow(row, rows[index - 1]))
-    .map((row, index, rows) => ({ ...row, isGroupEnd: rows[index + 1]?.isGroupStart ?? true }));
+    .map((row, index, rows) =>
+      reuseUnchangedRow({ ...row, isGroupEnd: rows[index + 1]?.isGroupStart ?? true }),
+    );
+}
+
+function reuseUnchangedRow(row: MessageRowModel): MessageRowModel {
+  const source = row.message ?? row.entry;
+  const previous = source && rowsBySource.get(source);
+  if (previous && ROW_INPUTS.every(name => previous[name] === row[name])) {
+    return previous;
+  }
+  if (source) {
+    rowsBySource.set(source, row);
+  }
+  return row;
 }
 
 /**

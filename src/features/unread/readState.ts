@@ -2,6 +2,8 @@ import type { Schemas } from '@shared/api/types';
 
 type ReadState = Schemas['ReadState'];
 
+export type Sender = 'self' | 'blocked' | 'other';
+
 const MAX_MENTION_COUNT: Schemas['MessagingLimits']['mentionCount'] = 100;
 
 /** What the badge of one channel, or of a group of channels, shows. */
@@ -36,7 +38,7 @@ export function applyRead(state: ReadState, sequence: number): ReadState {
 export function applyMessage(
   state: ReadState,
   sequence: number,
-  sender: 'self' | 'blocked' | 'other',
+  sender: Sender,
 ): ReadState {
   const isNew = sequence > Math.max(state.lastSequence, state.readSequence);
   const isCounted = isNew && sender === 'other' && state.serverId === undefined;

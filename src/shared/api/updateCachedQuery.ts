@@ -19,8 +19,10 @@ export function updateCachedQuery<Data>(
     return;
   }
   const applyUpdate = (): void => {
-    if (query.state.data !== undefined) {
-      query.setState({ data: update(query.state.data) });
+    const { data } = query.state;
+    const updated = data === undefined ? data : update(data);
+    if (updated !== data) {
+      query.setState({ data: updated });
     }
   };
   applyUpdate();

@@ -133,3 +133,18 @@ test('reports offline when the backend is unreachable', async () => {
 
   await waitFor(() => expect(client.status.getState()).toBe('offline'));
 });
+
+test('delivers a pending batch of messages before the deletion of one', async () => {
+  await connectClient();
+  const receivedIds: string[] = [];
+  client.onNewMessages(messages => receivedIds.push(...messages.map(({ id }) => id)));
+  const idsAtDeletion = new Promise(resolve =>
+    client.on('message:delete', () => resolve([...receivedIds])),
+  );
+
+  server.io.emit('message:new', { id: 'first' });
+  server.io.emit('message:new', { id: 'second' });
+  server.io.emit('message:delete', { id: 'second' });
+
+  expect(await idsAtDeletion).toEqual(['first', 'second']);
+});

@@ -2,6 +2,8 @@ import { io, type Socket } from 'socket.io-client';
 import { createStore } from 'zustand/vanilla';
 import { isErrorBody, RequestError } from '@shared/api/RequestError';
 import type { Schemas } from '@shared/api/types';
+import { Batcher } from '@shared/utils/Batcher';
+import { Listeners } from '@shared/utils/Listeners';
 
 type BackendEvents = Schemas['BackendEvents'];
 type ClientEvents = Schemas['ClientEvents'];
@@ -25,10 +27,16 @@ interface Timing {
 
 const DEFAULT_TIMING: Timing = { responseTimeoutMs: 8000, reconnectDelayMs: 1000 };
 
+const MESSAGE_BATCH_INTERVAL_MS = 200;
+/** Frequent events that can overtake a batch of messages. Any other event is delivered after it. */
+const UNORDERED_EVENTS: readonly (keyof BackendEvents)[] = ['typing', 'presence'];
+
 /** The typed Socket.IO connection of one account. */
 export class RealtimeClient {
   readonly status = createStore<ConnectionStatus>(() => 'connecting');
   private readonly socket: Socket;
+  private readonly messageListeners = new Listeners<Schemas['Message'][]>();
+  private readonly messageBatcher = new Batcher<Schemas['Message']>(MESSAGE_BATCH_INTERVAL_MS, messages => this.messageListeners.notify(messages));
   private presentedToken = '';
   private refusalCount = 0;
   private isEnabled = false;
@@ -61,6 +69,14 @@ export class RealtimeClient {
         this.scheduleRetry();
       }
     });
+    // socket.io-client calls this before the handlers of the event's name.
+    this.socket.onAny((name: keyof BackendEvents, payload: unknown) => {
+      if (name === 'message:new') {
+        this.messageBatcher.add(payload as Schemas['Message']);
+      } else if (!UNORDERED_EVENTS.includes(name)) {
+        this.messageBatcher.flush();
+      }
+    });
     this.socket.on('connect_error', error => void this.handleConnectError(error));
   }
 
@@ -75,6 +91,7 @@ export class RealtimeClient {
   disconnect(): void {
     this.isEnabled = false;
     clearTimeout(this.retryTimer);
+    this.messageBatcher.flush();
     this.socket.disconnect();
     this.status.setState('offline');
   }
@@ -100,6 +117,11 @@ export class RealtimeClient {
     const eventName: string = name;
     this.socket.on(eventName, handler);
     return () => this.socket.off(eventName, handler);
+  }
+
+  /** Like `on('message:new')`, in batches that bound the rate of renders in a busy channel. */
+  onNewMessages(handler: (messages: Schemas['Message'][]) => void): () => void {
+    return this.messageListeners.add(handler);
   }
 
   /** Sends an event without an acknowledgement. It is dropped while disconnected. */

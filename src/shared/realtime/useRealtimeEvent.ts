@@ -17,3 +17,10 @@ export function useRealtimeEvent<Name extends keyof Schemas['BackendEvents']>(
     [realtime, name],
   );
 }
+
+/** Calls `handler` for each batch of `message:new` events, oldest first. */
+export function useNewMessages(handler: (messages: Schemas['Message'][]) => void): void {
+  const { realtime } = useAccountScope();
+  const handleMessages = useEffectEvent(handler);
+  useEffect(() => realtime.onNewMessages(messages => handleMessages(messages)), [realtime]);
+}

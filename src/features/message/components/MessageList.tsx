@@ -1,8 +1,10 @@
+import { useStableCallback } from '@shared/hooks/useStableCallback';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import {
   type ReactElement,
   type Ref,
   useCallback,
+  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -20,6 +22,8 @@ import { QueryView } from '@shared/components/QueryView';
 import { useIsOffline } from '@shared/realtime/useIsOffline';
 import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 import { useMessageRows } from '../hooks/useMessageRows';
+import { useDrawDistance } from '../hooks/useDrawDistance';
+import { useMessaging } from '../hooks/useMessaging';
 import { JumpContext } from '../hooks/useRowContext';
 import { useScrollPosition } from '../hooks/useScrollPosition';
 import { findFirstUnreadRow, type MessageRowModel } from '../messageRows';
@@ -27,9 +31,10 @@ import { ChannelStart } from './ChannelStart';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './MessageRow';
 
-const STICK_TO_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 const KEEP_POSITION = { startRenderingFromBottom: true };
 const ANCHOR_SCROLL_PARAMS = { viewOffset: -160 };
+/** A list that is at its end releases its older messages beyond this count. */
+const MAX_FOLLOWED_ROW_COUNT = 300;
 
 export interface MessageListHandle {
   showLatest: () => void;
@@ -60,7 +65,10 @@ export function MessageList({
   const currentUser = useCurrentUser();
   const listRef = useRef<FlashListRef<MessageRowModel>>(null);
   const { query, rows } = useMessageRows(channel.id, anchorId);
-  const { isAtEnd, isFarFromEnd, listProps } = useScrollPosition(listRef, !anchorId);
+  const { historyCache } = useMessaging();
+  const drawDistance = useDrawDistance();
+  const { position, setIsFollowing, listProps } = useScrollPosition(listRef, !anchorId, !query.hasPreviousPage);
+  const isAtEnd = position === 'end' && !query.hasPreviousPage;
   const [initialIndex, setInitialIndex] = useState<number>();
   if (anchorId && initialIndex === undefined && rows.length > 0) {
     const anchorIndex = rows.findIndex(({ message }) => message?.id === anchorId);
@@ -68,28 +76,43 @@ export function MessageList({
     setInitialIndex(anchorIndex < 0 ? Math.floor(rows.length / 2) : anchorIndex);
   }
 
-  const isEndVisible = useIsScreenVisible() && !query.hasPreviousPage && isAtEnd;
+  const isEndVisible = useIsScreenVisible() && isAtEnd;
   const newestMessage = rows.findLast(row => row.message)?.message;
   useMarkRead(channel.id, isEndVisible && unreadBoundary ? newestMessage?.sequence : undefined);
+
+  const isOverfull = isAtEnd && rows.length > MAX_FOLLOWED_ROW_COUNT;
+  useEffect(() => {
+    if (isOverfull && anchorId) {
+      onAnchorChange(undefined);
+    } else if (isOverfull) {
+      historyCache.releaseOlderPages(channel.id);
+    }
+  }, [isOverfull, anchorId, onAnchorChange, historyCache, channel.id]);
 
   function showLatest(): void {
     if (anchorId) {
       onAnchorChange(undefined);
-    } else {
-      listRef.current?.scrollToEnd({ animated: false });
+      return;
     }
+    if (query.hasPreviousPage) {
+      historyCache.releaseOlderPages(channel.id);
+    }
+    setIsFollowing(true);
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
   useImperativeHandle(ref, () => ({ showLatest }));
 
-  function jumpToMessage(messageId: string): void {
+  // A new context value would render every reply again.
+  const jumpToMessage = useStableCallback((messageId: string): void => {
     const index = rows.findIndex(({ message }) => message?.id === messageId);
     onHighlight(messageId);
     if (index < 0) {
       onAnchorChange(messageId);
     } else {
+      setIsFollowing(false);
       void listRef.current?.scrollToIndex({ index, viewPosition: 0.4, animated: false });
     }
-  }
+  });
 
   const firstUnreadKey = findFirstUnreadRow(
     rows,
@@ -135,18 +158,18 @@ export function MessageList({
           {...listProps}
           ref={listRef}
           data={rows}
+          drawDistance={drawDistance}
           CellRendererComponent={ListCell}
           keyExtractor={row => row.key}
           getItemType={row => (row.isGroupStart ? 'groupStart' : 'continuation')}
           renderItem={renderRow}
           initialScrollIndex={initialIndex}
           initialScrollIndexParams={anchorId ? ANCHOR_SCROLL_PARAMS : undefined}
-          maintainVisibleContentPosition={query.hasPreviousPage ? KEEP_POSITION : STICK_TO_BOTTOM}
+          maintainVisibleContentPosition={KEEP_POSITION}
           onStartReached={() => fetchNextPage(query)}
           onStartReachedThreshold={anchorId ? 0.2 : 1}
           onEndReached={() => fetchNextPage(newerPages)}
           onEndReachedThreshold={0.2}
-          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={
             query.data && !query.hasNextPage ? channelStart : <PageStatus query={query} />
@@ -154,7 +177,7 @@ export function MessageList({
           ListFooterComponent={<PageStatus query={newerPages} />}
         />
       </JumpContext>
-      {(isFarFromEnd || query.hasPreviousPage) && <JumpToLatestButton onPress={showLatest} />}
+      {(position === 'far' || query.hasPreviousPage) && <JumpToLatestButton onPress={showLatest} />}
     </View>
   );
 }

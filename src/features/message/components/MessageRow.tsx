@@ -2,7 +2,6 @@ import { clsx } from 'clsx';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { AttachmentList } from '@features/attachment';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { Gradient } from '@shared/components/Gradient';
@@ -134,8 +133,4 @@ function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>)
   );
 }
 
-export const MessageRow = memo(
-  MessageRowView,
-  (previous, next) =>
-    previous.isFirstUnread === next.isFirstUnread && shallow(previous.row, next.row),
-);
+export const MessageRow = memo(MessageRowView);

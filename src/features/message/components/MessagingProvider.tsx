@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { UploadQueue } from '@features/attachment';
 import { useAccountScope, useCurrentUser } from '@shared/account/AccountContext';
 import { useDevice } from '@shared/device/DeviceContext';
-import { useRealtimeEvent } from '@shared/realtime/useRealtimeEvent';
+import { useNewMessages, useRealtimeEvent } from '@shared/realtime/useRealtimeEvent';
 import { type Messaging, MessagingContext } from '../hooks/useMessaging';
 import { useModerationEvents } from '../hooks/useModerationEvents';
 import { useReplyTargetCleanup } from '../hooks/useReplyTarget';
@@ -30,11 +30,13 @@ export function MessagingProvider({ children }: { children: ReactNode }): ReactE
 
   useModerationEvents(historyCache);
   useReplyTargetCleanup();
-  useRealtimeEvent('message:new', message => {
-    historyCache.addMessage(message);
-    typingTracker.remove({ channelId: message.channelId, user: message.author });
-    if (message.author.id === currentUser.id) {
-      outbox.remove([message.clientId]);
+  useNewMessages(messages => {
+    historyCache.addMessages(messages);
+    for (const { channelId, author, clientId } of messages) {
+      typingTracker.remove({ channelId, user: author });
+      if (author.id === currentUser.id) {
+        outbox.remove([clientId]);
+      }
     }
   });
   useRealtimeEvent('message:edit', message => historyCache.editMessage(message));

@@ -6,7 +6,7 @@ import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
-import { useReactions } from '../hooks/useReactions';
+import { type Reactions, useReactions } from '../hooks/useReactions';
 import { useRowContext } from '../hooks/useRowContext';
 
 const CHIP_CLASSES =
@@ -14,12 +14,17 @@ const CHIP_CLASSES =
 const CHIP_HIT_SLOP = { top: 6, bottom: 6 };
 
 export function ReactionBar({ message }: { message: Schemas['Message'] }): ReactElement | null {
+  const state = useReactions(message);
+  return state.reactions.length > 0 ? <ReactionChips message={message} {...state} /> : null;
+}
+
+function ReactionChips({
+  message,
+  reactions,
+  toggleReaction,
+}: Reactions & { message: Schemas['Message'] }): ReactElement {
   const { t } = useTranslation();
   const { canReact, onPickEmoji } = useRowContext();
-  const { reactions, toggleReaction } = useReactions(message);
-  if (reactions.length === 0) {
-    return null;
-  }
   return (
     <View className="flex-row flex-wrap gap-1.5 py-1.5">
       {reactions.map(({ emoji, count, isOwn }) => (

@@ -6,6 +6,7 @@ import { useAccountScope, useCurrentUser } from '@shared/account/AccountContext'
 import { buildMessageRows, type MessageRowModel } from '../messageRows';
 import { type History, listMessages } from '../services/history';
 import { getHistoryKey, getWindowKeyPrefix } from '../services/HistoryCache';
+import { useHistoryRetention } from './useHistoryRetention';
 import { useMessaging } from './useMessaging';
 
 interface MessageRows {
@@ -25,7 +26,7 @@ interface PageParameters {
  */
 export function useMessageRows(channelId: string, anchorId?: string): MessageRows {
   const { http } = useAccountScope();
-  const { historyCache, outbox } = useMessaging();
+  const { outbox } = useMessaging();
   const currentUser = useCurrentUser();
   const initialPageParam: PageParameters = { around: anchorId };
 
@@ -42,7 +43,7 @@ export function useMessageRows(channelId: string, anchorId?: string): MessageRow
       newerCursor === undefined ? undefined : { after: newerCursor },
     gcTime: anchorId ? 0 : Infinity,
   });
-  const isEndLoaded = !anchorId || (query.data !== undefined && !query.hasPreviousPage);
+  const isEndLoaded = query.data ? !query.hasPreviousPage : !anchorId;
   const messages = useMemo(() => (query.data ? listMessages(query.data) : []), [query.data]);
   const entries = useStore(
     outbox.store,
@@ -59,7 +60,7 @@ export function useMessageRows(channelId: string, anchorId?: string): MessageRow
     outbox.remove(ownMessages.map(({ clientId }) => clientId));
   }, [outbox, messages, currentUser.id]);
 
-  useEffect(() => () => historyCache.releaseOlderPages(channelId), [historyCache, channelId]);
+  useHistoryRetention(channelId);
 
   const rows = useMemo(
     () => buildMessageRows(messages, entries, currentUser),

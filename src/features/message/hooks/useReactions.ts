@@ -5,7 +5,7 @@ import { useDevice } from '@shared/device/DeviceContext';
 import { listReactions, type Reaction } from '../reactions';
 import { useMessaging } from './useMessaging';
 
-interface Reactions {
+export interface Reactions {
   reactions: Reaction[];
   toggleReaction: (emoji: string) => void;
 }

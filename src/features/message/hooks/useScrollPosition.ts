@@ -1,44 +1,88 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useState } from 'react';
+import { type RefObject, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 const AT_END_DISTANCE = 48;
 const FAR_VIEWPORT_COUNT = 1.5;
 
+type Position = 'end' | 'near' | 'far';
+
 interface ScrollPosition<Item> {
-  isAtEnd: boolean;
-  isFarFromEnd: boolean;
-  listProps: Pick<FlashListProps<Item>, 'onScroll' | 'onLayout' | 'onContentSizeChange' | 'onLoad'>;
+  position: Position;
+  /** Call it before scrolling to, or away from, the end. */
+  setIsFollowing: (isFollowing: boolean) => void;
+  listProps: Partial<FlashListProps<Item>>;
 }
 
-/** Tracks the distance of a list from its end, and keeps it at the end when its viewport shrinks. */
+/**
+ * Keeps a list at its end until the user scrolls up, which also closes the keyboard. FlashList's own autoscroll stops for good
+ * when rows arrive faster than it scrolls. A list follows only while `isEndLoaded`.
+ */
 export function useScrollPosition<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
   startsAtEnd: boolean,
+  isEndLoaded: boolean,
 ): ScrollPosition<Item> {
-  const [isScrolledToEnd, setIsScrolledToEnd] = useState(startsAtEnd);
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
-  const [isLoaded, setIsLoaded] = useState(false);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(Infinity);
-  // Content that fits the viewport causes no scroll event.
-  const isAtEnd = isLoaded && (isScrolledToEnd || contentHeight < viewportHeight + AT_END_DISTANCE);
+  const [position, setPosition] = useState<Position>(startsAtEnd ? 'end' : 'near');
+  const isFollowing = useRef(startsAtEnd);
+  const isDragging = useRef(false);
+  const rowsHeight = useRef(0);
+  const metrics = useRef({ offset: 0, contentHeight: Infinity, viewportHeight: 0 });
+
+  function followEnd(): void {
+    if (isFollowing.current && isEndLoaded && !isDragging.current) {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    }
+  }
+
+  function updateMetrics(change: Partial<typeof metrics.current>): void {
+    const { offset, contentHeight, viewportHeight } = Object.assign(metrics.current, change);
+    const distanceToEnd = contentHeight - offset - viewportHeight;
+    if (distanceToEnd < AT_END_DISTANCE && viewportHeight > 0) {
+      isFollowing.current = isEndLoaded;
+    }
+    const isFar = viewportHeight > 0 && distanceToEnd > viewportHeight * FAR_VIEWPORT_COUNT;
+    const distantPosition = isFar ? 'far' : 'near';
+    setPosition(isFollowing.current ? 'end' : distantPosition);
+  }
 
   return {
-    isAtEnd,
-    isFarFromEnd,
+    position,
+    setIsFollowing: value => {
+      isFollowing.current = value;
+    },
     listProps: {
-      onLoad: () => setIsLoaded(true),
-      onContentSizeChange: (_width, height) => setContentHeight(height),
-      onLayout: ({ nativeEvent: { layout } }) => {
-        setViewportHeight(layout.height);
-        if (isAtEnd && layout.height < viewportHeight) {
-          listRef.current?.scrollToEnd({ animated: false });
+      // This runs before the frame is drawn, and `onContentSizeChange` after it.
+      onCommitLayoutEffect: () => {
+        const height = listRef.current?.getChildContainerDimensions().height ?? 0;
+        if (height !== rowsHeight.current) {
+          rowsHeight.current = height;
+          followEnd();
         }
       },
-      onScroll: ({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) => {
-        const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-        setIsScrolledToEnd(distanceToEnd < AT_END_DISTANCE);
-        setIsFarFromEnd(distanceToEnd > layoutMeasurement.height * FAR_VIEWPORT_COUNT);
+      onContentSizeChange: (_width, contentHeight) => {
+        followEnd();
+        updateMetrics({ contentHeight });
+      },
+      onLayout: ({ nativeEvent: { layout } }) => {
+        followEnd();
+        updateMetrics({ viewportHeight: layout.height });
+      },
+      onScrollBeginDrag: () => {
+        isDragging.current = true;
+        Keyboard.dismiss();
+      },
+      onScrollEndDrag: () => {
+        isDragging.current = false;
+      },
+      onScroll: ({ nativeEvent: { contentSize, contentOffset } }) => {
+        const { offset, contentHeight } = metrics.current;
+        // Rows that are removed above the viewport lower the offset too.
+        const removedHeight = Math.max(0, contentHeight - contentSize.height);
+        if (contentOffset.y < offset - removedHeight) {
+          isFollowing.current = false;
+        }
+        updateMetrics({ offset: contentOffset.y, contentHeight: contentSize.height });
       },
     },
   };

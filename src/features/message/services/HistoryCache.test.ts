@@ -1,3 +1,4 @@
+import { QueryObserver } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { createQueryClient } from '@shared/api/queryClient';
 import { buildMessage } from '@test/factories';
@@ -149,3 +150,39 @@ test.each([
     expect(listSequences()).toEqual(expectedSequences);
   },
 );
+
+describe('an open history of 500 messages', () => {
+  function createFullCache() {
+    const result = createCache(Array.from({ length: 500 }, (_, index) => 500 - index));
+    const observer = new QueryObserver(result.queryClient, { queryKey, queryFn: result.getHistory });
+    const closeChannel = observer.subscribe(() => {});
+    result.cache.addMessage(buildMessage(501));
+    return { ...result, closeChannel };
+  }
+
+  test('takes a cursor instead of a new message', () => {
+    expect(createFullCache().getHistory().pages).toMatchObject([
+      { items: { length: 500 }, newerCursor: '500' },
+    ]);
+  });
+
+  test('is stale once it has been closed', () => {
+    const { queryClient, cache, closeChannel } = createFullCache();
+
+    closeChannel();
+    cache.releaseOlderPages('channel-1');
+
+    expect(queryClient.getQueryState(queryKey)?.isInvalidated).toBe(true);
+  });
+});
+
+test('evicts the history that is not among the 50 most recently opened', () => {
+  const { queryClient, cache, getHistory } = createCache([1]);
+  const recentIds = Array.from({ length: 50 }, (_, index) => `recent-${index}`);
+  recentIds.forEach(id => queryClient.setQueryData(getHistoryKey(id), getHistory()));
+
+  cache.evictHistories(recentIds);
+
+  const cachedKeys = queryClient.getQueriesData({}).map(([key]) => key);
+  expect(cachedKeys).toEqual(recentIds.map(getHistoryKey));
+});

@@ -11,6 +11,22 @@ export function listMessages(history: History): Message[] {
   return history.pages.flatMap(page => page.items);
 }
 
+/** Reports whether newer messages exist than those loaded. Such a history takes no new message. */
+export function isPaused(history: History): boolean {
+  return history.pages[0]?.newerCursor !== undefined;
+}
+
+/** Pauses a history that has at least `messageCount` messages. */
+export function pauseWhenFull(history: History, messageCount: number): History {
+  const [newestPage, ...olderPages] = history.pages;
+  const messages = listMessages(history);
+  if (!newestPage || messages.length < messageCount || isPaused(history)) {
+    return history;
+  }
+  const newerCursor = String(messages[0]?.sequence);
+  return { ...history, pages: [{ ...newestPage, newerCursor }, ...olderPages] };
+}
+
 /** Inserts `message` in sequence order, or updates it when it is already loaded. */
 export function insertMessage(history: History, message: Message): History {
   const loaded = listMessages(history).find(({ id }) => id === message.id);
@@ -24,7 +40,7 @@ export function insertMessage(history: History, message: Message): History {
 }
 
 function insertNewMessage(history: History, message: Message): History {
-  if (history.pages[0]?.newerCursor !== undefined) {
+  if (isPaused(history)) {
     return history;
   }
   // No page matches a message older than the loaded range: it arrives with its own page.

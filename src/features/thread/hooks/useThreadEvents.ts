@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { Schemas } from '@shared/api/types';
 import { updateCachedQuery } from '@shared/api/updateCachedQuery';
-import { useRealtimeEvent } from '@shared/realtime/useRealtimeEvent';
+import { useNewMessages, useRealtimeEvent } from '@shared/realtime/useRealtimeEvent';
 import { THREADS_KEY, useRefetchThreads } from './useThreads';
 
 type ThreadList = Schemas['DMThreadList'];
@@ -28,7 +28,7 @@ export function useThreadEvents(): void {
     updateCachedQuery(queryClient, THREADS_KEY, update);
 
   useRealtimeEvent('dm:update', () => void refetchThreads());
-  useRealtimeEvent('message:new', message => updateList(list => applyMessage(list, message, true)));
+  useNewMessages(messages => updateList(list => messages.reduce((result, message) => applyMessage(result, message, true), list)));
   useRealtimeEvent('message:edit', message =>
     updateList(list => applyMessage(list, message, false)),
   );

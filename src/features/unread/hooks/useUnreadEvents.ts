@@ -1,7 +1,9 @@
+import { groupBy } from '@shared/utils/groupBy';
+import type { Schemas } from '@shared/api/types';
 import { useBlockedUserIds } from '@features/friend';
 import { useCurrentUser } from '@shared/account/AccountContext';
-import { useRealtimeEvent } from '@shared/realtime/useRealtimeEvent';
-import { applyMessage, canMentionUser, hasUnreadMessages } from '../readState';
+import { useNewMessages, useRealtimeEvent } from '@shared/realtime/useRealtimeEvent';
+import { applyMessage, canMentionUser, hasUnreadMessages, type Sender } from '../readState';
 import { useUnreadCache } from './useUnread';
 
 export function useUnreadEvents(): void {
@@ -17,18 +19,25 @@ export function useUnreadEvents(): void {
     }
   }
 
-  useRealtimeEvent('message:new', message => {
-    if (message.filtered) {
-      return;
-    }
-    const { channelId, sequence, author } = message;
+  function getSender({ author }: Schemas['Message']): Sender {
     const otherSender = blockedUserIds.includes(author.id) ? 'blocked' : 'other';
-    const sender = author.id === currentUser.id ? 'self' : otherSender;
-    cache.updateState(channelId, state => applyMessage(state, sequence, sender));
-    if (!cache.getState(channelId)) {
-      void cache.refetchState(channelId);
-    } else if (canMentionUser(message, currentUser.id)) {
-      refetchIfUnread(channelId);
+    return author.id === currentUser.id ? 'self' : otherSender;
+  }
+
+  useNewMessages(batch => {
+    const publishedMessages = batch.filter(({ filtered }) => !filtered);
+    for (const [channelId, messages] of groupBy(publishedMessages, message => message.channelId)) {
+      cache.updateState(channelId, initial =>
+        messages.reduce(
+          (state, message) => applyMessage(state, message.sequence, getSender(message)),
+          initial,
+        ),
+      );
+      if (!cache.getState(channelId)) {
+        void cache.refetchState(channelId);
+      } else if (messages.some(message => canMentionUser(message, currentUser.id))) {
+        refetchIfUnread(channelId);
+      }
     }
   });
   useRealtimeEvent('message:delete', ({ channelId }) => refetchIfUnread(channelId));

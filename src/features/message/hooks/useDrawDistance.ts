@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+
+const DRAW_DISTANCE = 250;
+/** Longer than the screen's transition. */
+const DELAY_MS = 500;
+
+/** The `drawDistance` of a list that draws only its visible rows while its screen opens. */
+export function useDrawDistance(): number {
+  const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawDistance(DRAW_DISTANCE), DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return drawDistance;
+}
