@@ -1,3 +1,4 @@
+import { formatTime } from '@shared/i18n/formatDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +23,7 @@ export function CallEntry({ message, call }: CallEntryProps): ReactElement {
   const startCall = useStartCall();
   const calling = useAction(() => startCall(message.channelId, call.isVideo));
   const isOver = ['ended', 'missed', 'declined'].includes(call.status);
-  const time = t('time.time', { date: new Date(message.createdAt) });
+  const time = formatTime(t, message.createdAt);
   return (
     <View className="flex-row items-center gap-3 rounded-card bg-surface1 p-2.5">
       <View className="h-10 w-10 items-center justify-center rounded-control bg-surface3">

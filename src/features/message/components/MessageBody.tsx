@@ -1,7 +1,8 @@
+import { formatTime } from '@shared/i18n/formatDay';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MemberLink } from '@features/member';
+import { MemberLink, useShowUser } from '@features/member';
 import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
@@ -20,39 +21,38 @@ interface MessageBodyProps {
 
 /** The text of a message. The first message of a group also has its author and time. */
 export function MessageBody({ row, numberOfLines, children }: MessageBodyProps): ReactElement {
-  const { t } = useTranslation();
   const { author, isGroupStart } = row;
-  const authorName = row.message?.authorNickname ?? getDisplayName(t, author);
   return (
     <View className="flex-row gap-3">
       <View className={isGroupStart ? 'pt-0.5' : undefined} style={{ width: AVATAR_SIZE }}>
-        {isGroupStart && (
-          <MemberLink user={author}>
-            <UserAvatar user={author} size={AVATAR_SIZE} />
-          </MemberLink>
-        )}
+        {isGroupStart && (<MemberLink user={author}><UserAvatar user={author} size={AVATAR_SIZE} /></MemberLink>)}
       </View>
       <View className="flex-1">
-        {isGroupStart && (
-          <View className="flex-row items-baseline gap-1.5">
-            <MemberLink user={author}>
-              <Text
-                variant="titleSmall"
-                numberOfLines={1}
-                className="shrink"
-                style={{ color: getNameColor(author, row.message?.authorColor) }}
-              >
-                {authorName}
-              </Text>
-            </MemberLink>
-            <Text variant="caption" color="textTertiary">
-              {t('time.time', { date: new Date(row.createdAt) })}
-            </Text>
-          </View>
-        )}
-        <MessageText key={row.key} row={row} numberOfLines={numberOfLines} />
+        {isGroupStart && <AuthorLine row={row} />}
+        <MessageText row={row} numberOfLines={numberOfLines} />
         {children}
       </View>
+    </View>
+  );
+}
+
+function AuthorLine({ row: { author, message, createdAt } }: { row: MessageRowModel }): ReactElement {
+  const { t } = useTranslation();
+  const showUser = useShowUser();
+  return (
+    <View className="flex-row items-baseline gap-1.5">
+      <Text
+        variant="titleSmall"
+        numberOfLines={1}
+        onPress={author.appearance?.isDeleted ? undefined : () => showUser(author)}
+        className="shrink"
+        style={{ color: getNameColor(author, message?.authorColor) }}
+      >
+        {message?.authorNickname ?? getDisplayName(t, author)}
+      </Text>
+      <Text variant="caption" color="textTertiary">
+        {formatTime(t, createdAt)}
+      </Text>
     </View>
   );
 }

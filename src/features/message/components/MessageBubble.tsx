@@ -1,3 +1,4 @@
+import { formatTime } from '@shared/i18n/formatDay';
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,13 +47,13 @@ export function MessageBubble({ row, children }: MessageBubbleProps): ReactEleme
           )}
         >
           {isOwn && <Gradient colors={gradients.ownBubble} angle={120} />}
-          <MessageText key={row.key} row={row} isOnAccent={isOwn} />
+          <MessageText row={row} isOnAccent={isOwn} />
         </View>
       )}
       {children}
       {row.isGroupEnd && !row.entry && (
         <Text variant="caption" color="textTertiary" className="px-1 pt-1">
-          {t('time.time', { date: new Date(row.createdAt) })}
+          {formatTime(t, row.createdAt)}
         </Text>
       )}
     </View>

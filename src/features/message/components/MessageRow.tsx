@@ -39,7 +39,7 @@ function MessageRowView({ row, channelId, isFirstUnread }: MessageRowProps): Rea
   return (
     <View>
       {row.isDayStart && <DayMarker date={new Date(row.createdAt)} />}
-      {isFirstUnread && <UnreadMarker date={new Date(row.createdAt)} />}
+      {isFirstUnread && <UnreadMarker timestamp={row.createdAt} />}
       {isCollapsed ? (
         <BlockedMessage onShow={() => setRevealedKey(row.key)} />
       ) : (

@@ -29,7 +29,7 @@ interface MessageTextProps {
   isOnAccent?: boolean;
 }
 
-/** The formatted content of a row. Give it the row's key, so that recycling hides spoilers again. */
+/** The formatted content of a row. */
 export function MessageText({
   row,
   numberOfLines,
@@ -37,7 +37,8 @@ export function MessageText({
 }: MessageTextProps): ReactElement | null {
   const { t } = useTranslation();
   const showToast = useToast();
-  const [areSpoilersShown, setAreSpoilersShown] = useState(false);
+  // The list recycles this component, so the state names the row whose spoilers are shown.
+  const [revealedKey, setRevealedKey] = useState<string>();
   const spans = useMemo(() => parseMarkup(row.content), [row.content]);
   const isPending = row.entry !== undefined && row.entry.operation.type !== 'react';
   const color: ColorToken = (isPending || row.message?.filtered) && !isOnAccent ? 'textTertiary' : 'text';
@@ -48,7 +49,7 @@ export function MessageText({
 
   function renderSpan(span: Span, index: number): ReactNode {
     const { type, url, isBold, isItalic, isSpoiler } = span;
-    if (isSpoiler && !areSpoilersShown) {
+    if (isSpoiler && revealedKey !== row.key) {
       return spans[index - 1]?.isSpoiler ? null : (
         <Text
           key={index}
@@ -56,7 +57,7 @@ export function MessageText({
           aria-label={t('message.showSpoiler')}
           variant="labelSmall"
           color="textSecondary"
-          onPress={() => setAreSpoilersShown(true)}
+          onPress={() => setRevealedKey(row.key)}
           style={{ backgroundColor: colors.surface4, borderRadius: 6 }}
         >
           {`\u00A0\u00A0${t('message.spoiler')}\u00A0\u00A0`}

@@ -5,7 +5,7 @@ import { Gradient } from '@shared/components/Gradient';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { TextButton } from '@shared/components/TextButton';
-import { formatDay } from '@shared/i18n/formatDay';
+import { formatDay, formatTime } from '@shared/i18n/formatDay';
 import { colors, radii } from '@shared/theme/tokens';
 
 const UNREAD_TINT = [`${colors.dangerFill}47`, `${colors.dangerFill}00`];
@@ -21,7 +21,7 @@ export function DayMarker({ date }: { date: Date }): ReactElement {
   );
 }
 
-export function UnreadMarker({ date }: { date: Date }): ReactElement {
+export function UnreadMarker({ timestamp }: { timestamp: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <View
@@ -34,7 +34,7 @@ export function UnreadMarker({ date }: { date: Date }): ReactElement {
         {t('message.new')}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {t('message.newSince', { time: t('time.time', { date }) })}
+        {t('message.newSince', { time: formatTime(t, timestamp) })}
       </Text>
     </View>
   );

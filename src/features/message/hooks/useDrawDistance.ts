@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-const DRAW_DISTANCE = 250;
+/** Covers a batch of new messages, so that they are drawn before the list scrolls to them. */
+const DRAW_DISTANCE = 400;
 /** Longer than the screen's transition. */
 const DELAY_MS = 500;
 

@@ -16,7 +16,7 @@ import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { describeCall } from '@shared/i18n/describeCall';
-import { isSameDay } from '@shared/i18n/formatDay';
+import { formatTime, isSameDay } from '@shared/i18n/formatDay';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
@@ -67,7 +67,7 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
             {getThreadName(t, thread, currentUser.id)}
           </Text>
           <Text variant="caption" color={unread.isUnread ? 'primary' : 'textTertiary'}>
-            {t(isSameDay(date, new Date()) ? 'time.time' : 'time.shortDate', { date })}
+            {isSameDay(date, new Date()) ? formatTime(t, date.toISOString()) : t('time.shortDate', { date })}
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
