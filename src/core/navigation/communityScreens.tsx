@@ -1,4 +1,3 @@
-import { MyReportsScreen } from '@features/report';
 import {
   ChannelsScreen,
   CreateChannelScreen,
@@ -15,6 +14,7 @@ import {
   WarningsScreen,
   WarnMemberScreen,
 } from '@features/moderation';
+import { MyReportsScreen } from '@features/report';
 import {
   EditRoleScreen,
   OverrideChannelsScreen,

@@ -34,7 +34,9 @@ test('sends the reason and the trimmed note of a report', async () => {
 
   await waitFor(() =>
     expect(backend.listRequests('POST /reports')).toMatchObject([
-      { body: { targetType: 'message', targetId: 'message-1', reason: 'spam', note: 'fake skins' } },
+      {
+        body: { targetType: 'message', targetId: 'message-1', reason: 'spam', note: 'fake skins' },
+      },
     ]),
   );
 });

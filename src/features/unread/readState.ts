@@ -35,11 +35,7 @@ export function applyRead(state: ReadState, sequence: number): ReadState {
 }
 
 /** Applies `message:new`. In a server only the backend counts mentions, since it resolves roles. */
-export function applyMessage(
-  state: ReadState,
-  sequence: number,
-  sender: Sender,
-): ReadState {
+export function applyMessage(state: ReadState, sequence: number, sender: Sender): ReadState {
   const isNew = sequence > Math.max(state.lastSequence, state.readSequence);
   const isCounted = isNew && sender === 'other' && state.serverId === undefined;
   const updated = {

@@ -27,7 +27,7 @@ interface Timing {
 
 const DEFAULT_TIMING: Timing = { responseTimeoutMs: 8000, reconnectDelayMs: 1000 };
 
-const MESSAGE_BATCH_INTERVAL_MS = 200;
+const MESSAGE_BATCH_PAUSE_MS = 200;
 /** Frequent events that can overtake a batch of messages. Any other event is delivered after it. */
 const UNORDERED_EVENTS: readonly (keyof BackendEvents)[] = ['typing', 'presence'];
 
@@ -36,7 +36,10 @@ export class RealtimeClient {
   readonly status = createStore<ConnectionStatus>(() => 'connecting');
   private readonly socket: Socket;
   private readonly messageListeners = new Listeners<Schemas['Message'][]>();
-  private readonly messageBatcher = new Batcher<Schemas['Message']>(MESSAGE_BATCH_INTERVAL_MS, messages => this.messageListeners.notify(messages));
+  private readonly messageBatcher = new Batcher<Schemas['Message']>(
+    MESSAGE_BATCH_PAUSE_MS,
+    messages => this.messageListeners.notify(messages),
+  );
   private presentedToken = '';
   private refusalCount = 0;
   private isEnabled = false;

@@ -1,33 +1,43 @@
-/** Delivers items in order, in at most one batch per interval. An item after a pause is not delayed. */
+/** Android suspends timers in the background. A batch this old is delivered with its next item. */
+const MAX_BATCH_AGE_MS = 5000;
+
+/**
+ * Delivers items in order, and collects those that arrive during the pause after each delivery.
+ * The pause starts after the work that the delivery scheduled, so slow renders make batches larger.
+ */
 export class Batcher<Item> {
   private items: Item[] = [];
-  private flushedAtMs = -Infinity;
-  private timer?: ReturnType<typeof setTimeout>;
+  private deliveredAtMs = 0;
+  private pauseTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
-    private readonly intervalMs: number,
+    private readonly pauseMs: number,
     private readonly deliver: (items: Item[]) => void,
   ) {}
 
   add(item: Item): void {
     this.items.push(item);
-    // Android suspends timers in the background, so an overdue batch does not wait for its timer.
-    const delayMs = this.flushedAtMs + this.intervalMs - Date.now();
-    if (delayMs <= 0) {
+    if (this.pauseTimer === undefined || Date.now() - this.deliveredAtMs >= MAX_BATCH_AGE_MS) {
       this.flush();
-    } else {
-      this.timer ??= setTimeout(() => this.flush(), Math.min(delayMs, this.intervalMs));
     }
   }
 
   flush(): void {
     const { items } = this;
-    if (items.length > 0) {
-      clearTimeout(this.timer);
-      this.timer = undefined;
-      this.items = [];
-      this.flushedAtMs = Date.now();
-      this.deliver(items);
+    if (items.length === 0) {
+      return;
     }
+    this.items = [];
+    this.deliveredAtMs = Date.now();
+    this.deliver(items);
+    clearTimeout(this.pauseTimer);
+    this.pauseTimer = setTimeout(() => {
+      this.pauseTimer = setTimeout(() => this.endPause(), this.pauseMs);
+    });
+  }
+
+  private endPause(): void {
+    this.pauseTimer = undefined;
+    this.flush();
   }
 }

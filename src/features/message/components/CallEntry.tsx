@@ -1,4 +1,3 @@
-import { formatTime } from '@shared/i18n/formatDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { useAction } from '@shared/hooks/useAction';
 import { describeCall } from '@shared/i18n/describeCall';
+import { formatTime } from '@shared/i18n/formatDay';
 import { formatTimer } from '@shared/i18n/formatTimer';
 import { useRowContext } from '../hooks/useRowContext';
 

@@ -1,9 +1,9 @@
-import { ReportAction } from '@features/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlockAction } from '@features/friend';
 import { useShowUser } from '@features/member';
+import { ReportAction } from '@features/report';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { Icon, type IconName } from '@shared/components/Icon';
@@ -122,7 +122,9 @@ export function MessageActionsSheet({
           {(destructiveActions.length > 0 || !isOwn) && (
             <ListGroup isNested>
               <ActionRows isDestructive actions={destructiveActions} onDone={close} />
-              {message && !message.call && <ReportAction target={{ type: 'message', message }} onDone={close} />}
+              {message && !message.call && (
+                <ReportAction target={{ type: 'message', message }} onDone={close} />
+              )}
               {!isAuthorDeleted && <BlockAction user={row.author} onDone={close} />}
             </ListGroup>
           )}

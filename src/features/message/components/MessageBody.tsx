@@ -1,10 +1,10 @@
-import { formatTime } from '@shared/i18n/formatDay';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberLink, useShowUser } from '@features/member';
 import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
+import { formatTime } from '@shared/i18n/formatDay';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { getNameColor } from '@shared/theme/nameColor';
 import type { MessageRowModel } from '../messageRows';
@@ -25,7 +25,11 @@ export function MessageBody({ row, numberOfLines, children }: MessageBodyProps):
   return (
     <View className="flex-row gap-3">
       <View className={isGroupStart ? 'pt-0.5' : undefined} style={{ width: AVATAR_SIZE }}>
-        {isGroupStart && (<MemberLink user={author}><UserAvatar user={author} size={AVATAR_SIZE} /></MemberLink>)}
+        {isGroupStart && (
+          <MemberLink user={author}>
+            <UserAvatar user={author} size={AVATAR_SIZE} />
+          </MemberLink>
+        )}
       </View>
       <View className="flex-1">
         {isGroupStart && <AuthorLine row={row} />}
@@ -36,7 +40,11 @@ export function MessageBody({ row, numberOfLines, children }: MessageBodyProps):
   );
 }
 
-function AuthorLine({ row: { author, message, createdAt } }: { row: MessageRowModel }): ReactElement {
+function AuthorLine({
+  row: { author, message, createdAt },
+}: {
+  row: MessageRowModel;
+}): ReactElement {
   const { t } = useTranslation();
   const showUser = useShowUser();
   return (

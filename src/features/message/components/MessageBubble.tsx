@@ -1,4 +1,3 @@
-import { formatTime } from '@shared/i18n/formatDay';
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { Gradient } from '@shared/components/Gradient';
 import { Text } from '@shared/components/Text';
+import { formatTime } from '@shared/i18n/formatDay';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { getNameColor } from '@shared/theme/nameColor';
 import { gradients } from '@shared/theme/tokens';

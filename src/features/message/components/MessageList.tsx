@@ -1,4 +1,3 @@
-import { useStableCallback } from '@shared/hooks/useStableCallback';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import {
   type ReactElement,
@@ -19,10 +18,11 @@ import { Banner } from '@shared/components/Banner';
 import { ListCell } from '@shared/components/ListCell';
 import { PageStatus } from '@shared/components/PageStatus';
 import { QueryView } from '@shared/components/QueryView';
+import { useStableCallback } from '@shared/hooks/useStableCallback';
 import { useIsOffline } from '@shared/realtime/useIsOffline';
+import { useDrawDistance } from '../hooks/useDrawDistance';
 import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
 import { useMessageRows } from '../hooks/useMessageRows';
-import { useDrawDistance } from '../hooks/useDrawDistance';
 import { useMessaging } from '../hooks/useMessaging';
 import { JumpContext } from '../hooks/useRowContext';
 import { useScrollPosition } from '../hooks/useScrollPosition';
@@ -67,7 +67,11 @@ export function MessageList({
   const { query, rows } = useMessageRows(channel.id, anchorId);
   const { historyCache } = useMessaging();
   const drawDistance = useDrawDistance();
-  const { position, setIsFollowing, listProps } = useScrollPosition(listRef, !anchorId, !query.hasPreviousPage);
+  const { position, setIsFollowing, listProps } = useScrollPosition(
+    listRef,
+    !anchorId,
+    !query.hasPreviousPage,
+  );
   const isAtEnd = position === 'end' && !query.hasPreviousPage;
   const [initialIndex, setInitialIndex] = useState<number>();
   if (anchorId && initialIndex === undefined && rows.length > 0) {

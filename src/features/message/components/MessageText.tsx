@@ -41,7 +41,8 @@ export function MessageText({
   const [revealedKey, setRevealedKey] = useState<string>();
   const spans = useMemo(() => parseMarkup(row.content), [row.content]);
   const isPending = row.entry !== undefined && row.entry.operation.type !== 'react';
-  const color: ColorToken = (isPending || row.message?.filtered) && !isOnAccent ? 'textTertiary' : 'text';
+  const color: ColorToken =
+    (isPending || row.message?.filtered) && !isOnAccent ? 'textTertiary' : 'text';
 
   function openLink(url: string): void {
     Linking.openURL(url).catch(() => showToast(t('message.openFailed'), 'error'));

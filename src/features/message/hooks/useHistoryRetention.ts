@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import type { StoredFormat } from '@shared/storage/StoredFormat';
 import { useAccountScope } from '@shared/account/AccountContext';
 import { useDevice } from '@shared/device/DeviceContext';
+import type { StoredFormat } from '@shared/storage/StoredFormat';
 import { MAX_CACHED_CHANNEL_COUNT } from '../services/HistoryCache';
 import { useMessaging } from './useMessaging';
 

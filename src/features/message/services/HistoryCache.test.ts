@@ -154,7 +154,10 @@ test.each([
 describe('an open history of 500 messages', () => {
   function createFullCache() {
     const result = createCache(Array.from({ length: 500 }, (_, index) => 500 - index));
-    const observer = new QueryObserver(result.queryClient, { queryKey, queryFn: result.getHistory });
+    const observer = new QueryObserver(result.queryClient, {
+      queryKey,
+      queryFn: result.getHistory,
+    });
     const closeChannel = observer.subscribe(() => {});
     result.cache.addMessage(buildMessage(501));
     return { ...result, closeChannel };

@@ -1,8 +1,8 @@
-import { groupBy } from '@shared/utils/groupBy';
 import { hashKey, type Query, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { Schemas } from '@shared/api/types';
 import { updateCachedQuery } from '@shared/api/updateCachedQuery';
 import type { PersistedQuery } from '@shared/storage/persistQueries';
+import { groupBy } from '@shared/utils/groupBy';
 import {
   eraseReplyPreview,
   type History,

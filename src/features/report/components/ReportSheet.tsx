@@ -67,7 +67,10 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
         return reason ? (
           <ReportNoteStep form={form} reason={reason} onBack={() => setReason(undefined)} />
         ) : (
-          <ReportReasonStep title={t(`report.titles.${target.type}`, { name })} onSelect={setReason} />
+          <ReportReasonStep
+            title={t(`report.titles.${target.type}`, { name })}
+            onSelect={setReason}
+          />
         );
       }}
     </Sheet>

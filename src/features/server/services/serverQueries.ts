@@ -1,8 +1,8 @@
-import type { StoredFormat } from '@shared/storage/StoredFormat';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Schemas } from '@shared/api/types';
 import { updateCachedQuery } from '@shared/api/updateCachedQuery';
 import type { PersistedQuery, StoredQuery } from '@shared/storage/persistQueries';
+import type { StoredFormat } from '@shared/storage/StoredFormat';
 
 export const serverQueryKeys = {
   list: ['servers', 'list'],
@@ -14,7 +14,7 @@ export const serverQueryKeys = {
 export const serverFormat: StoredFormat<StoredQuery<Schemas['Server']>> = {
   name: 'server',
   migrations: [
-    stored => {
+    (stored: unknown): unknown => {
       const { queryKey, data } = stored as StoredQuery<object>;
       return { queryKey, data: { ...data, filterLevel: 'standard' } };
     },

@@ -28,7 +28,11 @@ export function useThreadEvents(): void {
     updateCachedQuery(queryClient, THREADS_KEY, update);
 
   useRealtimeEvent('dm:update', () => void refetchThreads());
-  useNewMessages(messages => updateList(list => messages.reduce((result, message) => applyMessage(result, message, true), list)));
+  useNewMessages(messages =>
+    updateList(list =>
+      messages.reduce((result, message) => applyMessage(result, message, true), list),
+    ),
+  );
   useRealtimeEvent('message:edit', message =>
     updateList(list => applyMessage(list, message, false)),
   );

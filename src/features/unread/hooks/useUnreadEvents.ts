@@ -1,8 +1,8 @@
-import { groupBy } from '@shared/utils/groupBy';
-import type { Schemas } from '@shared/api/types';
 import { useBlockedUserIds } from '@features/friend';
 import { useCurrentUser } from '@shared/account/AccountContext';
+import type { Schemas } from '@shared/api/types';
 import { useNewMessages, useRealtimeEvent } from '@shared/realtime/useRealtimeEvent';
+import { groupBy } from '@shared/utils/groupBy';
 import { applyMessage, canMentionUser, hasUnreadMessages, type Sender } from '../readState';
 import { useUnreadCache } from './useUnread';
 

@@ -1,8 +1,8 @@
-import { ReportAction } from '@features/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlockAction } from '@features/friend';
+import { ReportAction } from '@features/report';
 import {
   getThreadName,
   listOtherMembers,
@@ -84,7 +84,12 @@ function ThreadDetails({ thread }: { thread: Schemas['DMThread'] }): ReactElemen
             perform={() => leaveGroup(thread.id).then(() => navigation.popTo('Tabs'))}
           />
         ) : (
-          other && (<><ReportAction target={{ type: 'user', user: other }} /><BlockAction user={other} /></>)
+          other && (
+            <>
+              <ReportAction target={{ type: 'user', user: other }} />
+              <BlockAction user={other} />
+            </>
+          )
         )}
       </ListGroup>
     </ScrollContent>

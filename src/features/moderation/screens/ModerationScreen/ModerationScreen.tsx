@@ -44,7 +44,9 @@ export function ModerationScreen({ route }: ScreenProps<'Moderation'>): ReactEle
             channels={server.channels.filter(canSetSlowMode)}
             header={
               <>
-                {server.permissions.includes('manageServer') && <FilterLevelGroup server={server} />}
+                {server.permissions.includes('manageServer') && (
+                  <FilterLevelGroup server={server} />
+                )}
                 {hasRaidControls(server) && <RaidControls server={server} />}
                 {server.channels.some(canSetSlowMode) && (
                   <View className="gap-2">

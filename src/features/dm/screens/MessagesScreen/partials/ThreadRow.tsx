@@ -67,7 +67,9 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
             {getThreadName(t, thread, currentUser.id)}
           </Text>
           <Text variant="caption" color={unread.isUnread ? 'primary' : 'textTertiary'}>
-            {isSameDay(date, new Date()) ? formatTime(t, date.toISOString()) : t('time.shortDate', { date })}
+            {isSameDay(date, new Date())
+              ? formatTime(t, date.toISOString())
+              : t('time.shortDate', { date })}
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
