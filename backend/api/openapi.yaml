@@ -118,6 +118,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/ServerList' }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
     post:
       operationId: createServer
       tags: [server]
@@ -149,6 +150,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Server' }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
     patch:
       operationId: updateServer
       tags: [server]
@@ -295,6 +297,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/MessagePage' }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
     post:
       operationId: sendMessage
       tags: [message]
@@ -312,6 +315,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Message' }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
   /channels/{channelId}/messages/{messageId}:
     parameters:
       - $ref: '#/components/parameters/ChannelId'
@@ -332,6 +336,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Message' }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
     delete:
       operationId: deleteMessage
       tags: [message]
@@ -340,6 +345,7 @@ paths:
       responses:
         '204': { description: The message is deleted. }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
   /channels/{channelId}/messages/{messageId}/reactions/{emoji}:
     parameters:
       - $ref: '#/components/parameters/ChannelId'
@@ -363,6 +369,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/ReactionChange' }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
     delete:
       operationId: removeReaction
       tags: [reaction]
@@ -375,6 +382,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/ReactionChange' }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
   /channels/{channelId}/attachments:
     parameters:
       - $ref: '#/components/parameters/ChannelId'
@@ -406,6 +414,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Attachment' }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
   /channels/{channelId}/attachments/{attachmentId}:
     parameters:
       - $ref: '#/components/parameters/ChannelId'
@@ -422,6 +431,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Attachment' }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
   /attachments/{attachmentId}/{variant}:
     parameters:
       - $ref: '#/components/parameters/AttachmentId'
@@ -1316,6 +1326,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/MemberPage' }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
   /servers/{serverId}/members/{userId}:
     parameters:
       - $ref: '#/components/parameters/ServerId'
@@ -1333,6 +1344,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/MemberDetail' }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
     patch:
       operationId: updateMember
       tags: [member]
@@ -1365,6 +1377,7 @@ paths:
       responses:
         '204': { description: The change is stored. }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
     delete:
       operationId: unassignRole
       tags: [role]
@@ -1374,6 +1387,7 @@ paths:
       responses:
         '204': { description: The change is stored. }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
   /servers/{serverId}/members/{userId}/warnings:
     parameters:
       - $ref: '#/components/parameters/ServerId'
@@ -1407,6 +1421,7 @@ paths:
       responses:
         '204': { description: The change is stored. }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
   /servers/{serverId}/members/{userId}/mute:
     parameters:
       - $ref: '#/components/parameters/ServerId'
@@ -1425,6 +1440,7 @@ paths:
       responses:
         '204': { description: The change is stored. }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
     delete:
       operationId: unmuteMember
       tags: [moderation]
@@ -1434,6 +1450,7 @@ paths:
       responses:
         '204': { description: The change is stored. }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
   /servers/{serverId}/members/{userId}/kick:
     parameters:
       - $ref: '#/components/parameters/ServerId'
@@ -1452,6 +1469,7 @@ paths:
       responses:
         '204': { description: The change is stored. }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
   /servers/{serverId}/bans:
     parameters:
       - $ref: '#/components/parameters/ServerId'
@@ -1490,6 +1508,7 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/BanResult' }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
   /servers/{serverId}/bans/{userId}:
     parameters:
       - $ref: '#/components/parameters/ServerId'
@@ -1503,6 +1522,7 @@ paths:
       responses:
         '204': { description: The change is stored. }
         default: { $ref: '#/components/responses/Failure' }
+      security: [{ accessToken: [] }, { botToken: [] }]
   /me/notices:
     get:
       operationId: listNotices
@@ -1665,9 +1685,367 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Report' }
         default: { $ref: '#/components/responses/Failure' }
+  /bots:
+    get:
+      operationId: listOwnBots
+      tags: [bot]
+      summary: List the caller's bots, newest first
+      responses:
+        '200':
+          description: At most 25 bots.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OwnBotList' }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: createBot
+      tags: [bot]
+      summary: Create a bot
+      description: |
+        Fails with `invalid_name`, `invalid_description` or `bot_limit_reached`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BotCreation' }
+      responses:
+        '201':
+          description: The bot, and the token of a code bot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BotCreationResult' }
+        default: { $ref: '#/components/responses/Failure' }
+  /bots/{botId}:
+    parameters:
+      - $ref: '#/components/parameters/BotId'
+    get:
+      operationId: getOwnBot
+      tags: [bot]
+      summary: Get one of the caller's bots
+      responses:
+        '200':
+          description: The bot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OwnBot' }
+        default: { $ref: '#/components/responses/Failure' }
+    patch:
+      operationId: updateBot
+      tags: [bot]
+      summary: Change one of the caller's bots
+      description: |
+        A flow bot can be public only after its first publication (`bot_not_published`).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BotUpdate' }
+      responses:
+        '200':
+          description: The updated bot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OwnBot' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteBot
+      tags: [bot]
+      summary: Delete a bot and remove it from every server
+      description: |
+        Its messages remain.
+      responses:
+        '204': { description: The bot is deleted. }
+        default: { $ref: '#/components/responses/Failure' }
+  /bots/{botId}/token:
+    parameters:
+      - $ref: '#/components/parameters/BotId'
+    post:
+      operationId: rotateBotToken
+      tags: [bot]
+      summary: Replace the token of a code bot
+      description: |
+        The previous token stops working and its sockets close.
+      responses:
+        '200':
+          description: The new token. It cannot be read again.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BotToken' }
+        default: { $ref: '#/components/responses/Failure' }
+  /bots/{botId}/flow:
+    parameters:
+      - $ref: '#/components/parameters/BotId'
+    get:
+      operationId: getFlowDraft
+      tags: [bot]
+      summary: Get the draft of a flow bot
+      responses:
+        '200':
+          description: The draft.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FlowDraft' }
+        default: { $ref: '#/components/responses/Failure' }
+    put:
+      operationId: saveFlowDraft
+      tags: [bot]
+      summary: Replace the draft of a flow bot
+      description: |
+        A draft with problems is saved too. Servers keep running the version that they accepted.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Flow' }
+      responses:
+        '200':
+          description: The draft with its problems.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FlowDraft' }
+        default: { $ref: '#/components/responses/Failure' }
+  /bots/{botId}/flow/test:
+    parameters:
+      - $ref: '#/components/parameters/BotId'
+    post:
+      operationId: testFlow
+      tags: [bot]
+      summary: Run a flow without changing or sending anything
+      description: |
+        A flow with problems gives `flow_invalid` with `problems`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/FlowTestRequest' }
+      responses:
+        '200':
+          description: The blocks that would run.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FlowTestResult' }
+        default: { $ref: '#/components/responses/Failure' }
+  /bots/{botId}/flow/versions:
+    parameters:
+      - $ref: '#/components/parameters/BotId'
+    get:
+      operationId: listFlowVersions
+      tags: [bot]
+      summary: List the 20 newest published versions
+      description: |
+        To restore one, save its `flow` as the draft.
+      responses:
+        '200':
+          description: Newest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FlowVersionList' }
+        default: { $ref: '#/components/responses/Failure' }
+    post:
+      operationId: publishFlow
+      tags: [bot]
+      summary: Save a flow as the draft and publish it
+      description: |
+        A flow with problems gives `flow_invalid` with `problems`. An unchanged flow keeps its version. The
+        version takes effect at once in the servers that the caller manages, unless it needs a new
+        permission, role or channel there. Other servers keep theirs until a manager repeats `installBot`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Flow' }
+      responses:
+        '200':
+          description: The published version.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FlowPublication' }
+        default: { $ref: '#/components/responses/Failure' }
+  /bots/{botId}/runs:
+    parameters:
+      - $ref: '#/components/parameters/BotId'
+    get:
+      operationId: listFlowRuns
+      tags: [bot]
+      summary: List the runs of the last 7 days, newest first, 50 a page
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FlowRunPage' }
+        default: { $ref: '#/components/responses/Failure' }
+  /bot-directory:
+    get:
+      operationId: listBotDirectory
+      tags: [bot]
+      summary: List the ready-made bots and the public bots
+      description: |
+        Ready-made bots come first, in the caller's language, then the 50 most installed public bots that
+        match `search` in their name or description.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+      responses:
+        '200':
+          description: The matching bots.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BotList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/bots:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+    get:
+      operationId: listBotInstallations
+      tags: [bot]
+      summary: List the bots of a server, oldest first
+      description: |
+        Requires `manageServer`.
+      responses:
+        '200':
+          description: At most 25 bots.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BotInstallationList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /servers/{serverId}/bots/{botId}:
+    parameters:
+      - $ref: '#/components/parameters/ServerId'
+      - $ref: '#/components/parameters/BotId'
+    get:
+      operationId: getBotConsent
+      tags: [bot]
+      summary: Get what adding, updating or configuring a bot would grant
+      description: |
+        Requires `manageServer`. `botId` is a bot of the directory, one of the caller's, or one that the
+        server has. An unpublished flow bot gives `bot_not_published`.
+      responses:
+        '200':
+          description: The content of the consent screen.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BotConsent' }
+        default: { $ref: '#/components/responses/Failure' }
+    put:
+      operationId: installBot
+      tags: [bot]
+      summary: Add a bot, or update and configure one that the server has
+      description: |
+        Requires `manageServer`, and a role unless the caller is the owner (`rank_too_low`). The bot gets a
+        role of its own with `permissions`, directly above the roles that it hands out. It gets nothing in a
+        channel that the caller lacks there. Fails with `permission_not_held`, `bot_outdated`, `bot_banned`,
+        `bot_limit_reached` or `role_limit_reached`. Members get `server:update`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BotInstallationRequest' }
+      responses:
+        '200':
+          description: The installation.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BotInstallation' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: uninstallBot
+      tags: [bot]
+      summary: Remove a bot and its role from a server
+      description: |
+        Requires `manageServer`. Kicking or banning the bot removes it too. Repeating it succeeds.
+      responses:
+        '204': { description: The bot is removed. }
+        default: { $ref: '#/components/responses/Failure' }
+  /channels/{channelId}/commands:
+    parameters:
+      - $ref: '#/components/parameters/ChannelId'
+    get:
+      operationId: listChannelCommands
+      tags: [bot]
+      summary: List the commands of the bots that can view a channel
+      description: |
+        Sorted by name. Empty in a ticket and outside servers. Refetch on `server:update`.
+      responses:
+        '200':
+          description: The commands.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChannelCommandList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /channels/{channelId}/interactions:
+    parameters:
+      - $ref: '#/components/parameters/ChannelId'
+    post:
+      operationId: createInteraction
+      tags: [bot]
+      summary: Run a command, press a button or choose from a menu
+      description: |
+        A command requires `sendMessages` and is not stored as a message. A button or a menu requires only a
+        view of its message, and no mute. A command or component that is missing or disabled, or whose bot
+        has left, gives `interaction_unavailable`. Show the interaction as pending until `interaction:end`,
+        which can arrive before this response; after `interactionTimeoutMs` the bot did not respond.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InteractionRequest' }
+      responses:
+        '204': { description: The bot has been told. }
+        default: { $ref: '#/components/responses/Failure' }
+  /bot:
+    get:
+      operationId: getCurrentBot
+      tags: [bot]
+      summary: Get the bot of the token
+      security: [{ botToken: [] }]
+      responses:
+        '200':
+          description: The bot.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Bot' }
+        default: { $ref: '#/components/responses/Failure' }
+  /bot/commands:
+    put:
+      operationId: setBotCommands
+      tags: [bot]
+      summary: Replace the commands of the bot of the token
+      security: [{ botToken: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BotCommandList' }
+      responses:
+        '204': { description: The composer suggests them. }
+        default: { $ref: '#/components/responses/Failure' }
+  /bot/interactions/{interactionId}/response:
+    parameters:
+      - $ref: '#/components/parameters/InteractionId'
+    post:
+      operationId: respondToInteraction
+      tags: [bot]
+      summary: End an interaction, with or without a private reply
+      description: |
+        Works once, within 15 minutes of `interaction:new`; otherwise `not_found`.
+      security: [{ botToken: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/InteractionResponse' }
+      responses:
+        '204': { description: The member has been told. }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   securitySchemes:
     accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
+    botToken:
+      type: http
+      scheme: bearer
+      description: The token of a code bot. It opens only the operations that list it, and `BotClientEvents`.
   parameters:
     ServerId: { name: serverId, in: path, required: true, schema: { type: string, format: uuid } }
     ChannelId: { name: channelId, in: path, required: true, schema: { type: string, format: uuid } }
@@ -1702,6 +2080,8 @@ components:
       in: query
       description: The `nextCursor` of the previous page.
       schema: { type: string }
+    BotId: { name: botId, in: path, required: true, schema: { type: string, format: uuid } }
+    InteractionId: { name: interactionId, in: path, required: true, schema: { type: string, format: uuid } }
   responses:
     Failure:
       description: The request failed.
@@ -1717,6 +2097,7 @@ components:
         message: { type: string, description: 'Technical English. Clients translate `code`.' }
         limit: { type: integer, description: The limit that the request exceeded. }
         retryAfterMs: { type: integer, description: 'Present with `rate_limited`, `slow_mode` and `template_rate_limited`.' }
+        problems: { type: array, items: { $ref: '#/components/schemas/FlowProblem' }, description: Present with `flow_invalid`., x-go-type-skip-optional-pointer: true }
     ErrorCode:
       type: string
       enum:
@@ -1791,6 +2172,15 @@ components:
         - reaction_limit_reached
         - message_held
         - report_note_too_long
+        - invalid_description
+        - bot_limit_reached
+        - bot_not_published
+        - bot_outdated
+        - bot_banned
+        - bot_setting_missing
+        - flow_invalid
+        - flow_timeout
+        - interaction_unavailable
     Limits:
       type: object
       description: Limits that both the backend and the app check. Each property has one value.
@@ -1997,6 +2387,7 @@ components:
         isAssignable:
           type: boolean
           description: 'It is manageable, is not @everyone, and grants nothing that the caller lacks.'
+        botId: { type: string, format: uuid, description: The role belongs to this bot and is never assignable. }
 
     InviteCreation:
       type: object
@@ -2077,6 +2468,9 @@ components:
         - ticket_open
         - ticket_close
         - filter_level_update
+        - bot_install
+        - bot_configure
+        - bot_uninstall
     AuditDetail:
       type: object
       properties:
@@ -2149,6 +2543,7 @@ components:
             The message is held for review. Only its author receives it, and can only delete it. When an
             edit is held, the channel gets `message:delete` and then the author `message:new`. A release,
             and the reversal of a removal, arrive as `message:new` with a higher `revision`.
+        components: { $ref: '#/components/schemas/MessageComponents' }
     MessagePage:
       type: object
       required: [items]
@@ -2183,11 +2578,13 @@ components:
             Up to 10 (`too_many_attachments`) of the caller's unsent uploads to this channel, in display
             order. An expired, used or foreign id gives `attachment_not_found`.
           items: { type: string, format: uuid }
+        components: { $ref: '#/components/schemas/MessageComponents' }
     MessageUpdate:
       type: object
       required: [content]
       properties:
         content: { $ref: '#/components/schemas/MessageContent' }
+        components: { $ref: '#/components/schemas/MessageComponents' }
 
     MessagingLimits:
       type: object
@@ -3187,6 +3584,9 @@ components:
         - 'notice:delete'
         - 'ticket:closed'
         - 'report:update'
+        - 'interaction:new'
+        - 'interaction:end'
+        - 'private-reply:new'
       properties:
         'reaction:update': { $ref: '#/components/schemas/ReactionChange' }
         'read-state:update': { $ref: '#/components/schemas/ReadState' }
@@ -3216,6 +3616,9 @@ components:
         'notice:delete': { $ref: '#/components/schemas/NoticeReference' }
         'ticket:closed': { $ref: '#/components/schemas/Ticket' }
         'report:update': { $ref: '#/components/schemas/ReportReference' }
+        'interaction:new': { $ref: '#/components/schemas/Interaction' }
+        'interaction:end': { $ref: '#/components/schemas/InteractionEnd' }
+        'private-reply:new': { $ref: '#/components/schemas/PrivateReply' }
     MessageSendRequest:
       type: object
       required: [channelId, clientId, content]
@@ -3233,6 +3636,7 @@ components:
             Up to 10 (`too_many_attachments`) of the caller's unsent uploads to this channel, in display
             order. An expired, used or foreign id gives `attachment_not_found`.
           items: { type: string, format: uuid }
+        components: { $ref: '#/components/schemas/MessageComponents' }
     MessageDeletion:
       type: object
       required: [id, channelId]
@@ -3321,3 +3725,530 @@ components:
       required: [reportNoteLength]
       properties:
         reportNoteLength: { type: integer, enum: [1000], x-enum-varnames: [Max] }
+    BotClientEvents:
+      type: object
+      description: The `ClientEvents` that a bot may emit. The others give `forbidden`.
+      properties:
+        'message:send': { $ref: '#/components/schemas/MessageSendRequest' }
+        typing: { $ref: '#/components/schemas/TypingRequest' }
+    BotLimits:
+      type: object
+      description: Like `Limits`, for bots, components and flows.
+      required:
+        - botNameLength
+        - botDescriptionLength
+        - botsPerOwner
+        - botsPerServer
+        - commandNameLength
+        - commandDescriptionLength
+        - cardTitleLength
+        - cardFieldCount
+        - cardFieldLength
+        - componentLabelLength
+        - buttonCount
+        - menuOptionCount
+        - flowBlockCount
+        - flowTextLength
+        - keywordCount
+        - keywordLength
+        - interactionTimeoutMs
+      properties:
+        botNameLength: { type: integer, enum: [32], x-enum-varnames: [Max] }
+        botDescriptionLength: { type: integer, enum: [200], x-enum-varnames: [Max] }
+        botsPerOwner: { type: integer, enum: [25], x-enum-varnames: [Max] }
+        botsPerServer: { type: integer, enum: [25], x-enum-varnames: [Max] }
+        commandNameLength: { type: integer, enum: [32], x-enum-varnames: [Max] }
+        commandDescriptionLength: { type: integer, enum: [100], x-enum-varnames: [Max] }
+        cardTitleLength: { type: integer, enum: [100], x-enum-varnames: [Max] }
+        cardFieldCount: { type: integer, enum: [6], x-enum-varnames: [Max] }
+        cardFieldLength: { type: integer, enum: [100], x-enum-varnames: [Max] }
+        componentLabelLength: { type: integer, enum: [40], x-enum-varnames: [Max] }
+        buttonCount: { type: integer, enum: [5], x-enum-varnames: [Max] }
+        menuOptionCount: { type: integer, enum: [25], x-enum-varnames: [Max] }
+        flowBlockCount: { type: integer, enum: [100], x-enum-varnames: [Max] }
+        flowTextLength: { type: integer, enum: [2000], x-enum-varnames: [Max] }
+        keywordCount: { type: integer, enum: [20], x-enum-varnames: [Max] }
+        keywordLength: { type: integer, enum: [100], x-enum-varnames: [Max] }
+        interactionTimeoutMs: { type: integer, enum: [6000], x-enum-varnames: [Max] }
+    BotKind:
+      type: string
+      enum: [code, flow]
+    BotPermission:
+      type: string
+      description: The values of `Permission` that a bot can ask for.
+      enum: [viewChannel, sendMessages, attachFiles, addReactions, mentionEveryone, manageMessages, manageRoles, moderateMembers, kickMembers, banMembers]
+    BotTemplate:
+      type: string
+      description: A ready-made bot.
+      enum: [welcome, rolePicker, rules, inviteGuard]
+    BotCommand:
+      type: object
+      required: [name, description]
+      properties:
+        name: { type: string, pattern: '^[a-z0-9_-]{1,32}$', description: Without the slash. }
+        description: { type: string, maxLength: 100 }
+    BotCommandList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/BotCommand' }, maxItems: 50 }
+    Bot:
+      type: object
+      description: |
+        A bot as anyone sees it. Its `id` is also its user id, except for a ready-made bot in the
+        directory, which becomes a separate user in each server.
+      required: [id, kind, name, description, permissions, commands, serverCount]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/BotKind' }
+        name: { type: string }
+        description: { type: string }
+        template: { $ref: '#/components/schemas/BotTemplate' }
+        owner: { $ref: '#/components/schemas/User' }
+        permissions:
+          type: array
+          items: { $ref: '#/components/schemas/BotPermission' }
+          description: What it asks for. Those of a flow bot follow from its published blocks.
+        commands: { type: array, items: { $ref: '#/components/schemas/BotCommand' } }
+        serverCount: { type: integer }
+    BotList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Bot' } }
+    OwnBot:
+      type: object
+      required: [bot, isPublic, createdAt]
+      properties:
+        bot: { $ref: '#/components/schemas/Bot' }
+        isPublic: { type: boolean, description: It is in the directory and anyone can add it. }
+        publishedVersion: { type: integer, description: Present once a flow bot has been published. }
+        createdAt: { type: string, format: date-time }
+    OwnBotList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/OwnBot' } }
+    BotCreation:
+      type: object
+      description: '`template` copies a ready-made flow, in the language of the caller, into the draft of a flow bot.'
+      required: [clientId, kind, name]
+      properties:
+        clientId: { type: string, format: uuid, description: 'Repeating it returns the same bot, with a new token.' }
+        kind: { $ref: '#/components/schemas/BotKind' }
+        name: { type: string, description: 1 to 32 code points after white space is trimmed and collapsed. }
+        description: { type: string, description: At most 200 code points. }
+        template: { $ref: '#/components/schemas/BotTemplate' }
+    BotCreationResult:
+      type: object
+      required: [ownBot]
+      properties:
+        ownBot: { $ref: '#/components/schemas/OwnBot' }
+        token: { type: string, description: Only for a code bot. It cannot be read again. }
+    BotUpdate:
+      type: object
+      properties:
+        name: { type: string }
+        description: { type: string }
+        isPublic: { type: boolean }
+        permissions:
+          type: array
+          items: { $ref: '#/components/schemas/BotPermission' }
+          description: |
+            Only for a code bot, which starts with `viewChannel` and `sendMessages`. Servers that have
+            the bot keep what they granted.
+    BotToken:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string }
+    BotSettingKind:
+      type: string
+      enum: [role, channel]
+    BotSetting:
+      type: object
+      description: |
+        A role or channel that a flow names, and what stands for it in one server. A consent proposes
+        the current choice, or else the role or text channel of that name. Failing that, it proposes
+        the first public text channel, and no `targetId` for a role. Without one, installing creates a
+        role called `name` with no permissions if `isAssigned`; otherwise nobody has that role. Another
+        user's bot is never proposed a private channel, or an existing role to hand out.
+      required: [kind, name]
+      properties:
+        kind: { $ref: '#/components/schemas/BotSettingKind' }
+        name: { type: string }
+        targetId: { type: string, format: uuid }
+        isAssigned:
+          type: boolean
+          description: 'The flow gives or takes this role, so only a role with `isAssignable` can be chosen.'
+          x-go-type-skip-optional-pointer: true
+    BotConsent:
+      type: object
+      description: For a one-tap installation, send its `version`, `grantablePermissions` and `settings` to `installBot`.
+      required: [bot, version, grantablePermissions, settings]
+      properties:
+        bot: { $ref: '#/components/schemas/Bot' }
+        version: { type: integer, description: 'The newest version of a flow bot, or 0.' }
+        grantablePermissions:
+          type: array
+          items: { $ref: '#/components/schemas/BotPermission' }
+          description: Those of `bot.permissions` that the caller holds.
+        settings: { type: array, items: { $ref: '#/components/schemas/BotSetting' } }
+        installation: { $ref: '#/components/schemas/BotInstallation' }
+    BotInstallationRequest:
+      type: object
+      required: [version, permissions, settings]
+      properties:
+        version: { type: integer, description: That of the consent. A newer publication gives `bot_outdated`. }
+        permissions: { type: array, items: { $ref: '#/components/schemas/BotPermission' }, description: Any of `grantablePermissions`. }
+        settings: { type: array, items: { $ref: '#/components/schemas/BotSetting' }, maxItems: 500, description: An omitted setting takes the proposed value. }
+    BotInstallation:
+      type: object
+      description: Its audit entries have the bot as `targetUser`; `bot_install` and `bot_configure` also have `allowed`.
+      required: [bot, permissions, installedBy, installedAt, needsReview]
+      properties:
+        bot: { $ref: '#/components/schemas/Bot' }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' }, description: Those of its role. }
+        installedBy: { $ref: '#/components/schemas/User' }
+        installedAt: { type: string, format: date-time }
+        needsReview:
+          type: boolean
+          description: 'It has a newer version, or a role or channel that it uses was deleted. `installBot` resolves both.'
+        lastRunErrorCode: { $ref: '#/components/schemas/ErrorCode' }
+    BotInstallationList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/BotInstallation' } }
+    ChannelCommand:
+      type: object
+      required: [bot, name, description]
+      properties:
+        bot: { $ref: '#/components/schemas/User' }
+        name: { type: string }
+        description: { type: string }
+    ChannelCommandList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ChannelCommand' } }
+    MessageComponents:
+      type: object
+      description: |
+        Shown below the content in this order: card, menu, buttons. With a card, the menu and the buttons
+        are inside it. All text is plain, without markup or mentions. Only a bot can send components, and
+        its `content` may then be empty. An edit without `components` keeps them; `{}` removes them.
+      properties:
+        card: { $ref: '#/components/schemas/Card' }
+        menu: { $ref: '#/components/schemas/Menu' }
+        buttons: { type: array, items: { $ref: '#/components/schemas/Button' }, maxItems: 5, x-go-type-skip-optional-pointer: true }
+    Card:
+      type: object
+      required: [title]
+      properties:
+        title: { type: string, description: 1 to 100 code points. }
+        description: { type: string, description: 'At most 2,000 code points.', x-go-type-skip-optional-pointer: true }
+        color: { type: string, pattern: '^#[0-9A-Fa-f]{6}$', description: The colour of its edge., x-go-type-skip-optional-pointer: true }
+        fields: { type: array, items: { $ref: '#/components/schemas/CardField' }, description: At most 6., x-go-type-skip-optional-pointer: true }
+    CardField:
+      type: object
+      description: Both texts have 1 to 100 code points.
+      required: [name, value]
+      properties:
+        name: { type: string }
+        value: { type: string }
+    ComponentId:
+      type: string
+      pattern: '^[A-Za-z0-9_:.-]{1,64}$'
+      description: Unique in its message or flow.
+    ButtonStyle:
+      type: string
+      enum: [primary, secondary, danger]
+    Button:
+      type: object
+      required: [id, label]
+      properties:
+        id: { $ref: '#/components/schemas/ComponentId' }
+        label: { type: string, description: 1 to 40 code points. }
+        style: { $ref: '#/components/schemas/ButtonStyle' }
+        isDisabled: { type: boolean, x-go-type-skip-optional-pointer: true }
+    Menu:
+      type: object
+      required: [id, options]
+      properties:
+        id: { $ref: '#/components/schemas/ComponentId' }
+        placeholder: { type: string, description: At most 40 code points., x-go-type-skip-optional-pointer: true }
+        options: { type: array, items: { $ref: '#/components/schemas/MenuOption' }, minItems: 1, maxItems: 25 }
+        isDisabled: { type: boolean, x-go-type-skip-optional-pointer: true }
+    MenuOption:
+      type: object
+      required: [id, label]
+      properties:
+        id: { $ref: '#/components/schemas/ComponentId' }
+        label: { type: string, description: 1 to 40 code points. }
+    InteractionType:
+      type: string
+      enum: [command, button, menu]
+    InteractionRequest:
+      type: object
+      description: |
+        A command has `botId`, `command` and optionally `text`. A button has `messageId` and
+        `componentId`. A menu also has `optionId`.
+      required: [id, type]
+      properties:
+        id: { type: string, format: uuid, description: Chosen by the client. Repeating it does nothing. }
+        type: { $ref: '#/components/schemas/InteractionType' }
+        botId: { type: string, format: uuid }
+        command: { type: string, maxLength: 32, description: Without the slash., x-go-type-skip-optional-pointer: true }
+        text: { type: string, maxLength: 4000, description: 'What follows the command, with mentions as in a message.', x-go-type-skip-optional-pointer: true }
+        messageId: { type: string, format: uuid }
+        componentId: { type: string, maxLength: 64, x-go-type-skip-optional-pointer: true }
+        optionId: { type: string, maxLength: 64, x-go-type-skip-optional-pointer: true }
+    Interaction:
+      type: object
+      description: Sent to a code bot, with the fields of its `InteractionRequest`. The backend has verified all but `text`.
+      required: [id, type, serverId, channelId, actor]
+      properties:
+        id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/InteractionType' }
+        serverId: { type: string, format: uuid }
+        channelId: { type: string, format: uuid }
+        actor: { $ref: '#/components/schemas/InteractionActor' }
+        command: { type: string, x-go-type-skip-optional-pointer: true }
+        text: { type: string, x-go-type-skip-optional-pointer: true }
+        messageId: { type: string, format: uuid }
+        componentId: { type: string, x-go-type-skip-optional-pointer: true }
+        optionId: { type: string, x-go-type-skip-optional-pointer: true }
+    InteractionActor:
+      type: object
+      required: [user, roleIds, permissions]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        nickname: { type: string }
+        roleIds: { type: array, items: { type: string, format: uuid } }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' }, description: Effective in the channel. }
+    InteractionResponse:
+      type: object
+      description: With `content` or `card`, the member gets a private reply.
+      properties:
+        content: { type: string, x-go-type-skip-optional-pointer: true }
+        card: { $ref: '#/components/schemas/Card' }
+    InteractionEnd:
+      type: object
+      description: Sent to the member who interacted. `errorCode` says why a flow stopped.
+      required: [id, channelId]
+      properties:
+        id: { type: string, format: uuid }
+        channelId: { type: string, format: uuid }
+        errorCode: { $ref: '#/components/schemas/ErrorCode' }
+    PrivateReply:
+      type: object
+      description: |
+        A bot's message that only its recipient sees. It is not stored, has no mentions, and can also
+        arrive without an interaction, when a flow answers a keyword.
+      required: [id, channelId, author, content, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        channelId: { type: string, format: uuid }
+        author: { $ref: '#/components/schemas/User' }
+        content: { type: string }
+        card: { $ref: '#/components/schemas/Card' }
+        createdAt: { type: string, format: date-time }
+    Flow:
+      type: object
+      description: |
+        The ids of all triggers, blocks, buttons and options are distinct. Triggers and blocks together
+        number at most 100. Roles and channels are given by name, ignoring case; each server chooses what
+        a name stands for (`BotSetting`). Texts and labels can hold `FlowVariable`s. A flow's messages
+        mention nobody.
+      required: [scripts]
+      properties:
+        scripts: { type: array, items: { $ref: '#/components/schemas/FlowScript' } }
+    FlowScript:
+      type: object
+      required: [trigger, blocks]
+      properties:
+        trigger: { $ref: '#/components/schemas/FlowTrigger' }
+        blocks: { type: array, items: { $ref: '#/components/schemas/FlowBlock' } }
+    FlowTriggerType:
+      type: string
+      description: |
+        The `FlowTrigger` fields of each type; `?` marks an optional one.
+        - `command`: command, description?.
+        - `keyword`: keywords. A new or edited message has one as a whole word or phrase, ignoring case.
+        - `memberJoined`, `botAdded`: none. They have no channel, so their messages need `channelName`.
+        - `button`: componentId, the id of a button of this flow.
+        - `menuChoice`: componentId, the id of an option, or of the block that has the menu for any option.
+
+        `button` and `menuChoice` scripts run after the `blocks` of that button or option.
+      enum: [command, keyword, memberJoined, botAdded, button, menuChoice]
+    FlowTrigger:
+      type: object
+      required: [id, type]
+      properties:
+        id: { $ref: '#/components/schemas/ComponentId' }
+        type: { $ref: '#/components/schemas/FlowTriggerType' }
+        command: { type: string, description: '1 to 32 of `a-z0-9_-`. Case, outer white space and a leading slash are ignored.', x-go-type-skip-optional-pointer: true }
+        description: { type: string, description: At most 100 code points., x-go-type-skip-optional-pointer: true }
+        keywords: { type: array, items: { type: string }, description: '1 to 20, each of at most 100 code points.', x-go-type-skip-optional-pointer: true }
+        componentId: { type: string, x-go-type-skip-optional-pointer: true }
+    FlowBlockType:
+      type: string
+      description: |
+        The `FlowBlock` fields of each type; `?` marks an optional one. Other fields are ignored.
+        - `hasRole`: roleName. `inChannel`: channelName. Both run thenBlocks? or elseBlocks?, then the next block.
+        - `sendMessage`: text. `sendCard`: card, text?, buttons?, options?, placeholder?. `sendButtons`:
+          buttons, text?. `sendMenu`: options, placeholder?, text?. All four take channelName?, which
+          defaults to the channel of the trigger.
+        - `replyPrivately`: text. `addRole`, `removeRole`: roleName. All three apply to the acting member.
+        - `deleteMessage`: none. It deletes the message with the keyword, or else the one with the component.
+        - `warn`: text, the reason. `mute`: durationSec, text?. `kick`, `ban`: text?. All four apply to the
+          target: the author of a keyword, the member who joined, or the first member mentioned after a
+          command. A button or menu keeps the target of the run that sent it.
+
+        After a command, button or menu, the last five also require that the acting member may do it.
+      enum: [hasRole, inChannel, sendMessage, sendCard, sendButtons, sendMenu, replyPrivately, addRole, removeRole, deleteMessage, warn, mute, kick, ban]
+    FlowBlock:
+      type: object
+      required: [id, type]
+      properties:
+        id: { $ref: '#/components/schemas/ComponentId' }
+        type: { $ref: '#/components/schemas/FlowBlockType' }
+        text: { type: string, description: 'At most 2,000 code points, or 500 for a reason.', x-go-type-skip-optional-pointer: true }
+        card: { $ref: '#/components/schemas/Card' }
+        buttons: { type: array, items: { $ref: '#/components/schemas/FlowChoice' }, description: At most 5., x-go-type-skip-optional-pointer: true }
+        options: { type: array, items: { $ref: '#/components/schemas/FlowChoice' }, description: At most 25., x-go-type-skip-optional-pointer: true }
+        placeholder: { type: string, x-go-type-skip-optional-pointer: true }
+        roleName: { type: string, x-go-type-skip-optional-pointer: true }
+        channelName: { type: string, x-go-type-skip-optional-pointer: true }
+        durationSec: { type: integer, description: From 1 second to 365 days., x-go-type-skip-optional-pointer: true }
+        thenBlocks: { type: array, items: { $ref: '#/components/schemas/FlowBlock' }, x-go-type-skip-optional-pointer: true }
+        elseBlocks: { type: array, items: { $ref: '#/components/schemas/FlowBlock' }, x-go-type-skip-optional-pointer: true }
+    FlowChoice:
+      type: object
+      description: A button or a menu option, with the branch that runs when a member picks it.
+      required: [id, label, blocks]
+      properties:
+        id: { $ref: '#/components/schemas/ComponentId' }
+        label: { type: string, description: 1 to 40 code points. }
+        style: { $ref: '#/components/schemas/ButtonStyle' }
+        blocks: { type: array, items: { $ref: '#/components/schemas/FlowBlock' } }
+    FlowVariable:
+      type: string
+      description: |
+        Written in braces, as `{user}`. `user` and `target` are the names of the acting member and the
+        target, `text` is what follows a command without the mention of the target, and `choice` is the label of the button or option.
+        `{role:NAME}` is the name of the role that stands for NAME. Other text in braces stays as it is.
+      enum: [user, server, channel, text, choice, target]
+    FlowProblemCode:
+      type: string
+      description: |
+        - `flow_empty` has no block id. `too_many_blocks` names the first block past the limit.
+        - `script_empty`: a trigger without blocks. `cycle`: a trigger that only its own script can fire.
+        - `component_missing`: the `componentId` of a trigger names no button, or no menu or option.
+        - `channel_required`: it needs `channelName`, or a trigger that has a channel.
+        - `trigger_unsupported`: the trigger has no channel, message or target for this block.
+        - `too_many_items`: keywords, fields, buttons or options. `choices_required`: no button or option.
+      enum:
+        - flow_empty
+        - too_many_blocks
+        - duplicate_id
+        - cycle
+        - script_empty
+        - command_invalid
+        - command_duplicate
+        - keywords_required
+        - component_missing
+        - text_required
+        - text_too_long
+        - title_required
+        - label_required
+        - choices_required
+        - too_many_items
+        - role_required
+        - channel_required
+        - duration_invalid
+        - trigger_unsupported
+    FlowProblem:
+      type: object
+      required: [code]
+      properties:
+        blockId: { type: string, description: A trigger or a block; never a button or an option., x-go-type-skip-optional-pointer: true }
+        code: { $ref: '#/components/schemas/FlowProblemCode' }
+        limit: { type: integer, description: 'Present with `too_many_blocks`, `text_too_long` and `too_many_items`.', x-go-type-skip-optional-pointer: true }
+    FlowDraft:
+      type: object
+      required: [flow, problems, savedAt, isPublished]
+      properties:
+        flow: { $ref: '#/components/schemas/Flow' }
+        problems: { type: array, items: { $ref: '#/components/schemas/FlowProblem' } }
+        savedAt: { type: string, format: date-time }
+        isPublished: { type: boolean, description: It equals the newest version. }
+    FlowVersion:
+      type: object
+      required: [version, flow, publishedAt]
+      properties:
+        version: { type: integer }
+        flow: { $ref: '#/components/schemas/Flow' }
+        publishedAt: { type: string, format: date-time }
+    FlowVersionList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/FlowVersion' } }
+    FlowPublication:
+      type: object
+      required: [version, serversToReview]
+      properties:
+        version: { type: integer }
+        serversToReview:
+          type: array
+          items: { $ref: '#/components/schemas/ServerSummary' }
+          description: The servers that the caller manages and that need the consent screen for this version.
+    FlowTestRequest:
+      type: object
+      description: The caller is the acting member and the target.
+      required: [flow, startId]
+      properties:
+        flow: { $ref: '#/components/schemas/Flow' }
+        startId: { type: string, description: 'The id of a trigger, a button or an option (`not_found`).' }
+        serverName: { type: string, maxLength: 100, description: 'The value of `{server}`.', x-go-type-skip-optional-pointer: true }
+        channelName: { type: string, maxLength: 100, description: 'The value of `{channel}`, which `inChannel` compares too.', x-go-type-skip-optional-pointer: true }
+        roleNames: { type: array, items: { type: string }, maxItems: 100, description: The roles that `hasRole` finds., x-go-type-skip-optional-pointer: true }
+        text: { type: string, maxLength: 4000, description: 'The value of `{text}`.', x-go-type-skip-optional-pointer: true }
+    FlowTestResult:
+      type: object
+      required: [steps]
+      properties:
+        steps: { type: array, items: { $ref: '#/components/schemas/FlowStep' } }
+    FlowStep:
+      type: object
+      description: One block that ran. Only a test has `text` and `components`, with their variables filled in.
+      required: [blockId, type]
+      properties:
+        blockId: { type: string }
+        type: { $ref: '#/components/schemas/FlowBlockType' }
+        isMet: { type: boolean, description: The result of a condition. }
+        errorCode: { $ref: '#/components/schemas/ErrorCode' }
+        text: { type: string, x-go-type-skip-optional-pointer: true }
+        components: { $ref: '#/components/schemas/MessageComponents' }
+    FlowRun:
+      type: object
+      description: A run stops at its first failure; it then has `errorCode`, as has its last step.
+      required: [id, version, server, triggerType, startId, steps, durationMs, startedAt]
+      properties:
+        id: { type: string, format: uuid }
+        version: { type: integer }
+        server: { $ref: '#/components/schemas/ServerSummary' }
+        triggerType: { $ref: '#/components/schemas/FlowTriggerType' }
+        startId: { type: string, description: 'The id of the trigger, button or option.' }
+        steps: { type: array, items: { $ref: '#/components/schemas/FlowStep' } }
+        errorCode: { $ref: '#/components/schemas/ErrorCode' }
+        durationMs: { type: integer }
+        startedAt: { type: string, format: date-time }
+    FlowRunPage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/FlowRun' } }
+        nextCursor: { type: string, description: Absent on the last page. }

@@ -114,3 +114,11 @@ CREATE TABLE flow_targets (
     target     jsonb NOT NULL
 );
 CREATE INDEX ON flow_targets (channel_id);
+
+-- A bot is stopped while it or its owner is suspended, and once its owner has deleted the account.
+CREATE FUNCTION is_bot_active(bot_id uuid, at_time timestamptz) RETURNS boolean LANGUAGE sql STABLE AS $$
+    SELECT NOT EXISTS (
+        SELECT FROM bots b JOIN users u ON u.id IN (b.id, b.owner_id)
+        WHERE b.id = bot_id AND u.suspended_until > at_time
+    )
+$$;

@@ -104,12 +104,17 @@ func (c *Change) EndVoice(ctx context.Context, topic event.Topic) error {
 	return nil
 }
 
-// RemoveMembers ends the memberships of userIDs, and what channel overrides allowed them.
+// RemoveMembers ends the memberships of userIDs, and what channel overrides allowed them. That also
+// uninstalls a bot.
 func (c *Change) RemoveMembers(ctx context.Context, userIDs ...uuid.UUID) error {
 	if len(userIDs) == 0 {
 		return nil
 	}
 	serverID := c.Server.ID
+	botRoleCount, err := c.Tx.DeleteBotRoles(ctx, database.DeleteBotRolesParams{ServerID: serverID, UserIDs: userIDs})
+	if err != nil {
+		return fmt.Errorf("delete roles of bots: %w", err)
+	}
 	memberCount, err := c.Tx.DeleteMemberships(ctx, database.DeleteMembershipsParams{ServerID: serverID, UserIDs: userIDs})
 	if err != nil {
 		return fmt.Errorf("delete memberships: %w", err)
@@ -124,5 +129,8 @@ func (c *Change) RemoveMembers(ctx context.Context, userIDs ...uuid.UUID) error 
 	c.Publish(event.ServerTopic(serverID), event.MemberLeave, api.MemberLeave{
 		ServerID: serverID, UserIds: userIDs, MemberCount: memberCount,
 	})
+	if botRoleCount > 0 {
+		c.PublishServerUpdate()
+	}
 	return nil
 }

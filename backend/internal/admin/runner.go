@@ -37,7 +37,7 @@ func (r *Runner) Run(ctx context.Context, caller api.Caller, serverID uuid.UUID,
 	if _, err := r.Permissions.GetMember(ctx, caller.UserID, serverID); err != nil {
 		return err // A non-member takes no lock.
 	}
-	if err := r.Limiter.Admit(ctx, caller.UserID.String()); err != nil {
+	if err := r.Limiter.Admit(ctx, caller.GetRateSubject(serverID)); err != nil {
 		return err
 	}
 

@@ -127,7 +127,7 @@ func (n *node) wireFeatures() (features, error) {
 		Settings: n.Config.Socket,
 		Spec:     n.spec,
 		Events:   events,
-		Sessions: sessions,
+		Sessions: n.newAuthenticator(sessions),
 		Topics:   permissions,
 		Logger:   n.Logger,
 		Metrics:  n.metrics,

@@ -2,18 +2,22 @@ package app
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"io"
 	"net/http"
 	"net/url"
+	"slices"
 	"strings"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/go-chi/chi/v5"
 
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/auth"
+	"fivestack/backend/internal/realtime"
 )
 
 // accountPath is the only authenticated path that a user without a username may call.
@@ -21,7 +25,8 @@ const accountPath = "/me"
 
 // newRequestChecker returns a middleware that authenticates a routed request and validates it
 // against its operation in the OpenAPI document.
-func (n *node) newRequestChecker(sessions *auth.Service) func(http.Handler) http.Handler {
+func (n *node) newRequestChecker(users *auth.Service) func(http.Handler) http.Handler {
+	sessions := n.newAuthenticator(users)
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 			route := n.getRoute(r)
@@ -69,7 +74,7 @@ func bufferBody(w http.ResponseWriter, r *http.Request) ([]byte, error) {
 
 // authenticateRequest adds the caller to ctx, unless the operation declares `security: []`.
 func authenticateRequest(
-	ctx context.Context, sessions *auth.Service, route *routers.Route, authorization string,
+	ctx context.Context, sessions realtime.Sessions, route *routers.Route, authorization string,
 ) (context.Context, error) {
 	if security := route.Operation.Security; security != nil && len(*security) == 0 {
 		return ctx, nil
@@ -82,12 +87,28 @@ func authenticateRequest(
 	if err != nil {
 		return nil, err
 	}
+	if !acceptsCaller(route, caller) {
+		return nil, api.NewError(api.ErrorCodeForbidden, "operation does not accept this kind of token")
+	}
 	if route.Path != accountPath {
 		if err := caller.RequireUsername(); err != nil {
 			return nil, err
 		}
 	}
 	return api.WithCaller(ctx, caller), nil
+}
+
+// acceptsCaller denies a bot every operation that does not list the botToken scheme.
+func acceptsCaller(route *routers.Route, caller api.Caller) bool {
+	scheme := "accessToken"
+	if caller.Appearance.IsBot {
+		scheme = "botToken"
+	}
+	security := cmp.Or(route.Operation.Security, &route.Spec.Security)
+	return slices.ContainsFunc(*security, func(requirement openapi3.SecurityRequirement) bool {
+		_, isListed := requirement[scheme]
+		return isListed
+	})
 }
 
 func validateRequest(r *http.Request, route *routers.Route, body []byte) error {

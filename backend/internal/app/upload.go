@@ -11,7 +11,7 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 
 	"fivestack/backend/internal/api"
-	"fivestack/backend/internal/auth"
+	"fivestack/backend/internal/realtime"
 )
 
 const (
@@ -22,7 +22,7 @@ const (
 // serveUpload passes a binary body to next as a stream of at most maxBytes. Only an authenticated
 // caller gets uploadTimeout to send it.
 func (n *node) serveUpload(
-	w http.ResponseWriter, r *http.Request, sessions *auth.Service, route *routers.Route, maxBytes int, next http.Handler,
+	w http.ResponseWriter, r *http.Request, sessions realtime.Sessions, route *routers.Route, maxBytes int, next http.Handler,
 ) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(r.Context()), uploadTimeout)
 	defer cancel()

@@ -8,11 +8,11 @@ import (
 	"fivestack/backend/internal/database"
 )
 
-func normalizeContent(input string, attachmentCount int) (string, error) {
+func normalizeContent(input string, canBeEmpty bool) (string, error) {
 	// Only white space is trimmed: some emoji, such as subdivision flags, end in a format character.
 	content := strings.TrimSpace(strings.ReplaceAll(input, "\r\n", "\n"))
 	if api.TrimInvisible(content) == "" {
-		if attachmentCount > 0 {
+		if canBeEmpty {
 			return "", nil
 		}
 		return "", api.NewError(api.ErrorCodeMessageEmpty, "content has no visible character")
@@ -25,17 +25,18 @@ func normalizeContent(input string, attachmentCount int) (string, error) {
 
 func convertMessage(stored database.Message, author api.User) api.Message {
 	return api.Message{
-		Call:      decodeCallEntry(stored.Call),
-		ID:        stored.ID,
-		ChannelID: stored.ChannelID,
-		Sequence:  stored.Sequence,
-		Revision:  stored.Revision,
-		ClientID:  stored.ClientID,
-		Author:    author,
-		Content:   stored.Content,
-		Filtered:  stored.Filtered,
-		CreatedAt: stored.CreatedAt,
-		EditedAt:  stored.EditedAt,
-		DeletedAt: stored.DeletedAt,
+		Call:       decodeCallEntry(stored.Call),
+		ID:         stored.ID,
+		ChannelID:  stored.ChannelID,
+		Sequence:   stored.Sequence,
+		Revision:   stored.Revision,
+		ClientID:   stored.ClientID,
+		Author:     author,
+		Content:    stored.Content,
+		Components: DecodeComponents(stored),
+		Filtered:   stored.Filtered,
+		CreatedAt:  stored.CreatedAt,
+		EditedAt:   stored.EditedAt,
+		DeletedAt:  stored.DeletedAt,
 	}
 }

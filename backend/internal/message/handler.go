@@ -26,7 +26,7 @@ func (h Handler) SendMessage(
 ) (api.SendMessageResponseObject, error) {
 	message, err := h.Service.Send(ctx, api.GetCaller(ctx), api.MessageSendRequest{
 		ChannelID: request.ChannelID, ClientID: request.Body.ClientID, Content: request.Body.Content,
-		ReplyToID: request.Body.ReplyToID, AttachmentIds: request.Body.AttachmentIds,
+		ReplyToID: request.Body.ReplyToID, AttachmentIds: request.Body.AttachmentIds, Components: request.Body.Components,
 	})
 	return api.SendMessage201JSONResponse(message), err
 }

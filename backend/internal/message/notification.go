@@ -115,6 +115,9 @@ func createPreview(message api.Message) string {
 		}
 	}
 	preview := api.CollapseSpace(markup.ReplaceMentions(markup.MaskSpoilers(message.Content), namesByID))
+	if texts := message.Components.ListTexts(); preview == "" && len(texts) > 0 {
+		preview = *texts[0].Value
+	}
 	if characters := []rune(preview); len(characters) > maxPreviewLength {
 		return string(characters[:maxPreviewLength]) + "…"
 	}

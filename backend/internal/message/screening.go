@@ -1,8 +1,10 @@
 package message
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,18 +17,31 @@ import (
 	"fivestack/backend/internal/report"
 )
 
-// screening is the result of the profanity filter and the classifier for one text.
+// screening is the result of the profanity filter and the classifier for one message.
 type screening struct {
 	original, masked string
-	verdict          contentfilter.Verdict
+	// components is the value of the components column.
+	components []byte
+	verdict    contentfilter.Verdict
 }
 
-func screenContent(channel permission.Channel, content string) screening {
-	return screening{
-		original: content,
-		masked:   contentfilter.Mask(content, contentfilter.Level(channel.FilterLevel), channel.Locales...),
-		verdict:  contentfilter.Classify(content, channel.Locales...),
+// screenContent normalizes and filters the texts of a message. It masks components in place.
+func screenContent(channel permission.Channel, input string, components *api.MessageComponents, attachmentCount int) (screening, error) {
+	content, err := normalizeContent(input, attachmentCount > 0 || !components.IsEmpty())
+	if err := cmp.Or(err, normalizeComponents(channel, components)); err != nil {
+		return screening{}, err
 	}
+	level, allTexts := contentfilter.Level(channel.FilterLevel), []string{content}
+	for _, text := range components.ListTexts() {
+		allTexts = append(allTexts, *text.Value)
+		*text.Value = contentfilter.Mask(*text.Value, level, channel.Locales...)
+	}
+	return screening{
+		original:   content,
+		masked:     contentfilter.Mask(content, level, channel.Locales...),
+		components: encodeComponents(components),
+		verdict:    contentfilter.Classify(strings.Join(allTexts, "\n"), channel.Locales...),
+	}, nil
 }
 
 // recordScreening reports a held message, or else records whom the message mentions.
@@ -103,5 +118,6 @@ func (s *Service) PublishReview(ctx context.Context, messageID uuid.UUID, isNew 
 	} else {
 		s.Events.Publish(ctx, getAudience(stored), event.MessageNew, message)
 	}
+	s.OnKeywordCandidate(ctx, stored.ID)
 	return nil
 }

@@ -34,7 +34,7 @@ func (s *Service) Send(ctx context.Context, caller api.Caller, request api.Messa
 	if err != nil {
 		return api.Message{}, err
 	}
-	if err := s.SendLimiter.Admit(ctx, caller.UserID.String()); err != nil {
+	if err := s.SendLimiter.Admit(ctx, caller.GetRateSubject(channel.ServerID)); err != nil {
 		return api.Message{}, err
 	}
 
@@ -53,6 +53,7 @@ func (s *Service) Send(ctx context.Context, caller api.Caller, request api.Messa
 		return api.Message{}, err
 	}
 	s.publishNew(ctx, stored, message)
+	s.announceToFlows(ctx, channel, stored)
 	return message, nil
 }
 
@@ -81,11 +82,10 @@ func (s *Service) prepareDraft(
 		ChannelID: channel.ID, AuthorID: caller.UserID, ClientID: request.ClientID, ReplyToID: request.ReplyToID,
 		AttachmentCount: len(prepared.attachmentIDs), Now: s.Clock.Now(),
 	}
-	content, err := normalizeContent(request.Content, prepared.AttachmentCount)
-	if err != nil {
+	if prepared.screened, err = screenContent(channel, request.Content, request.Components, prepared.AttachmentCount); err != nil {
 		return prepared, err
 	}
-	prepared.screened = screenContent(channel, content)
+	prepared.Components = prepared.screened.components
 	prepared.Content, prepared.Filtered = prepared.screened.masked, prepared.screened.verdict.IsHeld()
 	prepared.MentionIDs, err = s.resolveMentions(ctx, channel, prepared.Content)
 	return prepared, err

@@ -3,6 +3,8 @@
 package message
 
 import (
+	"bytes"
+	"cmp"
 	"context"
 	"fmt"
 	"log/slog"
@@ -38,6 +40,8 @@ type Service struct {
 	TypingLimiter   *ratelimit.Limiter
 	ReactionLimiter *ratelimit.Limiter
 	SearchLimiter   *ratelimit.Limiter
+	// OnKeywordCandidate receives each message that can trigger a flow.
+	OnKeywordCandidate func(ctx context.Context, messageID uuid.UUID)
 }
 
 // Edit replaces the content of one of the caller's messages. Identical content changes nothing,
@@ -55,18 +59,17 @@ func (s *Service) Edit(
 	if err := channel.Viewer.RequireUnmuted(); err != nil {
 		return api.Message{}, err
 	}
-	content, err := normalizeContent(update.Content, stored.AttachmentCount)
+	screened, err := screenContent(channel, update.Content, cmp.Or(update.Components, DecodeComponents(stored)), stored.AttachmentCount)
 	if err != nil {
 		return api.Message{}, err
 	}
-	screened := screenContent(channel, content)
-	if screened.masked == stored.Content {
+	if screened.masked == stored.Content && bytes.Equal(screened.components, encodeComponents(DecodeComponents(stored))) {
 		return s.describeOwn(ctx, caller, channel, stored)
 	}
 	if stored.Filtered {
 		return api.Message{}, api.NewError(api.ErrorCodeMessageHeld, "a held message cannot be edited")
 	}
-	if err := s.EditLimiter.Admit(ctx, caller.UserID.String()); err != nil {
+	if err := s.EditLimiter.Admit(ctx, caller.GetRateSubject(channel.ServerID)); err != nil {
 		return api.Message{}, err
 	}
 
@@ -76,7 +79,8 @@ func (s *Service) Edit(
 	}
 	err = s.DB.Transact(ctx, func(tx *database.Queries) (err error) {
 		stored, err = tx.EditMessage(ctx, database.EditMessageParams{
-			ID: messageID, Content: screened.masked, MentionIDs: mentionIDs, Filtered: screened.verdict.IsHeld(), Now: s.Clock.Now(),
+			ID: messageID, Content: screened.masked, Components: screened.components, MentionIDs: mentionIDs,
+			Filtered: screened.verdict.IsHeld(), Now: s.Clock.Now(),
 		})
 		if err != nil {
 			return err
@@ -102,6 +106,7 @@ func (s *Service) Edit(
 	} else {
 		s.Events.Publish(ctx, event.ChannelTopic(channelID), event.MessageEdit, message)
 	}
+	s.announceToFlows(ctx, channel, stored)
 	return message, nil
 }
 

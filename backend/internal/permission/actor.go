@@ -104,6 +104,7 @@ func (a RoleAuthority) Describe(role database.Role) api.Role {
 		ID:           role.ID,
 		Name:         role.Name,
 		Color:        role.Color,
+		BotID:        role.BotID,
 		Permissions:  Set(role.Permissions).ToNames(),
 		IsManageable: a.actor.RequireRoleManagement(role.Position) == nil,
 		IsAssignable: a.RequireAssignable(role) == nil,
@@ -112,8 +113,8 @@ func (a RoleAuthority) Describe(role database.Role) api.Role {
 
 func (a RoleAuthority) requireOrdinaryRole(role database.Role) error {
 	err := a.actor.RequireRoleManagement(role.Position)
-	if err == nil && role.ID == role.ServerID {
-		return api.NewError(api.ErrorCodeInvalidRequest, "@everyone cannot be assigned, removed or deleted")
+	if err == nil && (role.ID == role.ServerID || role.BotID != nil) {
+		return api.NewError(api.ErrorCodeInvalidRequest, "@everyone and the role of a bot cannot be assigned, removed or deleted")
 	}
 	return err
 }

@@ -99,6 +99,9 @@ func (m Member) RequireAction(action api.MemberAction, target Member) error {
 		}
 		return requireAbove(api.PermissionManageRoles)
 	case api.MemberActionTransferOwnership:
+		if m.IsOwner && target.IsBot {
+			return api.NewError(api.ErrorCodeForbidden, "a bot cannot own a server")
+		}
 		return cmp.Or(m.RequireOwner(), m.RequireAboveMember(target))
 	default:
 		return fmt.Errorf("member action %q has no rule", action)

@@ -167,6 +167,9 @@ func newChannelRules(row database.ChannelAccess) channelRules {
 
 func (r channelRules) evaluate(viewer Member, now time.Time) (channel Channel, isVisible bool) {
 	granted := Compute(viewer.MemberAccess, r.overrides, now) & ChannelScoped
+	if viewer.IsBot && api.ChannelType(r.row.Type) == api.ChannelTypeTicket {
+		granted = 0 // No role opens a ticket to a bot.
+	}
 	channel = Channel{ChannelAccess: r.row, IsPrivate: r.isPrivate, Permissions: granted, Viewer: viewer}
 	return channel, granted.Has(api.PermissionViewChannel)
 }

@@ -43,9 +43,10 @@ func (s *Service) ListViewers(ctx context.Context, channel Channel, userIDs []uu
 		return nil, fmt.Errorf("list members: %w", err)
 	}
 	var viewers []api.MentionedUser
-	overrides, now := channel.Overrides(), s.clock.Now()
+	rules, now := newChannelRules(channel.ChannelAccess), s.clock.Now()
 	for _, row := range rows {
-		if member := row.MemberAccess; Compute(member, overrides, now).Has(api.PermissionViewChannel) {
+		member := row.MemberAccess
+		if _, isVisible := rules.evaluate(Member{MemberAccess: member}, now); isVisible {
 			user := api.User{ID: member.UserID, Username: row.Username, Appearance: api.Appearance(row.Appearance)}
 			viewers = append(viewers, api.MentionedUser{User: user, Nickname: member.Nickname})
 		}

@@ -12,25 +12,15 @@ import (
 
 // Assign gives a role to a member. Repeating it succeeds.
 func (s *Service) Assign(ctx context.Context, caller api.Caller, serverID, userID, roleID uuid.UUID) error {
-	params := database.AssignRoleParams{ServerID: serverID, UserID: userID, RoleID: roleID}
-	return s.changeAssignment(ctx, caller, params, api.AuditActionRoleAssign, func(tx *database.Queries) (int64, error) {
-		return tx.AssignRole(ctx, params)
-	})
+	return s.changeAssignment(ctx, caller, database.AssignRoleParams{ServerID: serverID, UserID: userID, RoleID: roleID}, true)
 }
 
 // Unassign takes a role from a member. Repeating it succeeds.
 func (s *Service) Unassign(ctx context.Context, caller api.Caller, serverID, userID, roleID uuid.UUID) error {
-	params := database.AssignRoleParams{ServerID: serverID, UserID: userID, RoleID: roleID}
-	return s.changeAssignment(ctx, caller, params, api.AuditActionRoleUnassign, func(tx *database.Queries) (int64, error) {
-		return tx.UnassignRole(ctx, database.UnassignRoleParams(params))
-	})
+	return s.changeAssignment(ctx, caller, database.AssignRoleParams{ServerID: serverID, UserID: userID, RoleID: roleID}, false)
 }
 
-// changeAssignment authorizes write, which returns the number of rows that it changed.
-func (s *Service) changeAssignment(
-	ctx context.Context, caller api.Caller, params database.AssignRoleParams, action api.AuditAction,
-	write func(*database.Queries) (int64, error),
-) error {
+func (s *Service) changeAssignment(ctx context.Context, caller api.Caller, params database.AssignRoleParams, isAssigned bool) error {
 	return s.RunOnMember(ctx, caller, params.ServerID, params.UserID, api.MemberActionManageRoles, func(change *admin.Change) error {
 		role, err := change.GetRole(ctx, params.RoleID)
 		if err != nil {
@@ -43,10 +33,22 @@ func (s *Service) changeAssignment(
 		if err := authority.RequireAssignable(role); err != nil {
 			return err
 		}
-		change.PublishMemberUpdate(params.UserID)
-		if rowCount, err := write(change.Tx); err != nil || rowCount == 0 {
-			return err
-		}
-		return change.Audit(ctx, action, params.UserID, api.AuditDetail{RoleName: &role.Name})
+		return writeAssignment(ctx, change, params, role, isAssigned)
 	})
+}
+
+func writeAssignment(ctx context.Context, change *admin.Change, params database.AssignRoleParams, role database.Role, isAssigned bool) (err error) {
+	var rowCount int64
+	action := api.AuditActionRoleAssign
+	if isAssigned {
+		rowCount, err = change.Tx.AssignRole(ctx, params)
+	} else {
+		action = api.AuditActionRoleUnassign
+		rowCount, err = change.Tx.UnassignRole(ctx, database.UnassignRoleParams(params))
+	}
+	change.PublishMemberUpdate(params.UserID)
+	if err != nil || rowCount == 0 {
+		return err
+	}
+	return change.Audit(ctx, action, params.UserID, api.AuditDetail{RoleName: &role.Name})
 }

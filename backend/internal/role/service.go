@@ -37,18 +37,8 @@ func (s *Service) Create(
 		if err != nil {
 			return err
 		}
-		raisedCount, err := change.Tx.RaiseRoles(ctx, serverID)
-		if err != nil {
-			return fmt.Errorf("raise roles: %w", err)
-		}
-		if raisedCount+1 >= api.MaxRoles {
-			return api.NewLimitError(api.ErrorCodeRoleLimitReached, "server already has %d roles", api.MaxRoles)
-		}
-		err = change.Tx.CreateRole(ctx, database.CreateRoleParams{
-			ID: role.ID, ServerID: serverID, Name: role.Name, Color: role.Color, Position: role.Position, Permissions: role.Permissions,
-		})
-		if err != nil {
-			return fmt.Errorf("create role: %w", err)
+		if err := InsertLowest(ctx, change.Tx, role); err != nil {
+			return err
 		}
 		if created, err = describeRole(ctx, change, role); err != nil {
 			return err

@@ -12,10 +12,10 @@ WITH channel AS (
 )
 INSERT INTO messages (
     channel_id, sequence, author_id, client_id, content, call, reply_to_id, mention_ids, attachment_count, filtered,
-    created_at
+    components, created_at
 )
 SELECT channel.id, channel.last_sequence, @author_id, @client_id, @content, @call, @reply_to_id, @mention_ids,
-    @attachment_count, @filtered, @now
+    @attachment_count, @filtered, @components, @now
 FROM channel
 RETURNING *;
 
@@ -53,8 +53,8 @@ WHERE u.id = ANY(@user_ids::uuid[]);
 
 -- name: EditMessage :one
 UPDATE messages
-SET content = @content, mention_ids = @mention_ids, filtered = @filtered, revision = revision + 1,
-    edited_at = @now::timestamptz
+SET content = @content, components = @components, mention_ids = @mention_ids, filtered = @filtered,
+    revision = revision + 1, edited_at = @now::timestamptz
 WHERE id = @id AND deleted_at IS NULL AND NOT filtered
 RETURNING *;
 

@@ -1,0 +1,54 @@
+-- name: GetFlowDraft :one
+SELECT b.draft, b.draft_saved_at, b.flow_version, coalesce(b.draft = v.flow, false)::boolean AS is_published
+FROM bots b
+LEFT JOIN flow_versions v ON v.bot_id = b.id AND v.version = b.flow_version
+WHERE b.id = @id;
+
+-- name: SaveFlowDraft :exec
+UPDATE bots SET draft = @draft, draft_saved_at = @now WHERE id = @id;
+
+-- name: SetFlowVersion :exec
+-- Only a ready-made bot replaces a version, when it is added again.
+WITH bot AS (
+    UPDATE bots SET flow_version = @version, permissions = @permissions, commands = @commands WHERE id = @bot_id
+)
+INSERT INTO flow_versions (bot_id, version, flow, commands, published_at) VALUES (@bot_id, @version, @flow, @commands, @now)
+ON CONFLICT (bot_id, version) DO UPDATE SET flow = excluded.flow, commands = excluded.commands;
+
+-- name: DeleteOldFlowVersions :exec
+DELETE FROM flow_versions v
+WHERE v.bot_id = @bot_id AND v.version <= @max_version
+    AND NOT EXISTS (SELECT FROM bot_installations i WHERE i.bot_id = v.bot_id AND i.flow_version = v.version);
+
+-- name: GetFlowVersion :one
+SELECT flow FROM flow_versions WHERE bot_id = @bot_id AND version = @version;
+
+-- name: ListFlowVersions :many
+SELECT * FROM flow_versions WHERE bot_id = @bot_id ORDER BY version DESC LIMIT @row_limit;
+
+-- name: CreateFlowRun :execrows
+-- Inserts no row when the run has started before.
+INSERT INTO flow_runs (id, bot_id, server_id, version, trigger_type, start_id, started_at)
+VALUES (@id, @bot_id, @server_id, @version, @trigger_type, @start_id, @now)
+ON CONFLICT DO NOTHING;
+
+-- name: EndFlowRun :exec
+UPDATE flow_runs SET steps = @steps, error_code = @error_code, duration_ms = @duration_ms WHERE id = @id;
+
+-- name: ListFlowRuns :many
+SELECT sqlc.embed(r), s.name AS server_name, s.icon_id
+FROM flow_runs r
+JOIN servers s ON s.id = r.server_id
+WHERE r.bot_id = @bot_id AND r.sequence < @before_sequence AND r.steps IS NOT NULL
+ORDER BY r.sequence DESC
+LIMIT @row_limit;
+
+-- name: DeleteOldFlowRuns :exec
+DELETE FROM flow_runs WHERE started_at <= @started_before;
+
+-- name: CreateFlowTarget :exec
+-- Inserts no row for a deleted channel.
+INSERT INTO flow_targets (client_id, channel_id, target) SELECT @client_id, id, @target FROM channels WHERE id = @channel_id;
+
+-- name: GetFlowTarget :one
+SELECT target FROM flow_targets WHERE client_id = @client_id;
