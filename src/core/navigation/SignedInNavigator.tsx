@@ -1,6 +1,7 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { AuditLogScreen } from '@features/audit';
+import { BotInteractionProvider } from '@features/botInteraction';
 import { CallScreen } from '@features/call';
 import {
   DirectMessageScreen,
@@ -23,6 +24,7 @@ import { ShopScreen } from '@features/shop';
 import { ScreenShareScreen, VoicePanelScreen } from '@features/voice';
 import type { StackRoutes } from '@shared/navigation/routes';
 import { accountScreens } from './accountScreens';
+import { botScreens } from './botScreens';
 import { communityScreens } from './communityScreens';
 import { EventNavigation } from './EventNavigation';
 import { NavigationRoot, Stack } from './NavigationRoot';
@@ -46,57 +48,60 @@ export function SignedInNavigator({
   }, [isReady, pendingInvite, navigationRef]);
 
   return (
-    <NavigationRoot
-      navigationRef={navigationRef}
-      onReady={() => setIsReady(true)}
-      overlay={
-        <>
-          <EventNavigation navigationRef={navigationRef} />
-          <NoticeDialog />
-        </>
-      }
-    >
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Channel" component={ChannelScreen} />
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="CreateServer" component={CreateServerScreen} />
-      <Stack.Screen name="JoinServer" component={JoinServerScreen} />
-      <Stack.Screen
-        name="InvitePreview"
-        component={InvitePreviewScreen}
-        getId={({ params }) => params.code}
-      />
-      <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
-      {communityScreens}
-      <Stack.Screen name="AuditLog" component={AuditLogScreen} />
-      <Stack.Screen name="Friends" component={FriendsScreen} />
-      <Stack.Screen name="DirectMessage" component={DirectMessageScreen} />
-      <Stack.Screen name="ThreadDetails" component={ThreadDetailsScreen} />
-      <Stack.Screen name="PickFriends" component={PickFriendsScreen} />
-      <Stack.Screen
-        name="Call"
-        component={CallScreen}
-        options={{ animation: 'slide_from_bottom' }}
-      />
-      <Stack.Screen name="GamePicker" component={GamePickerScreen} />
-      <Stack.Screen
-        name="MatchRoom"
-        component={MatchRoomScreen}
-        options={{ animation: 'slide_from_bottom' }}
-      />
-      <Stack.Screen name="MatchChat" component={MatchChatScreen} />
-      <Stack.Screen name="Shop" component={ShopScreen} />
-      <Stack.Screen
-        name="VoicePanel"
-        component={VoicePanelScreen}
-        options={{ animation: 'slide_from_bottom' }}
-      />
-      <Stack.Screen
-        name="ScreenShare"
-        component={ScreenShareScreen}
-        options={{ animation: 'fade' }}
-      />
-      {accountScreens}
-    </NavigationRoot>
+    <BotInteractionProvider>
+      <NavigationRoot
+        navigationRef={navigationRef}
+        onReady={() => setIsReady(true)}
+        overlay={
+          <>
+            <EventNavigation navigationRef={navigationRef} />
+            <NoticeDialog />
+          </>
+        }
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Channel" component={ChannelScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="CreateServer" component={CreateServerScreen} />
+        <Stack.Screen name="JoinServer" component={JoinServerScreen} />
+        <Stack.Screen
+          name="InvitePreview"
+          component={InvitePreviewScreen}
+          getId={({ params }) => params.code}
+        />
+        <Stack.Screen name="InvitePeople" component={InvitePeopleScreen} />
+        {communityScreens}
+        <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+        <Stack.Screen name="Friends" component={FriendsScreen} />
+        <Stack.Screen name="DirectMessage" component={DirectMessageScreen} />
+        <Stack.Screen name="ThreadDetails" component={ThreadDetailsScreen} />
+        <Stack.Screen name="PickFriends" component={PickFriendsScreen} />
+        <Stack.Screen
+          name="Call"
+          component={CallScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen name="GamePicker" component={GamePickerScreen} />
+        <Stack.Screen
+          name="MatchRoom"
+          component={MatchRoomScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen name="MatchChat" component={MatchChatScreen} />
+        <Stack.Screen name="Shop" component={ShopScreen} />
+        <Stack.Screen
+          name="VoicePanel"
+          component={VoicePanelScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen
+          name="ScreenShare"
+          component={ScreenShareScreen}
+          options={{ animation: 'fade' }}
+        />
+        {accountScreens}
+        {botScreens}
+      </NavigationRoot>
+    </BotInteractionProvider>
   );
 }

@@ -10,7 +10,7 @@ export { useLostServerCleanup } from './hooks/useLostServerCleanup';
 export { useMoveChannel } from './hooks/useMoveChannel';
 export { useOpenServer } from './hooks/useOpenServer';
 export { useServerCache } from './hooks/useServerCache';
-export { useServer } from './hooks/useServers';
+export { useServer, useServerList } from './hooks/useServers';
 export { useServerEvents } from './hooks/useServerEvents';
 export { createServerSchema, extractInviteCode } from './input';
 export { CreateServerScreen } from './screens/CreateServerScreen/CreateServerScreen';

@@ -11,6 +11,7 @@ interface SettingsLink {
     | 'Members'
     | 'Invites'
     | 'TicketSettings'
+    | 'ServerBots'
     | 'Moderation'
     | 'Bans'
     | 'AuditLog';
@@ -36,6 +37,7 @@ export function listSettingsSections(t: TFunction, server: Schemas['Server']): S
     channels.some(({ permissions }) => permissions.includes(permission));
   const ticketCount = server.channels.length - channels.length;
   const ticketState = t(server.ticketConfig ? 'common.on' : 'common.off');
+  const botCount = server.roles.filter(({ botId }) => botId !== undefined).length;
   const inviteCount =
     server.activeInviteCount === undefined
       ? undefined
@@ -92,6 +94,13 @@ export function listSettingsSections(t: TFunction, server: Schemas['Server']): S
           label: t('tickets.title'),
           value: ticketCount > 0 ? undefined : ticketState,
           badge: ticketCount > 0 ? t('tickets.openCount', { count: ticketCount }) : undefined,
+          isAllowed: hasPermission('manageServer'),
+        },
+        {
+          route: 'ServerBots',
+          icon: 'robot',
+          label: t('bots.title'),
+          value: botCount > 0 ? t('bots.addedCount', { count: botCount }) : undefined,
           isAllowed: hasPermission('manageServer'),
         },
       ],

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '@shared/api/types';
+import { ListGroup } from '@shared/components/ListGroup';
+import { SwitchRow } from '@shared/components/SwitchRow';
+import { setMembership } from '@shared/utils/setMembership';
+import { permissionIcons } from '../appearance';
+
+type Permission = Schemas['BotPermission'];
+
+export const BOT_PERMISSIONS = Object.keys(permissionIcons) as Permission[];
+
+interface PermissionSwitchesProps {
+  title: string;
+  permissions: readonly Permission[];
+  /** The others are disabled. */
+  grantablePermissions?: readonly Permission[];
+  value: readonly Permission[];
+  onChange: (value: Permission[]) => void;
+}
+
+export function PermissionSwitches({
+  title,
+  permissions,
+  grantablePermissions = permissions,
+  value,
+  onChange,
+}: PermissionSwitchesProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListGroup title={title}>
+      {BOT_PERMISSIONS.filter(permission => permissions.includes(permission)).map(permission => {
+        const isGrantable = grantablePermissions.includes(permission);
+        return (
+          <SwitchRow
+            key={permission}
+            icon={permissionIcons[permission]}
+            label={t(`bots.permissions.${permission}`)}
+            description={isGrantable ? undefined : t('bots.notGrantable')}
+            value={value.includes(permission)}
+            onChange={
+              isGrantable ? isOn => onChange(setMembership(value, permission, isOn)) : undefined
+            }
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}

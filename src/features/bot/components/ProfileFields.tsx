@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '@shared/components/TextField';
+import type { BotProfile } from '../input';
+
+export function ProfileFields({ control }: { control: Control<BotProfile> }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField control={control} name="name" label={t('bots.name')} />
+      <TextField control={control} name="description" label={t('bots.description')} multiline />
+    </>
+  );
+}
