@@ -7,6 +7,7 @@ import {
   OwnBotScreen,
   ServerBotsScreen,
 } from '@features/bot';
+import { BotBuilderNavigator, FlowRunsScreen } from '@features/botBuilder';
 import { Stack } from './NavigationRoot';
 
 /** The screens that add, manage and build bots. */
@@ -19,5 +20,11 @@ export const botScreens = (
     <Stack.Screen name="CreateBot" component={CreateBotScreen} />
     <Stack.Screen name="OwnBot" component={OwnBotScreen} />
     <Stack.Screen name="EditBot" component={EditBotScreen} />
+    <Stack.Screen
+      name="BotBuilder"
+      component={BotBuilderNavigator}
+      getId={({ params }) => params.botId}
+    />
+    <Stack.Screen name="FlowRuns" component={FlowRunsScreen} />
   </Stack.Group>
 );

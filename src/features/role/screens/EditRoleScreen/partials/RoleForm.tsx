@@ -20,7 +20,7 @@ import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { setMembership } from '@shared/utils/setMembership';
 import { createNameSchema } from '@shared/utils/textSchemas';
 import { rolePermissionGroups } from '../../../permissionGroups';
-import { ColorPicker } from './ColorPicker';
+import { ColorPicker } from '@shared/components/ColorPicker';
 
 const ROLE_ROUTE = '/servers/{serverId}/roles/{roleId}';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@shared/components/Icon';
-import { Text } from '@shared/components/Text';
-import { Touchable } from '@shared/components/Touchable';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { colors, type IdentityColor, identityColors } from '@shared/theme/tokens';
 
 interface ColorPickerProps {

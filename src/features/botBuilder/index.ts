@@ -1,0 +1,2 @@
+export { BotBuilderNavigator } from './BotBuilderNavigator';
+export { FlowRunsScreen } from './screens/FlowRunsScreen/FlowRunsScreen';

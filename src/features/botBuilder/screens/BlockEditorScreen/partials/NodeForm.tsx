@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DeleteRow } from '@shared/components/DangerRow';
+import { EditorForm } from '@shared/components/EditorForm';
+import { ErrorText } from '@shared/components/ErrorText';
+import { ListGroup } from '@shared/components/ListGroup';
+import { MenuRow } from '@shared/components/MenuRow';
+import { Text } from '@shared/components/Text';
+import { useToast } from '@shared/components/Toast';
+import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useCloseScreen } from '@shared/navigation/useCloseScreen';
+import { DestinationSheet } from '../../../components/DestinationSheet';
+import { NodeIcon } from '../../../components/NodeIcon';
+import { listFieldNames } from '../../../flow/catalog';
+import { describeProblem, getNodeTitle } from '../../../flow/describeNode';
+import { listDestinations, removeNode, replaceNode } from '../../../flow/edits';
+import { applyNodeValues, createNodeSchema, getNodeValues } from '../../../flow/nodeForm';
+import type { FlowNode } from '../../../flow/tree';
+import { useFlowEditor } from '../../../hooks/useFlowEditor';
+import { NodeField } from './NodeField';
+
+export function NodeForm({ node }: { node: FlowNode }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const closeScreen = useCloseScreen();
+  const { flow, problems, changeFlow, selectNode } = useFlowEditor();
+  const [isMoving, setIsMoving] = useState(false);
+  const fieldNames = listFieldNames(node.type);
+  const problem = problems.find(({ blockId }) => blockId === node.id);
+  const form = useSubmitForm({
+    schema: createNodeSchema(t, node.type),
+    defaultValues: getNodeValues(node),
+    onSubmit: values => {
+      if (fieldNames.length > 0) {
+        changeFlow(replaceNode(flow, applyNodeValues(node, values)));
+      }
+      selectNode(node.id);
+      closeScreen();
+    },
+  });
+
+  return (
+    <EditorForm
+      form={form}
+      submitLabel={t('common.done')}
+      footer={
+        <ListGroup>
+          {listDestinations(flow, node).length > 0 && (
+            <MenuRow icon="arrow-all" label={t('builder.move')} onPress={() => setIsMoving(true)} />
+          )}
+          <DeleteRow
+            name={getNodeTitle(t, node)}
+            label={t('builder.delete')}
+            description={t('builder.deleteDescription')}
+            perform={() => Promise.resolve(changeFlow(removeNode(flow, node.id)))}
+          />
+          {isMoving && (
+            <DestinationSheet
+              node={node}
+              onPlaced={() => showToast(t('builder.moved'))}
+              onClose={() => setIsMoving(false)}
+            />
+          )}
+        </ListGroup>
+      }
+    >
+      <View className="gap-2.5 rounded-card bg-surface1 p-3.5">
+        <View className="flex-row items-center gap-3">
+          <NodeIcon type={node.type} size={44} />
+          <Text variant="bodySmall" color="textSecondary" className="flex-1">
+            {t(`builder.nodes.${node.type}.description`)}
+          </Text>
+        </View>
+        {problem && <ErrorText>{describeProblem(t, problem)}</ErrorText>}
+      </View>
+      {fieldNames.map(name => (
+        <NodeField key={name} control={form.control} type={node.type} name={name} />
+      ))}
+    </EditorForm>
+  );
+}

@@ -1,0 +1,77 @@
+import { clsx } from 'clsx';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Chip } from '@shared/components/Chip';
+import { Text } from '@shared/components/Text';
+import { Touchable } from '@shared/components/Touchable';
+import { NodeIcon } from '../../../components/NodeIcon';
+import { CATEGORIES, type Category, listNodeTypes, type NodeType } from '../../../flow/catalog';
+import { findNode, type FlowNode } from '../../../flow/tree';
+import { useFlowEditor } from '../../../hooks/useFlowEditor';
+import { Draggable } from './Draggable';
+
+const ROW_STYLE = { gap: 8, paddingHorizontal: 16 };
+
+interface PaletteProps {
+  draggedNode?: FlowNode;
+  createNode: (type: NodeType) => FlowNode | undefined;
+  onSelect: (type: NodeType) => void;
+}
+
+export function Palette({ draggedNode, createNode, onSelect }: PaletteProps): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { flow } = useFlowEditor();
+  const [chosenCategory, setChosenCategory] = useState<Category>();
+  const category = chosenCategory ?? (flow.scripts.length === 0 ? 'trigger' : 'action');
+  const draggedType = draggedNode && !findNode(flow, draggedNode.id) ? draggedNode.type : undefined;
+
+  return (
+    <View className="gap-3 rounded-t-sheet bg-surface1 pt-4" style={{ paddingBottom: bottom + 12 }}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={ROW_STYLE}
+      >
+        {CATEGORIES.map(item => (
+          <Chip
+            key={item}
+            label={t(`builder.categories.${item}.plural`)}
+            isSelected={item === category}
+            onPress={() => setChosenCategory(item)}
+          />
+        ))}
+      </ScrollView>
+      <ScrollView
+        key={category}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={ROW_STYLE}
+      >
+        {listNodeTypes(category).map(type => (
+          <Draggable key={type} getNode={() => createNode(type)} isDragged={type === draggedType}>
+            <Touchable
+              aria-label={t('builder.addNode', { name: t(`builder.nodes.${type}.title`) })}
+              accessibilityHint={t(`builder.nodes.${type}.description`)}
+              onPress={() => onSelect(type)}
+              className={clsx(
+                'min-w-[72px] items-center gap-2 rounded-[18px] border-2 px-1.5 py-2.5',
+                type === draggedType
+                  ? 'border-dashed border-primary'
+                  : 'border-transparent bg-surface2',
+              )}
+            >
+              <NodeIcon type={type} size={40} />
+              <Text variant="caption">{t(`builder.nodes.${type}.name`)}</Text>
+            </Touchable>
+          </Draggable>
+        ))}
+      </ScrollView>
+      <Text variant="bodySmall" color="textTertiary" numberOfLines={1} className="px-4 text-center">
+        {t(draggedNode ? 'builder.cancelHint' : 'builder.dragHint')}
+      </Text>
+    </View>
+  );
+}
