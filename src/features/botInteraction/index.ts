@@ -4,4 +4,5 @@ export { BotTag } from './components/BotTag';
 export { CommandSuggestions } from './components/CommandSuggestions';
 export { ComponentsView } from './components/ComponentsView';
 export { MessageComponents } from './components/MessageComponents';
+export { describeComponents } from './describeComponents';
 export { useCommands } from './hooks/useCommands';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { colors, type IdentityColor, identityColors } from '@shared/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { colors, type IdentityColor, identityColors } from '@shared/theme/tokens';
 
 interface ColorPickerProps {
   /** `#RRGGBB`, or empty for no colour. */

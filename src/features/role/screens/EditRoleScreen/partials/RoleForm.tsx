@@ -8,6 +8,7 @@ import { communityLimits } from '@shared/api/limits';
 import type { Schemas } from '@shared/api/types';
 import { ActionBar } from '@shared/components/ActionBar';
 import { Button } from '@shared/components/Button';
+import { ColorPicker } from '@shared/components/ColorPicker';
 import { DeleteRow } from '@shared/components/DangerRow';
 import { FormDiscardGuard } from '@shared/components/DiscardGuard';
 import { Hint } from '@shared/components/Hint';
@@ -20,7 +21,6 @@ import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { setMembership } from '@shared/utils/setMembership';
 import { createNameSchema } from '@shared/utils/textSchemas';
 import { rolePermissionGroups } from '../../../permissionGroups';
-import { ColorPicker } from '@shared/components/ColorPicker';
 
 const ROLE_ROUTE = '/servers/{serverId}/roles/{roleId}';
 
