@@ -11,6 +11,7 @@ export const actionIcons: Record<Schemas['AuditAction'], IconName> = {
   member_unban: 'account-arrow-left-outline',
   message_delete: 'trash-can-outline',
   slow_mode_update: 'timer-sand',
+  filter_level_update: 'filter-outline',
   nickname_update: 'account-edit-outline',
   role_assign: 'tag-plus-outline',
   role_unassign: 'tag-minus-outline',

@@ -38,6 +38,7 @@ function describeDetail(
   const lines = [
     action === 'invite_create' && describeInviteLimits(t, detail),
     action === 'slow_mode_update' && describeSlowMode(t, detail.slowModeSec ?? 0),
+    detail.filterLevel && t(`filterLevel.names.${detail.filterLevel}`),
     action === 'member_mute' && expiresAt && t('mute.mutedUntil', { date: new Date(expiresAt) }),
     isRoleUpdate && previousName && t('auditLog.previousName', { name: previousName }),
     allowed.length > 0 &&

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoleDot } from '@features/server';
 import type { Schemas } from '@shared/api/types';
-import { Icon } from '@shared/components/Icon';
 import { ListGroup } from '@shared/components/ListGroup';
 import type { Option } from '@shared/components/OptionSheet';
 import { SelectRow } from '@shared/components/SelectRow';
@@ -49,10 +48,7 @@ function listTargets(
       ({ id, isAssignable }) => isAssignable || !setting.isAssigned || id === setting.targetId,
     )
     .map(({ id, name, color }) => ({ label: name, value: id, leading: <RoleDot color={color} /> }));
-  const newRole = {
-    label: t('bots.newRole'),
-    value: undefined,
-    leading: <Icon name="plus" size={16} />,
-  };
-  return [newRole, ...roles];
+  // The backend creates a missing role only if the flow gives or takes it.
+  const label = t(setting.isAssigned ? 'bots.newRole' : 'bots.noRole');
+  return [{ label, value: undefined, leading: <RoleDot /> }, ...roles];
 }
