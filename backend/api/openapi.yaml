@@ -42,6 +42,10 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/SignInResult' }
         default: { $ref: '#/components/responses/Failure' }
+      description: |
+        After a correct code, a suspended account gives `account_suspended` and an account in its grace
+        period gives `account_deleted`, both with `endsAt`. Neither uses up the code: repeat the request
+        with `shouldRestore` to restore a deleted account.
   /auth/refresh:
     post:
       operationId: refreshSession
@@ -92,7 +96,7 @@ paths:
     patch:
       operationId: updateAccount
       tags: [user]
-      summary: Set the username or the language
+      summary: Change the username, the profile or a setting
       description: Until a username is set, other authenticated routes and the socket return `username_required`.
       requestBody:
         required: true
@@ -105,6 +109,14 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Account' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteAccount
+      tags: [account]
+      summary: Start the 30-day grace period, after which the account is erased
+      description: Revokes every session of the account, including the caller's.
+      responses:
+        '204': { description: The account is deleted. }
         default: { $ref: '#/components/responses/Failure' }
   /servers:
     get:
@@ -1002,7 +1014,7 @@ paths:
     get:
       operationId: getIcon
       tags: [server]
-      summary: Download the icon at an `iconUrl`
+      summary: Download the image at an `iconUrl` or an `avatarUrl`
       security: []
       responses:
         '200':
@@ -1685,6 +1697,222 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Report' }
         default: { $ref: '#/components/responses/Failure' }
+  /auth/social:
+    post:
+      operationId: startSocialSignIn
+      tags: [socialsignin]
+      summary: Start a sign-in with one of the `signInProviders` of the configuration
+      description: An unknown provider gives `not_found`, and an unreachable one `provider_unavailable`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SocialSignInStart' }
+      responses:
+        '200':
+          description: The flow to open in the system browser.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BrowserFlow' }
+        default: { $ref: '#/components/responses/Failure' }
+  /auth/social/verify:
+    post:
+      operationId: verifySocialSignIn
+      tags: [socialsignin]
+      summary: Exchange the result of a browser flow for a session, creating the account on first use
+      description: |
+        Fails with `authorization_expired` (an unknown, used or expired code, or a wrong verifier),
+        `authorization_failed`, `provider_unavailable` or `email_not_verified`. `account_suspended` and
+        `account_deleted` are as in `POST /auth/verify`, and do not use up the code.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SocialSignInVerification' }
+      responses:
+        '200':
+          description: The new session and its account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignInResult' }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/deletion:
+    get:
+      operationId: previewAccountDeletion
+      tags: [account]
+      summary: Describe what deleting the account now would do
+      responses:
+        '200':
+          description: The preview.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeletionPreview' }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/export:
+    post:
+      operationId: createDataExport
+      tags: [account]
+      summary: Create a short-lived URL that downloads the caller's data
+      responses:
+        '201':
+          description: The URL, to be opened in the system browser.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DataExport' }
+        default: { $ref: '#/components/responses/Failure' }
+  /exports/{exportToken}:
+    parameters:
+      - { name: exportToken, in: path, required: true, schema: { type: string, maxLength: 64 } }
+    get:
+      operationId: downloadDataExport
+      tags: [account]
+      summary: Download the `url` of a data export
+      description: Gives `not_found` once the URL has expired or the device that created it is signed out.
+      security: []
+      responses:
+        '200':
+          description: A ZIP archive of JSON files and the user's uploads.
+          content:
+            application/zip:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/avatar:
+    put:
+      operationId: setAvatar
+      tags: [user]
+      summary: Replace the caller's avatar
+      description: The body and its errors are those of `PUT /servers/{serverId}/icon`.
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema: { type: string, format: binary, maxLength: 10485760 }
+      responses:
+        '200':
+          description: The account, with the new `appearance.avatarUrl`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Account' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteAvatar
+      tags: [user]
+      summary: Remove the caller's avatar
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Account' }
+        default: { $ref: '#/components/responses/Failure' }
+  /users/{userId}:
+    parameters:
+      - { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: getProfile
+      tags: [user]
+      summary: Get a user's profile as the caller may see it
+      description: It also serves the caller, bots and erased accounts. An unknown id gives `not_found`.
+      responses:
+        '200':
+          description: The profile.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Profile' }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/devices:
+    get:
+      operationId: listDevices
+      tags: [auth]
+      summary: List the signed-in devices, the caller's first and then the most recently active
+      responses:
+        '200':
+          description: At most 100 devices.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeviceList' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: signOutOtherDevices
+      tags: [auth]
+      summary: Sign out every device except the caller's
+      responses:
+        '204': { description: 'Their tokens are refused, and their sockets closed.' }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/devices/{deviceId}:
+    parameters:
+      - { name: deviceId, in: path, required: true, schema: { type: string, format: uuid } }
+    delete:
+      operationId: signOutDevice
+      tags: [auth]
+      summary: Sign out one of the caller's devices
+      responses:
+        '204': { description: The device is signed out or was not among the caller's. }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/linked-accounts:
+    get:
+      operationId: listLinkedAccounts
+      tags: [linkedaccount]
+      summary: List the caller's linked accounts
+      responses:
+        '200':
+          description: At most one per provider.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LinkedAccountList' }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/linked-accounts/{provider}/authorization:
+    parameters:
+      - { name: provider, in: path, required: true, schema: { $ref: '#/components/schemas/LinkProvider' } }
+    post:
+      operationId: startAccountLink
+      tags: [linkedaccount]
+      summary: Start linking an account at one of the `linkProviders` of the configuration
+      description: A provider that is not configured gives `not_found`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AccountLinkStart' }
+      responses:
+        '200':
+          description: The flow to open in the system browser.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BrowserFlow' }
+        default: { $ref: '#/components/responses/Failure' }
+  /me/linked-accounts/{provider}:
+    parameters:
+      - { name: provider, in: path, required: true, schema: { $ref: '#/components/schemas/LinkProvider' } }
+    put:
+      operationId: linkAccount
+      tags: [linkedaccount]
+      summary: Finish linking with the result of the browser flow, replacing an earlier link
+      description: |
+        Only the user who started the flow can finish it. Fails with `authorization_expired`,
+        `authorization_failed`, `provider_unavailable`, or `account_already_linked` when another user
+        has linked that account.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BrowserFlowResult' }
+      responses:
+        '200':
+          description: The linked account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LinkedAccount' }
+        default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: unlinkAccount
+      tags: [linkedaccount]
+      summary: Disconnect an account and delete its tokens
+      responses:
+        '204': { description: The account is disconnected or was not linked. }
+        default: { $ref: '#/components/responses/Failure' }
   /bots:
     get:
       operationId: listOwnBots
@@ -2097,6 +2325,10 @@ components:
         message: { type: string, description: 'Technical English. Clients translate `code`.' }
         limit: { type: integer, description: The limit that the request exceeded. }
         retryAfterMs: { type: integer, description: 'Present with `rate_limited`, `slow_mode` and `template_rate_limited`.' }
+        endsAt:
+          type: string
+          format: date-time
+          description: The end of the suspension with `account_suspended`, and of the grace period with `account_deleted`.
         problems: { type: array, items: { $ref: '#/components/schemas/FlowProblem' }, description: Present with `flow_invalid`., x-go-type-skip-optional-pointer: true }
     ErrorCode:
       type: string
@@ -2172,6 +2404,16 @@ components:
         - reaction_limit_reached
         - message_held
         - report_note_too_long
+        - invalid_bio
+        - invalid_status_text
+        - account_suspended
+        - account_deleted
+        - authorization_denied
+        - authorization_expired
+        - authorization_failed
+        - provider_unavailable
+        - email_not_verified
+        - account_already_linked
         - invalid_description
         - bot_limit_reached
         - bot_not_published
@@ -2231,6 +2473,7 @@ components:
         email: { type: string }
         code: { type: string, description: Six digits. Spaces and hyphens are ignored. }
         deviceName: { type: string, maxLength: 200 }
+        shouldRestore: { type: boolean, description: Restores the account if it is in its grace period., x-go-type-skip-optional-pointer: true }
     SignInResult:
       type: object
       required: [tokens, account]
@@ -2262,6 +2505,13 @@ components:
         username: { type: string, description: Absent until the user has chosen one. }
         locale: { $ref: '#/components/schemas/Locale' }
         createdAt: { type: string, format: date-time }
+        disabledNotifications:
+          type: array
+          description: The categories that send no notification to any device. Absent when all do.
+          items: { $ref: '#/components/schemas/NotificationCategory' }
+          x-go-type-skip-optional-pointer: true
+        bio: { type: string, description: As typed. Other users see it with profanity masked., x-go-type-skip-optional-pointer: true }
+        statusText: { type: string, description: As typed. Other users see it with profanity masked., x-go-type-skip-optional-pointer: true }
     AccountUpdate:
       type: object
       properties:
@@ -2273,6 +2523,13 @@ components:
             3 to 32 ASCII letters, digits, `_` or `.`, unique ignoring case. Surrounding white space
             and a leading `@` are removed.
         locale: { $ref: '#/components/schemas/Locale' }
+        disabledNotifications:
+          type: array
+          description: Replaces the list.
+          uniqueItems: true
+          items: { $ref: '#/components/schemas/NotificationCategory' }
+        bio: { type: string, description: At most 190 code points (`invalid_bio`). It may have line breaks. Empty text removes it. }
+        statusText: { type: string, description: One line of at most 128 code points (`invalid_status_text`). Empty text removes it. }
     User:
       type: object
       description: A user as other users see them.
@@ -3195,12 +3452,14 @@ components:
     Relationship:
       type: object
       description: |
-        Only a friend has a presence.
+        Only a friend has a presence, a status text and activities.
       required: [user, type]
       properties:
         user: { $ref: '#/components/schemas/User' }
         type: { $ref: '#/components/schemas/RelationshipType' }
         presence: { $ref: '#/components/schemas/Presence' }
+        statusText: { type: string, x-go-type-skip-optional-pointer: true }
+        activities: { type: array, items: { $ref: '#/components/schemas/Activity' }, x-go-type-skip-optional-pointer: true }
     RelationshipList:
       type: object
       required: [items]
@@ -3287,6 +3546,16 @@ components:
       required: [isPushConfigured]
       properties:
         isPushConfigured: { type: boolean, description: 'When false, only a connected app is notified.' }
+        signInProviders:
+          type: array
+          description: Absent when social sign-in is not configured.
+          items: { $ref: '#/components/schemas/SignInProvider' }
+          x-go-type-skip-optional-pointer: true
+        linkProviders:
+          type: array
+          description: Absent when account linking is not configured.
+          items: { $ref: '#/components/schemas/LinkProviderSummary' }
+          x-go-type-skip-optional-pointer: true
     PushTokenUpdate:
       type: object
       required: [token]
@@ -3378,7 +3647,8 @@ components:
       enum: [daily, weekly]
     QuestKind:
       type: string
-      enum: [voice_minutes, team_match]
+      enum: [voice_minutes, team_match, play_minutes]
+      description: Quests of the kind `play_minutes` are listed only when a game store is configured.
     Quest:
       type: object
       required: [id, period, kind, target, reward, progress, isClaimed, resetsInMs]
@@ -3584,6 +3854,9 @@ components:
         - 'notice:delete'
         - 'ticket:closed'
         - 'report:update'
+        - 'activity:update'
+        - 'profile:update'
+        - 'linked-account:update'
         - 'interaction:new'
         - 'interaction:end'
         - 'private-reply:new'
@@ -3616,6 +3889,9 @@ components:
         'notice:delete': { $ref: '#/components/schemas/NoticeReference' }
         'ticket:closed': { $ref: '#/components/schemas/Ticket' }
         'report:update': { $ref: '#/components/schemas/ReportReference' }
+        'activity:update': { $ref: '#/components/schemas/ActivityChange' }
+        'profile:update': { $ref: '#/components/schemas/ProfileReference' }
+        'linked-account:update': { $ref: '#/components/schemas/LinkedAccountReference' }
         'interaction:new': { $ref: '#/components/schemas/Interaction' }
         'interaction:end': { $ref: '#/components/schemas/InteractionEnd' }
         'private-reply:new': { $ref: '#/components/schemas/PrivateReply' }
@@ -3725,6 +4001,174 @@ components:
       required: [reportNoteLength]
       properties:
         reportNoteLength: { type: integer, enum: [1000], x-enum-varnames: [Max] }
+    ProfileLimits:
+      type: object
+      description: Limits that both the backend and the app check. Each property has one value.
+      required: [bioLength, statusTextLength, gracePeriodDays]
+      properties:
+        bioLength: { type: integer, enum: [190], x-enum-varnames: [Max] }
+        statusTextLength: { type: integer, enum: [128], x-enum-varnames: [Max] }
+        gracePeriodDays: { type: integer, enum: [30], x-enum-varnames: [Value] }
+    NotificationCategory:
+      type: string
+      description: The part of a notification's `data.type` before any colon.
+      enum: [message, call, match]
+    Profile:
+      type: object
+      description: |
+        A user who has blocked the caller, or whose account is deleted, has no `bio`, `statusText` or
+        `activities`. Otherwise `activities` is filled for the user and for whoever can message them,
+        unless the user has chosen to appear offline.
+      required: [user, createdAt, canMessage, activities, mutualServers]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        createdAt: { type: string, format: date-time }
+        bio: { type: string, x-go-type-skip-optional-pointer: true }
+        statusText: { type: string, x-go-type-skip-optional-pointer: true }
+        relationship: { $ref: '#/components/schemas/RelationshipType' }
+        presence: { $ref: '#/components/schemas/Presence' }
+        canMessage: { type: boolean, description: The caller can open a DM with the user. }
+        activities: { type: array, items: { $ref: '#/components/schemas/Activity' } }
+        mutualServers:
+          type: array
+          description: The servers of both users. Empty in the caller's own profile.
+          items: { $ref: '#/components/schemas/ServerSummary' }
+    Activity:
+      type: object
+      description: A game being played or a track being listened to. A list has the game first.
+      required: [provider, title, startedAt]
+      properties:
+        provider: { $ref: '#/components/schemas/LinkProvider' }
+        title: { type: string, description: The name of the game or the track. }
+        detail: { type: string, description: 'Such as the artist or the game mode.', x-go-type-skip-optional-pointer: true }
+        startedAt: { type: string, format: date-time, description: When the backend first saw it. }
+    ActivityChange:
+      type: object
+      description: Sent to the user and their friends. It replaces the user's activities.
+      required: [userId, activities]
+      properties:
+        userId: { type: string, format: uuid }
+        activities: { type: array, items: { $ref: '#/components/schemas/Activity' } }
+    ProfileReference:
+      type: object
+      description: |
+        Sent to the user and their friends when the username, the avatar, the bio or the status text
+        changes. Refetch the profile, and the relationships or the account.
+      required: [userId]
+      properties:
+        userId: { type: string, format: uuid }
+    Device:
+      type: object
+      required: [id, name, isCurrent, signedInAt, lastActiveAt]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, description: The `deviceName` of its sign-in. It can be empty. }
+        isCurrent: { type: boolean }
+        signedInAt: { type: string, format: date-time }
+        lastActiveAt: { type: string, format: date-time, description: Its last token refresh. An app in use refreshes every 15 minutes. }
+    DeviceList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Device' } }
+    DataExport:
+      type: object
+      required: [url, expiresAt]
+      properties:
+        url: { type: string, description: A path to append to the API URL. It needs no token. }
+        expiresAt: { type: string, format: date-time, description: Five minutes after its creation. }
+    DeletionPreview:
+      type: object
+      required: [erasesAt, ownedServers]
+      properties:
+        erasesAt: { type: string, format: date-time }
+        ownedServers: { type: array, items: { $ref: '#/components/schemas/ServerSuccession' } }
+    ServerSuccession:
+      type: object
+      description: At erasure the server passes to `successor`, who is chosen again then. Without one it is deleted.
+      required: [server]
+      properties:
+        server: { $ref: '#/components/schemas/ServerSummary' }
+        successor: { $ref: '#/components/schemas/User' }
+    SignInProvider:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string }
+        name: { type: string, description: 'For "Continue with NAME".' }
+    ReturnURL:
+      type: string
+      maxLength: 512
+      description: |
+        Where the browser ends. It must equal one of the backend's `OAUTH_RETURN_URLS` (`invalid_request`),
+        whose default is `com.fivestack.app://oauth`.
+    BrowserFlow:
+      type: object
+      description: |
+        Open `authorizationUrl` in the system browser, and keep `verifier` on the device. Within ten minutes
+        the browser opens the return URL with the query `flow=ID` and either `code=CODE` or `error=ERROR`,
+        where ERROR is `authorization_denied` (the user declined) or `authorization_failed`. Ignore a URL
+        whose `flow` is not this `id`. Send the code and the verifier to finish.
+      required: [id, authorizationUrl, verifier]
+      properties:
+        id: { type: string }
+        authorizationUrl: { type: string }
+        verifier: { type: string, description: 'A secret that never passes through the browser.' }
+    BrowserFlowResult:
+      type: object
+      required: [code, verifier]
+      properties:
+        code: { type: string, maxLength: 128 }
+        verifier: { type: string, maxLength: 128 }
+    SocialSignInStart:
+      type: object
+      required: [providerId, returnUrl]
+      properties:
+        providerId: { type: string, maxLength: 64 }
+        returnUrl: { $ref: '#/components/schemas/ReturnURL' }
+    SocialSignInVerification:
+      type: object
+      required: [code, verifier, deviceName]
+      properties:
+        code: { type: string, maxLength: 128 }
+        verifier: { type: string, maxLength: 128 }
+        deviceName: { type: string, maxLength: 200 }
+        locale: { $ref: '#/components/schemas/Locale' }
+        shouldRestore: { type: boolean, description: Restores the account if it is in its grace period., x-go-type-skip-optional-pointer: true }
+    LinkProvider:
+      type: string
+      enum: [game, music]
+    LinkProviderSummary:
+      type: object
+      required: [provider, name]
+      properties:
+        provider: { $ref: '#/components/schemas/LinkProvider' }
+        name: { type: string, description: The name of the game store or the music service. }
+    AccountLinkStart:
+      type: object
+      required: [returnUrl]
+      properties:
+        returnUrl: { $ref: '#/components/schemas/ReturnURL' }
+    LinkedAccount:
+      type: object
+      required: [provider, displayName, isExpired, linkedAt]
+      properties:
+        provider: { $ref: '#/components/schemas/LinkProvider' }
+        displayName: { type: string, description: 'The name of the account at the provider, or else its id there.' }
+        isExpired: { type: boolean, description: The provider has ended the grant. Ask the user to link again. }
+        linkedAt: { type: string, format: date-time }
+        activity: { $ref: '#/components/schemas/Activity' }
+    LinkedAccountList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/LinkedAccount' } }
+    LinkedAccountReference:
+      type: object
+      description: Sent to the user when a link is made, removed or expired, or its activity changes. Refetch the linked accounts.
+      required: [provider]
+      properties:
+        provider: { $ref: '#/components/schemas/LinkProvider' }
     BotClientEvents:
       type: object
       description: The `ClientEvents` that a bot may emit. The others give `forbidden`.

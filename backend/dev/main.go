@@ -22,6 +22,7 @@ import (
 
 	"fivestack/backend/dev/mailbox"
 	"fivestack/backend/dev/objectstore"
+	"fivestack/backend/dev/providers"
 	"fivestack/backend/dev/pushqueue"
 	"fivestack/backend/dev/relay"
 	"fivestack/backend/dev/sandbox"
@@ -43,6 +44,7 @@ type standIns struct {
 	inbox        *mailbox.Mailbox
 	pushQueue    *pushqueue.Queue
 	clock        *offsetClock
+	activity     *activityControls
 }
 
 func main() {
@@ -108,17 +110,29 @@ func runBackend(ctx context.Context, address string, isEphemeral bool) (err erro
 	templateSource := templates.Start()
 	defer templateSource.Close()
 	environment["TEMPLATE_API_URL"] = templateSource.URL
+	clock := &offsetClock{Clock: clockwork.NewRealClock()}
+	providerSet, err := providers.NewSet(listener.Addr().String(), clock)
+	if err != nil {
+		return err
+	}
+	maps.Copy(environment, providerSet.GetEnvironment())
+	environment["OAUTH_CALLBACK_ORIGIN"] = baseURL
 	settings, err := loadSettings(environment, isEphemeral)
 	if err != nil {
+		return err
+	}
+	activity, err := openActivityControls(ctx, storage, providerSet)
+	if err != nil {
+		return err
+	}
+	defer activity.close()
+	if err := activity.seedLinks(ctx, settings); err != nil {
 		return err
 	}
 
 	fmt.Printf("Backend:       %s\nSign-in codes: %s/dev/mail\nTemplate link: %s\nTest logins:   %s\n",
 		baseURL, baseURL, templates.SampleLink, strings.Join(seed.ListEmails(), ", "))
-	services := standIns{
-		inbox: inbox, pushQueue: &pushqueue.Queue{}, clock: &offsetClock{Clock: clockwork.NewRealClock()},
-		databaseName: name,
-	}
+	services := standIns{databaseName: name, inbox: inbox, pushQueue: &pushqueue.Queue{}, clock: clock, activity: activity}
 	for {
 		if err := runNode(ctx, listener, settings, services); err != nil || ctx.Err() != nil {
 			return err
@@ -180,6 +194,7 @@ func loadSettings(environment map[string]string, isEphemeral bool) (config.Confi
 	if isEphemeral {
 		environment["RATE_LIMIT_CODE_PER_IP"] = raisedRate
 		environment["RATE_LIMIT_VERIFY_PER_IP"] = raisedRate
+		environment["RATE_LIMIT_SOCIAL_SIGN_IN_PER_IP"] = raisedRate
 	}
 
 	overrides := env.ToMap(os.Environ())
@@ -187,5 +202,8 @@ func loadSettings(environment map[string]string, isEphemeral bool) (config.Confi
 		return value == "" || name == "DATABASE_URL" || name == "REDIS_KEY_PREFIX"
 	})
 	maps.Copy(environment, overrides)
-	return config.Load(environment)
+	settings, err := config.Load(environment)
+	// The browser preview, which PUBLIC_URL names here, finishes its flows at /oauth.
+	settings.Accounts.ReturnURLs = append(settings.Accounts.ReturnURLs, settings.PublicURL.JoinPath("oauth").String())
+	return settings, err
 }

@@ -42,6 +42,7 @@ func newDevRoutes(services standIns, restartNode func()) func(http.Handler) http
 	return func(next http.Handler) http.Handler {
 		routes := http.NewServeMux()
 		routes.Handle("/", next)
+		services.activity.mount(routes)
 		routes.HandleFunc("GET /dev/mail", func(w http.ResponseWriter, _ *http.Request) {
 			_ = mailPage.Execute(w, services.inbox.List("")) // Fails only when the client has disconnected.
 		})

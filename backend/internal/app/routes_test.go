@@ -174,7 +174,7 @@ var coreRules = map[string]routeRule{
 
 type route struct{ operationID, method, path string }
 
-// listRoutes returns the operations of the OpenAPI document. The two that change a membership are last.
+// listRoutes returns the operations of the OpenAPI document. Those that change the caller's access are last.
 func listRoutes(t *testing.T) []route {
 	spec, err := api.GetSpec()
 	require.NoError(t, err)
@@ -186,7 +186,8 @@ func listRoutes(t *testing.T) []route {
 			routes = append(routes, route{operationID, method, path})
 		}
 	}
-	getStage := func(r route) int { return slices.Index([]string{"leaveServer", "redeemInvite"}, r.operationID) }
+	lastOperationIDs := []string{"leaveServer", "redeemInvite", "deleteAccount"}
+	getStage := func(r route) int { return slices.Index(lastOperationIDs, r.operationID) }
 	slices.SortFunc(routes, func(a, b route) int {
 		return cmp.Or(cmp.Compare(getStage(a), getStage(b)), cmp.Compare(a.operationID, b.operationID))
 	})

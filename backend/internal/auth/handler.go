@@ -44,3 +44,23 @@ func (h Handler) SignOut(
 	err := h.Service.SignOut(ctx, request.Body.RefreshToken)
 	return api.SignOut204Response{}, err
 }
+
+// ListDevices handles GET /me/devices.
+func (h Handler) ListDevices(ctx context.Context, _ api.ListDevicesRequestObject) (api.ListDevicesResponseObject, error) {
+	devices, err := h.Service.ListDevices(ctx, api.GetCaller(ctx))
+	return api.ListDevices200JSONResponse(devices), err
+}
+
+// SignOutDevice handles DELETE /me/devices/{deviceId}.
+func (h Handler) SignOutDevice(
+	ctx context.Context, request api.SignOutDeviceRequestObject,
+) (api.SignOutDeviceResponseObject, error) {
+	return api.SignOutDevice204Response{}, h.Service.RevokeDevice(ctx, api.GetCaller(ctx), request.DeviceID)
+}
+
+// SignOutOtherDevices handles DELETE /me/devices.
+func (h Handler) SignOutOtherDevices(
+	ctx context.Context, _ api.SignOutOtherDevicesRequestObject,
+) (api.SignOutOtherDevicesResponseObject, error) {
+	return api.SignOutOtherDevices204Response{}, h.Service.RevokeOtherDevices(ctx, api.GetCaller(ctx))
+}

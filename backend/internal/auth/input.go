@@ -22,7 +22,8 @@ var (
 	errInvalidEmail = api.NewError(api.ErrorCodeInvalidEmail, "email must have the form name@example.com")
 )
 
-func normalizeEmail(input string) (string, error) {
+// NormalizeEmail returns an address in the form in which it is stored.
+func NormalizeEmail(input string) (string, error) {
 	email := strings.ToLower(api.TrimInvisible(input))
 	if len(email) > maxEmailLength {
 		return "", api.NewLimitError(api.ErrorCodeInvalidEmail, "email exceeds %d bytes", maxEmailLength)
@@ -48,8 +49,8 @@ func normalizeCode(input string) (string, error) {
 	return code, nil
 }
 
-// getIPSubject returns the rate limit subject of a client address.
-func getIPSubject(address netip.Addr) string {
+// GetIPSubject returns the rate limit subject of a client address.
+func GetIPSubject(address netip.Addr) string {
 	if address.Is6() {
 		return netip.PrefixFrom(address, ipv6SubscriberBits).Masked().String()
 	}

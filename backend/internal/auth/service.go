@@ -1,10 +1,12 @@
-// Package auth signs users in by emailed code and manages their sessions.
+// Package auth signs users in by emailed code or social identity, and manages their sessions.
 package auth
 
 import (
+	"cmp"
 	"context"
 	"crypto/hmac"
 	"crypto/rand"
+	"encoding/hex"
 	"fmt"
 	"math/big"
 	"net/netip"
@@ -54,14 +56,15 @@ type Service struct {
 
 // RequestCode replaces the sign-in code of an address and queues its email.
 func (s *Service) RequestCode(ctx context.Context, clientIP netip.Addr, request api.SignInCodeRequest) error {
-	email, err := normalizeEmail(request.Email)
+	email, err := NormalizeEmail(request.Email)
 	if err != nil {
 		return err
 	}
-	if err := s.CodeIPLimiter.Admit(ctx, getIPSubject(clientIP)); err != nil {
+	if err := s.CodeIPLimiter.Admit(ctx, GetIPSubject(clientIP)); err != nil {
 		return err
 	}
-	if err := s.CodeEmailLimiter.Admit(ctx, email); err != nil {
+	// The subject becomes part of a Redis key, which must not hold the address.
+	if err := s.CodeEmailLimiter.Admit(ctx, hex.EncodeToString(s.hashCode(email, ""))); err != nil {
 		return err
 	}
 
@@ -91,7 +94,7 @@ func (s *Service) RequestCode(ctx context.Context, clientIP netip.Addr, request 
 func (s *Service) VerifyCode(
 	ctx context.Context, clientIP netip.Addr, request api.SignInVerification,
 ) (api.SignInResult, error) {
-	email, err := normalizeEmail(request.Email)
+	email, err := NormalizeEmail(request.Email)
 	if err != nil {
 		return api.SignInResult{}, err
 	}
@@ -99,7 +102,7 @@ func (s *Service) VerifyCode(
 	if err != nil {
 		return api.SignInResult{}, err
 	}
-	if err := s.VerifyIPLimiter.Admit(ctx, getIPSubject(clientIP)); err != nil {
+	if err := s.VerifyIPLimiter.Admit(ctx, GetIPSubject(clientIP)); err != nil {
 		return api.SignInResult{}, err
 	}
 	codeHash := s.hashCode(email, code)
@@ -107,23 +110,21 @@ func (s *Service) VerifyCode(
 		return api.SignInResult{}, err
 	}
 
-	var result api.SignInResult
-	err = s.DB.Transact(ctx, func(tx *database.Queries) error {
+	options := SignInOptions{DeviceName: request.DeviceName, ShouldRestore: request.ShouldRestore}
+	result, err := s.signIn(ctx, options, func(tx *database.Queries) (database.User, error) {
 		locale, err := tx.ConsumeSignInCode(ctx, database.ConsumeSignInCodeParams{Email: email, CodeHash: codeHash})
 		if database.IsNoRows(err) {
-			return errCodeExpired // A concurrent request used or replaced the code.
+			return database.User{}, errCodeExpired // A concurrent request used or replaced the code.
 		}
 		if err != nil {
-			return fmt.Errorf("consume sign-in code: %w", err)
+			return database.User{}, fmt.Errorf("consume sign-in code: %w", err)
 		}
-		user, err := tx.EnsureUser(ctx, database.EnsureUserParams{Email: email, Locale: locale, Now: s.Clock.Now()})
-		if err != nil {
-			return fmt.Errorf("ensure user: %w", err)
-		}
-		result.Account = s.ConvertAccount(user)
-		result.Tokens, err = s.createSession(ctx, tx, user.ID, request.DeviceName)
-		return err
+		return s.ensureUser(ctx, tx, email, locale)
 	})
+	if IsAccountRefusal(err) {
+		refund := database.RefundSignInAttemptParams{Email: email, CodeHash: codeHash}
+		err = cmp.Or(s.DB.RefundSignInAttempt(ctx, refund), err)
+	}
 	return result, err
 }
 

@@ -151,6 +151,9 @@ func nameSettings(err error) error {
 
 // findSettingName relies on the field names of Config being unique across its groups.
 func findSettingName(group reflect.Type, fieldName string) string {
+	if group.Kind() == reflect.Slice {
+		return "" // The settings of a numbered group are text, which always parses.
+	}
 	for field := range group.Fields() {
 		name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
 		if name == "" {
@@ -181,6 +184,7 @@ func (c Config) validate() error {
 		checkHTTPURL("PUBLIC_URL", c.PublicURL),
 		checkHTTPURL("S3_ENDPOINT", c.S3.Endpoint),
 		checkHTTPURL("TEMPLATE_API_URL", c.Templates.APIURL),
+		c.Accounts.validate(),
 	)
 	if c.Templates.Timeout <= 0 {
 		errs = append(errs, errors.New("TEMPLATE_TIMEOUT must be positive"))

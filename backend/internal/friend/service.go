@@ -13,7 +13,10 @@ import (
 	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/event"
 	"fivestack/backend/internal/ratelimit"
+	"fivestack/backend/internal/user"
 )
+
+var errUserNotFound = api.NewError(api.ErrorCodeUserNotFound, "no other user has this name or id")
 
 // Service implements relationships.
 type Service struct {
@@ -29,6 +32,11 @@ func (s *Service) List(ctx context.Context, caller api.Caller) (api.Relationship
 	if err != nil {
 		return api.RelationshipList{}, fmt.Errorf("list relationships: %w", err)
 	}
+	userIDs := api.ConvertAll(rows, func(row database.ListRelationshipsRow) uuid.UUID { return row.ID })
+	activities, err := user.ListActivities(ctx, s.DB, userIDs...)
+	if err != nil {
+		return api.RelationshipList{}, err
+	}
 	return api.RelationshipList{Items: api.ConvertAll(rows, func(row database.ListRelationshipsRow) api.Relationship {
 		relationship := api.Relationship{
 			User: api.User{ID: row.ID, Username: row.Username, Appearance: api.Appearance(row.Appearance)},
@@ -36,6 +44,7 @@ func (s *Service) List(ctx context.Context, caller api.Caller) (api.Relationship
 		}
 		if relationship.Type == typeFriend {
 			relationship.Presence = new(api.Presence(row.Presence))
+			relationship.StatusText, relationship.Activities = user.MaskText(row.StatusText, row.Locale), activities[row.ID]
 		}
 		return relationship
 	})}, nil
@@ -43,7 +52,7 @@ func (s *Service) List(ctx context.Context, caller api.Caller) (api.Relationship
 
 // Add sends a friend request. Two requests that cross become a friendship.
 func (s *Service) Add(ctx context.Context, caller api.Caller, request api.FriendRequest) (api.RelationshipList, error) {
-	var target database.FindUserIDParams
+	var target database.FindUserParams
 	if request.UserID != nil {
 		target.ID = *request.UserID
 	} else if request.Username != nil {
@@ -54,28 +63,29 @@ func (s *Service) Add(ctx context.Context, caller api.Caller, request api.Friend
 
 // Remove ends a friendship or a request.
 func (s *Service) Remove(ctx context.Context, caller api.Caller, userID uuid.UUID) (api.RelationshipList, error) {
-	return s.change(ctx, caller, database.FindUserIDParams{ID: userID}, endFriendship)
+	return s.change(ctx, caller, database.FindUserParams{ID: userID}, endFriendship)
 }
 
 // Block blocks a user.
 func (s *Service) Block(ctx context.Context, caller api.Caller, userID uuid.UUID) (api.RelationshipList, error) {
-	return s.change(ctx, caller, database.FindUserIDParams{ID: userID}, block)
+	return s.change(ctx, caller, database.FindUserParams{ID: userID}, block)
 }
 
 // Unblock removes the caller's block of a user.
 func (s *Service) Unblock(ctx context.Context, caller api.Caller, userID uuid.UUID) (api.RelationshipList, error) {
-	return s.change(ctx, caller, database.FindUserIDParams{ID: userID}, unblock)
+	return s.change(ctx, caller, database.FindUserParams{ID: userID}, unblock)
 }
 
 func (s *Service) change(
-	ctx context.Context, caller api.Caller, target database.FindUserIDParams, apply transition,
+	ctx context.Context, caller api.Caller, target database.FindUserParams, apply transition,
 ) (api.RelationshipList, error) {
 	if err := s.EditLimiter.Admit(ctx, caller.UserID.String()); err != nil {
 		return api.RelationshipList{}, err
 	}
-	otherID, err := s.DB.FindUserID(ctx, target)
+	other, err := s.DB.FindUser(ctx, target)
+	otherID := other.ID
 	if database.IsNoRows(err) || otherID == caller.UserID {
-		return api.RelationshipList{}, api.NewError(api.ErrorCodeUserNotFound, "no other user has this name or id")
+		return api.RelationshipList{}, errUserNotFound
 	}
 	if err != nil {
 		return api.RelationshipList{}, fmt.Errorf("find user: %w", err)
@@ -93,6 +103,10 @@ func (s *Service) change(
 		previous = pair{api.RelationshipType(row.Own), api.RelationshipType(row.Other)}
 		if next, err = apply(previous, int(row.OwnCount)); err != nil {
 			return err
+		}
+		// A deleted account can be removed and blocked, but not befriended.
+		if other.ErasesAt != nil && (next.own == typeOutgoing || next.own == typeFriend) {
+			return errUserNotFound
 		}
 		if err := s.storeType(ctx, tx, caller.UserID, otherID, next.own); err != nil {
 			return err

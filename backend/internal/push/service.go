@@ -8,6 +8,8 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
@@ -73,8 +75,8 @@ func (s *Service) SetToken(ctx context.Context, caller api.Caller, token string)
 	return nil
 }
 
-// Notify sends each user the notification in their language. It only logs a failure, since the
-// change that it announces is already committed.
+// Notify sends each user the notification in their language, unless they have disabled its category.
+// It only logs a failure, since the change that it announces is already committed.
 func (s *Service) Notify(ctx context.Context, userIDs []uuid.UUID, compose Composer) {
 	queue := s.Tasks.Bulk
 	if len(userIDs) > maxDirectAudience {
@@ -83,6 +85,9 @@ func (s *Service) Notify(ctx context.Context, userIDs []uuid.UUID, compose Compo
 	users, err := s.DB.ListUserLocales(ctx, userIDs)
 	for _, user := range users {
 		notification := compose(api.Locale(user.Locale))
+		if category, _, _ := strings.Cut(notification.Data["type"], ":"); slices.Contains(user.DisabledNotifications, category) {
+			continue
+		}
 		s.Events.Publish(ctx, event.UserTopic(user.ID), event.Notification, notification)
 		if s.Sender != nil && user.HasPushToken {
 			err = errors.Join(err, enqueueDelivery(ctx, queue, delivery{UserID: user.ID, Notification: notification}))

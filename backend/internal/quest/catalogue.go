@@ -20,8 +20,10 @@ type definition struct {
 var catalogue = []definition{
 	{"daily_voice", api.QuestPeriodDaily, api.QuestKindVoiceMinutes, 30, 50},
 	{"daily_team", api.QuestPeriodDaily, api.QuestKindTeamMatch, 1, 60},
+	{"daily_play", api.QuestPeriodDaily, api.QuestKindPlayMinutes, 60, 40},
 	{"weekly_team", api.QuestPeriodWeekly, api.QuestKindTeamMatch, 10, 300},
 	{"weekly_voice", api.QuestPeriodWeekly, api.QuestKindVoiceMinutes, 300, 250},
+	{"weekly_play", api.QuestPeriodWeekly, api.QuestKindPlayMinutes, 600, 200},
 }
 
 // getPeriod returns the bounds of the quest's period that contains instant.

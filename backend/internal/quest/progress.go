@@ -20,9 +20,20 @@ type Update struct {
 
 // RecordVoiceTime counts the interval that begins at start. Each part counts in its own period.
 func (s *Service) RecordVoiceTime(ctx context.Context, userID uuid.UUID, start time.Time, duration time.Duration) error {
+	return s.recordTime(ctx, userID, api.QuestKindVoiceMinutes, start, duration)
+}
+
+// RecordPlayTime is RecordVoiceTime for the time in a game of a linked account.
+func (s *Service) RecordPlayTime(ctx context.Context, userID uuid.UUID, start time.Time, duration time.Duration) error {
+	return s.recordTime(ctx, userID, api.QuestKindPlayMinutes, start, duration)
+}
+
+func (s *Service) recordTime(
+	ctx context.Context, userID uuid.UUID, kind api.QuestKind, start time.Time, duration time.Duration,
+) error {
 	for duration > 0 {
 		part := min(duration, start.Truncate(day).Add(day).Sub(start))
-		updates, err := addProgress(ctx, s.DB.Queries, userID, api.QuestKindVoiceMinutes, start, part.Milliseconds())
+		updates, err := addProgress(ctx, s.DB.Queries, userID, kind, start, part.Milliseconds())
 		if err != nil {
 			return err
 		}

@@ -20,6 +20,8 @@ type Service struct {
 	DB     *database.DB
 	Clock  clockwork.Clock
 	Events *event.Bus
+	// HasGameStore lists the quests that only a linked game store can advance.
+	HasGameStore bool
 }
 
 // GetBoard returns the quests of the current periods.
@@ -38,6 +40,9 @@ func (s *Service) GetBoard(ctx context.Context, caller api.Caller) (api.QuestBoa
 
 	board := api.QuestBoard{TokenBalance: user.TokenBalance}
 	for _, quest := range catalogue {
+		if quest.kind == api.QuestKindPlayMinutes && !s.HasGameStore {
+			continue
+		}
 		start, end := quest.getPeriod(now)
 		item := api.Quest{
 			ID: quest.id, Period: quest.period, Kind: quest.kind, Target: quest.target, Reward: quest.reward,

@@ -7,11 +7,12 @@ import (
 
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/database"
+	"fivestack/backend/internal/icon"
 	"fivestack/backend/internal/permission"
 )
 
 func convertSummary(row database.ListServersOfUserRow) api.ServerSummary {
-	return api.ServerSummary{ID: row.ID, Name: row.Name, IconURL: getIconURL(row.IconID)}
+	return api.ServerSummary{ID: row.ID, Name: row.Name, IconURL: icon.GetURL(row.IconID)}
 }
 
 func convertCategory(category database.Category) api.Category {

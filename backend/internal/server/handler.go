@@ -125,7 +125,7 @@ func (h Handler) DeleteServerIcon(
 
 // GetIcon handles GET /icons/{iconId}. The generated response closes the object.
 func (h Handler) GetIcon(ctx context.Context, request api.GetIconRequestObject) (api.GetIconResponseObject, error) {
-	object, err := h.Service.OpenIcon(ctx, request.IconID)
+	object, err := h.Service.GetIconStore().Open(ctx, request.IconID)
 	return api.GetIcon200ImagePngResponse{
 		Body:          object,
 		ContentLength: object.Size,

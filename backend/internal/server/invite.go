@@ -12,6 +12,7 @@ import (
 	"fivestack/backend/internal/audit"
 	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/event"
+	"fivestack/backend/internal/icon"
 )
 
 const (
@@ -74,7 +75,7 @@ func (s *Service) PreviewInvite(ctx context.Context, caller api.Caller, code str
 		return api.InvitePreview{}, err
 	}
 	return api.InvitePreview{
-		Server:      api.ServerSummary{ID: row.Invite.ServerID, Name: row.ServerName, IconURL: getIconURL(row.IconID)},
+		Server:      api.ServerSummary{ID: row.Invite.ServerID, Name: row.ServerName, IconURL: icon.GetURL(row.IconID)},
 		MemberCount: row.MemberCount,
 		Inviter:     api.User{ID: row.Invite.CreatorID, Username: row.CreatorUsername},
 		IsMember:    row.IsMember,
@@ -121,6 +122,9 @@ func (s *Service) RedeemInvite(ctx context.Context, caller api.Caller, code stri
 		s.Events.Publish(ctx, event.ServerTopic(server.ID), event.MemberJoin, api.MemberJoin{
 			ServerID: server.ID, User: caller.ToUser(), MemberCount: server.MemberCount,
 		})
+		if s.OnJoin != nil {
+			s.OnJoin(ctx, server.ID, caller.UserID)
+		}
 	}
 	return server, nil
 }

@@ -47,7 +47,7 @@ func (s *Service) PublishRestoration(ctx context.Context, serverID uuid.UUID) er
 func (s *Service) DeleteRemoved(ctx context.Context, cutoff time.Time) error {
 	iconIDs, err := s.DB.DeleteRemovedServers(ctx, cutoff)
 	for _, iconID := range iconIDs {
-		err = errors.Join(err, s.discardIcon(ctx, iconID))
+		err = errors.Join(err, s.GetIconStore().Discard(ctx, iconID))
 	}
 	return err
 }

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/url"
 
+	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 
 	"fivestack/backend/internal/admin"
@@ -30,6 +31,8 @@ type Service struct {
 	IconUploadLimiter   *ratelimit.Limiter
 	Changes             *admin.Runner
 	Bucket              *storage.Bucket
+	// OnJoin, if set, is called after a user has joined by invite.
+	OnJoin func(ctx context.Context, serverID, userID uuid.UUID)
 }
 
 // List returns the caller's servers in join order.

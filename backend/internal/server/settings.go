@@ -79,7 +79,7 @@ func (s *Service) Delete(ctx context.Context, caller api.Caller, serverID uuid.U
 		change.PublishAccessChange(topic)
 		return change.Tx.DeleteServer(ctx, serverID)
 	})
-	return errors.Join(err, s.discardIcon(ctx, iconID))
+	return errors.Join(err, s.GetIconStore().Discard(ctx, iconID))
 }
 
 func renameServer(ctx context.Context, change *admin.Change, input *string) error {

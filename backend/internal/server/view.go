@@ -9,6 +9,7 @@ import (
 
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/database"
+	"fivestack/backend/internal/icon"
 	"fivestack/backend/internal/permission"
 )
 
@@ -29,7 +30,7 @@ func (s *Service) Get(ctx context.Context, caller api.Caller, serverID uuid.UUID
 	server := api.Server{
 		ID:               stored.ID,
 		Name:             stored.Name,
-		IconURL:          getIconURL(stored.IconID),
+		IconURL:          icon.GetURL(stored.IconID),
 		OwnerID:          stored.OwnerID,
 		MemberCount:      stored.MemberCount,
 		AreInvitesPaused: stored.AreInvitesPaused,

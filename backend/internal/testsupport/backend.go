@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net/http/httptest"
 	"os"
 	"slices"
 	"testing"
@@ -19,6 +20,7 @@ import (
 
 	"fivestack/backend/dev/mailbox"
 	"fivestack/backend/dev/objectstore"
+	"fivestack/backend/dev/providers"
 	"fivestack/backend/dev/pushqueue"
 	"fivestack/backend/dev/sandbox"
 	"fivestack/backend/dev/templates"
@@ -80,6 +82,9 @@ type Backend struct {
 	PushQueue pushqueue.Queue
 	Objects   *objectstore.Store
 	Templates *templates.Source
+	// Providers and ProviderServer are set only by StartWithProviders.
+	Providers      *providers.Set
+	ProviderServer *httptest.Server
 
 	t *testing.T
 }
@@ -87,6 +92,14 @@ type Backend struct {
 // Start marks the test as parallel and starts a backend with one node. Each setting has the form
 // NAME=value.
 func Start(t *testing.T, settings ...string) *Backend {
+	t.Helper()
+	b := startServices(t)
+	b.Node = b.StartNode(settings...)
+	return b
+}
+
+// startServices starts everything but a node.
+func startServices(t *testing.T) *Backend {
 	t.Helper()
 	t.Parallel()
 	backendSlots <- struct{}{}
@@ -112,8 +125,6 @@ func Start(t *testing.T, settings ...string) *Backend {
 	t.Cleanup(b.Objects.Close)
 	b.Templates = templates.Start()
 	t.Cleanup(b.Templates.Close)
-
-	b.Node = b.StartNode(settings...)
 	return b
 }
 

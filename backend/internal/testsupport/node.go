@@ -40,7 +40,11 @@ func (b *Backend) StartNode(settings ...string) *Node {
 		URL:        "http://" + listener.Addr().String(),
 		MetricsURL: "http://" + metricsListener.Addr().String(),
 		backend:    b,
-		httpClient: &http.Client{Timeout: Timeout, Transport: &http.Transport{DisableKeepAlives: true}},
+		httpClient: &http.Client{
+			Timeout:       Timeout,
+			Transport:     &http.Transport{DisableKeepAlives: true},
+			CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+		},
 	}
 	options := app.Options{
 		Config:          b.loadConfig(settings),

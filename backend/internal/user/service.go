@@ -7,6 +7,8 @@ import (
 	"regexp"
 	"strings"
 
+	"github.com/google/uuid"
+
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/event"
@@ -44,6 +46,9 @@ func (s *Service) Update(ctx context.Context, caller api.Caller, update api.Acco
 		}
 		params.Username = &username
 	}
+	if err := setProfileFields(&params, update); err != nil {
+		return api.Account{}, err
+	}
 	if err := s.EditLimiter.Admit(ctx, caller.UserID.String()); err != nil {
 		return api.Account{}, err
 	}
@@ -55,13 +60,25 @@ func (s *Service) Update(ctx context.Context, caller api.Caller, update api.Acco
 	if err != nil {
 		return api.Account{}, fmt.Errorf("update user: %w", err)
 	}
+	return ConvertAccount(user), s.announceUpdate(ctx, user.ID, update)
+}
+
+func (s *Service) announceUpdate(ctx context.Context, userID uuid.UUID, update api.AccountUpdate) error {
 	if update.Username != nil {
 		// Open sockets hold the username of their caller.
-		if err := s.Events.PublishAccessChange(ctx, event.UserTopic(user.ID)); err != nil {
-			return api.Account{}, err
+		if err := s.Events.PublishAccessChange(ctx, event.UserTopic(userID)); err != nil {
+			return err
 		}
 	}
-	return ConvertAccount(user), nil
+	if update.ChosenPresence != nil {
+		if err := s.reviseActivityVisibility(ctx, userID); err != nil {
+			return err
+		}
+	}
+	if update.Username == nil && update.Bio == nil && update.StatusText == nil {
+		return nil
+	}
+	return s.PublishProfileUpdate(ctx, userID)
 }
 
 // ConvertAccount returns a user as that user sees themselves.
@@ -69,6 +86,10 @@ func ConvertAccount(user database.User) api.Account {
 	account := api.Account{ID: user.ID, Email: user.Email, Locale: api.Locale(user.Locale), CreatedAt: user.CreatedAt}
 	account.DmPolicy, account.ChosenPresence = new(api.DMPolicy(user.DmPolicy)), new(api.Presence(user.ChosenPresence))
 	account.Appearance = api.Appearance(user.Appearance)
+	account.Bio, account.StatusText = user.Bio, user.StatusText
+	for _, category := range user.DisabledNotifications {
+		account.DisabledNotifications = append(account.DisabledNotifications, api.NotificationCategory(category))
+	}
 	if user.Username != "" {
 		account.Username = &user.Username
 	}

@@ -66,3 +66,41 @@ DELETE FROM sessions WHERE expires_at <= @now;
 
 -- name: DeleteExpiredRefreshTokens :exec
 DELETE FROM refresh_tokens WHERE expires_at <= @now;
+
+-- name: RefundSignInAttempt :exec
+UPDATE sign_in_codes SET attempt_count = attempt_count - 1 WHERE email = @email AND code_hash = @code_hash;
+
+-- name: ReleaseErasedEmail :exec
+-- Frees the address of an account whose grace period has ended, ahead of the erasure task.
+UPDATE users SET email = '' WHERE email = @email AND email <> '' AND erases_at <= @now::timestamptz;
+
+-- name: RestoreUser :exec
+UPDATE users SET erases_at = NULL WHERE id = @id;
+
+-- name: ListDevices :many
+SELECT id, device_name, created_at, expires_at FROM sessions
+WHERE user_id = @user_id AND expires_at > @now
+ORDER BY id = @current_id DESC, expires_at DESC, id
+LIMIT @row_limit;
+
+-- name: RevokeSessions :exec
+-- Revokes the user's session only_id, or else all of them but except_id.
+WITH revoked AS (
+    UPDATE sessions SET expires_at = 'epoch'
+    WHERE sessions.user_id = @user_id AND sessions.id <> @except_id
+        AND (sqlc.narg(only_id)::uuid IS NULL OR sessions.id = sqlc.narg(only_id))
+    RETURNING sessions.id
+)
+DELETE FROM push_tokens WHERE push_tokens.session_id IN (SELECT revoked.id FROM revoked);
+
+-- name: LockUserByIdentity :one
+SELECT u.* FROM social_identities i
+JOIN users u ON u.id = i.user_id
+WHERE i.issuer = @issuer AND i.subject = @subject
+    AND u.email <> '' AND (u.erases_at IS NULL OR u.erases_at > @now::timestamptz)
+FOR NO KEY UPDATE OF u;
+
+-- name: AttachIdentity :exec
+-- The identity can still belong to an account that awaits erasure.
+INSERT INTO social_identities (issuer, subject, user_id, created_at) VALUES (@issuer, @subject, @user_id, @now)
+ON CONFLICT (issuer, subject) DO UPDATE SET user_id = excluded.user_id, created_at = excluded.created_at;

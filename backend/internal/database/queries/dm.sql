@@ -2,7 +2,7 @@
 SELECT can_message(@sender_id, @recipient_id)::boolean;
 
 -- name: CountFriendsAmong :one
-SELECT count(*) FROM relationships WHERE user_id = @user_id AND other_id = ANY(@other_ids::uuid[]) AND type = 'friend';
+SELECT count(*) FROM users WHERE id = ANY(@other_ids::uuid[]) AND are_friends(@user_id, id);
 
 -- name: GetThreadIDByKey :one
 SELECT channel_id FROM dm_threads WHERE unique_key = @unique_key;

@@ -1,11 +1,13 @@
--- name: FindUserID :one
-SELECT id FROM users WHERE username <> '' AND email <> '' AND (id = @id OR lower(username) = lower(@username::text));
+-- name: FindUser :one
+SELECT id, erases_at FROM users
+WHERE username <> '' AND email <> '' AND (id = @id OR lower(username) = lower(@username::text));
 
 -- name: ListRelationships :many
-SELECT r.type, u.id, u.username, u.appearance, u.presence
+-- A deleted account is listed only as a block.
+SELECT r.type, u.id, u.username, u.appearance, u.presence, u.status_text, u.locale
 FROM relationships r
 JOIN users u ON u.id = r.other_id
-WHERE r.user_id = @user_id
+WHERE r.user_id = @user_id AND (u.erases_at IS NULL OR r.type = 'blocked')
 ORDER BY lower(u.username);
 
 -- name: GetRelationshipTypes :one

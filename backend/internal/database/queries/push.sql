@@ -6,7 +6,7 @@ INSERT INTO push_tokens (session_id, token) VALUES (@session_id, @token) ON CONF
 
 -- name: ListUserLocales :many
 SELECT
-    u.id, u.locale,
+    u.id, u.locale, u.disabled_notifications,
     EXISTS (SELECT FROM sessions s JOIN push_tokens t ON t.session_id = s.id WHERE s.user_id = u.id) AS has_push_token
 FROM users u WHERE u.id = ANY(@user_ids::uuid[]);
 

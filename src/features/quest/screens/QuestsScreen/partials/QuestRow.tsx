@@ -15,6 +15,7 @@ import { useClaimQuest } from '../../../hooks/useQuests';
 const kindStyles: Record<Schemas['QuestKind'], { icon: IconName; color: IdentityColor }> = {
   voice_minutes: { icon: 'microphone', color: 'cyan' },
   team_match: { icon: 'account-group', color: 'violet' },
+  play_minutes: { icon: 'gamepad-variant', color: 'amber' },
 };
 
 const CLAIMABLE_TINT = [colors.surface2, `${colors.currency}2E`];

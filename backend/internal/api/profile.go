@@ -1,0 +1,8 @@
+package api
+
+// The values of the ProfileLimits schema.
+const (
+	MaxBioLength        = int(ProfileLimitsBioLengthMax)
+	MaxStatusTextLength = int(ProfileLimitsStatusTextLengthMax)
+	GracePeriodDays     = int(ProfileLimitsGracePeriodDaysValue)
+)
