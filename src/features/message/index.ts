@@ -1,6 +1,7 @@
 export { buildDirectChannel } from './buildDirectChannel';
 export { Conversation } from './components/Conversation';
 export { MessagingProvider } from './components/MessagingProvider';
+export { useTypingUsernames } from './hooks/useTyping';
 export { formatMessagePreview } from './messagePreview';
 export { ChannelScreen } from './screens/ChannelScreen/ChannelScreen';
 export { persistedHistoryQuery } from './services/HistoryCache';

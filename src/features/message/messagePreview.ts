@@ -1,10 +1,14 @@
 import type { TFunction } from 'i18next';
+import { describeComponents } from '@features/botInteraction';
 import type { Schemas } from '@shared/api/types';
 import { describeCall } from '@shared/i18n/describeCall';
 import { parseMarkup } from './markup';
 import { EVERYONE, findMentionLabel } from './mentions';
 
-type PreviewSource = Pick<Schemas['Message'], 'content' | 'mentions' | 'attachments' | 'call'>;
+type PreviewSource = Pick<
+  Schemas['Message'],
+  'content' | 'mentions' | 'attachments' | 'call' | 'components'
+>;
 
 export function formatMention(t: TFunction, token: string, mentions?: Schemas['Mentions']): string {
   return (
@@ -17,6 +21,9 @@ export function formatMessagePreview(t: TFunction, message: PreviewSource): stri
   const { content, mentions, attachments = [], call } = message;
   if (call) {
     return describeCall(t, call);
+  }
+  if (content === '' && message.components) {
+    return describeComponents(t, message.components);
   }
   if (content === '' && attachments[0]) {
     return attachments.length === 1
@@ -38,7 +45,12 @@ export function formatReplyPreview(t: TFunction, reply: Schemas['ReplyPreview'])
   if (reply.isDeleted) {
     return t('reply.deleted');
   }
-  return formatMessagePreview(t, reply) || t('attachment.count', { count: reply.attachmentCount });
+  return (
+    formatMessagePreview(t, reply) ||
+    (reply.attachmentCount > 0
+      ? t('attachment.count', { count: reply.attachmentCount })
+      : t('botInteraction.message'))
+  );
 }
 
 export function buildReplyPreview(message: Schemas['Message']): Schemas['ReplyPreview'] {

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BotTag } from '@features/botInteraction';
 import { RoleDot } from '@features/server';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
@@ -37,6 +38,7 @@ export function MemberRow({
   const labelParts = [
     nickname,
     user.username,
+    user.appearance?.isBot && t('botInteraction.tag'),
     isOwner && t('members.owner'),
     isMuted && t('members.muted'),
     topRole?.name,
@@ -63,6 +65,7 @@ export function MemberRow({
           <Text variant="titleSmall" numberOfLines={1} className="shrink">
             {nickname ?? user.username}
           </Text>
+          {user.appearance?.isBot && <BotTag />}
           {isOwner && <Icon name="crown" size={16} color="currency" />}
           {isMuted && <Icon name="microphone-off" size={16} color="warning" />}
         </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BotTag } from '@features/botInteraction';
 import { BlockAction } from '@features/friend';
 import { ReportAction } from '@features/report';
 import { RoleTags, useServer } from '@features/server';
@@ -61,9 +62,10 @@ export function MemberSheet({ serverId, user, onClose }: MemberSheetProps): Reac
             <Text role="heading" variant="titleLarge" className="shrink">
               {nickname ?? getDisplayName(t, user)}
             </Text>
+            {user.appearance?.isBot && <BotTag />}
             {nickname !== undefined && <Text color="textTertiary">{user.username}</Text>}
           </View>
-          <UserActions user={user} onLeave={close} />
+          {!user.appearance?.isBot && <UserActions user={user} onLeave={close} />}
           {hasLeft ? (
             <>
               <Hint icon="account-off-outline">{t('errors.member_not_found')}</Hint>
@@ -78,7 +80,7 @@ export function MemberSheet({ serverId, user, onClose }: MemberSheetProps): Reac
             <QueryView query={query} skeleton={<MemberSkeleton />}>
               {({ member, warningCount }) => (
                 <>
-                  <Text variant="bodySmall" color="textTertiary" className="-mt-2">
+                  <Text variant="bodySmall" color="textTertiary" className="px-1">
                     {t(user.id === server?.ownerId ? 'member.ownerSince' : 'member.joinedOn', {
                       name: server?.name,
                       date: new Date(member.joinedAt),

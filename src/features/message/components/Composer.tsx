@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CommandSuggestions, useCommands } from '@features/botInteraction';
 import { UploadTray, useUploads } from '@features/attachment';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
@@ -40,6 +41,7 @@ export function Composer({ channel, mutedUntil, onSent }: ComposerProps): ReactE
   const uploads = useUploads(uploadQueue, channel.id);
   const { notifyTyping, resetTyping } = useTypingNotifier(channel.id);
   const slowModeSeconds = useSlowModeSeconds(channel);
+  const commands = useCommands(channel, draft.text);
 
   function changeDraft(nextDraft: Draft): void {
     setDraft(nextDraft);
@@ -49,6 +51,11 @@ export function Composer({ channel, mutedUntil, onSent }: ComposerProps): ReactE
   }
 
   function sendDraft(text: MessageText): void {
+    if (commands.runCommand(text.content)) {
+      setDraft(undefined);
+      onSent();
+      return;
+    }
     const attachments = uploads.attachments.length > 0 ? uploads.attachments : undefined;
     outbox.enqueue(channel.id, { type: 'send', ...text, replyTo, attachments });
     setDraft(undefined);
@@ -76,6 +83,11 @@ export function Composer({ channel, mutedUntil, onSent }: ComposerProps): ReactE
     <>
       {replyTo && <ReplyBar reply={replyTo} onCancel={() => setReplyTo(undefined)} />}
       <UploadTray uploads={uploads} />
+      <CommandSuggestions
+        commands={commands}
+        draftText={draft.text}
+        onChangeText={text => changeDraft({ ...draft, text })}
+      />
       <MessageInput
         channelId={channel.id}
         label={t(isThreadType(channel.type) ? 'conversation.placeholder' : 'composer.placeholder', {
@@ -84,7 +96,9 @@ export function Composer({ channel, mutedUntil, onSent }: ComposerProps): ReactE
         draft={draft}
         focusKey={replyTo?.id}
         isEmptyAllowed={uploads.items.length > 0}
-        isSubmitDisabled={uploads.attachments.length < uploads.items.length}
+        isSubmitDisabled={
+          commands.isUnresolved || uploads.attachments.length < uploads.items.length
+        }
         leading={
           channel.permissions.includes('attachFiles') && (
             <Touchable

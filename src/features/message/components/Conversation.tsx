@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BotReplies } from '@features/botInteraction';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBlockedUserIds } from '@features/friend';
@@ -112,6 +113,7 @@ export function Conversation({
         />
       </RowContext>
       <View className="px-3" style={{ paddingBottom: bottom + 10 }}>
+        <BotReplies channelId={channel.id} />
         <TypingIndicator channelId={channel.id} trailing={<SlowModeLabel channel={channel} />} />
         {editedMessage ? (
           <MessageEditor

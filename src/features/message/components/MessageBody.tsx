@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BotTag } from '@features/botInteraction';
 import { MemberLink, useShowUser } from '@features/member';
 import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
@@ -58,6 +59,7 @@ function AuthorLine({
       >
         {message?.authorNickname ?? getDisplayName(t, author)}
       </Text>
+      {author.appearance?.isBot && <BotTag />}
       <Text variant="caption" color="textTertiary">
         {formatTime(t, createdAt)}
       </Text>

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { MessageComponents } from '@features/botInteraction';
 import { AttachmentList } from '@features/attachment';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { Gradient } from '@shared/components/Gradient';
@@ -76,6 +77,7 @@ function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>)
         {attachments && (
           <AttachmentList channelId={channelId} attachments={attachments} onLongPress={selectRow} />
         )}
+        {message?.components && <MessageComponents message={message} />}
         {message?.filtered && <HeldMarker />}
         {message && !message.filtered && <ReactionBar message={message} />}
         {entry && <DeliveryStatus entry={entry} />}
@@ -88,7 +90,7 @@ function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>)
       <>
         {replyTo && (
           <View className="flex-row gap-1 pl-5">
-            <View className="mt-3 w-7 rounded-tl-tag border-l-2 border-t-2 border-surface4" />
+            <View className="mt-3 w-7 rounded-tl-tag border-l-2 border-t-2 border-textTertiary/40" />
             <ReplyPreview reply={replyTo} />
           </View>
         )}
@@ -103,7 +105,15 @@ function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>)
       accessibilityActions={[{ name: 'longpress', label: t('message.actions') }]}
       accessibilityHint={isMentioned ? t('mention.mentionsYou') : undefined}
       // As one accessibility element, the row would hide its controls from VoiceOver.
-      accessible={!(message?.call ?? replyTo ?? attachments?.length ?? message?.reactions)}
+      accessible={
+        !(
+          message?.call ??
+          message?.components ??
+          replyTo ??
+          attachments?.length ??
+          message?.reactions
+        )
+      }
       onAccessibilityAction={selectRow}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={selectRow}

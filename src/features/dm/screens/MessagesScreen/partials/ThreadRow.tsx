@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBlockedUserIds } from '@features/friend';
-import { formatMessagePreview } from '@features/message';
+import { formatMessagePreview, useTypingUsernames } from '@features/message';
 import { getThreadName, ThreadAvatar } from '@features/thread';
 import {
   describeUnread,
@@ -27,6 +27,8 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
   const blockedUserIds = useBlockedUserIds();
   const unread = useChannelsUnread([thread.id]);
   const isSilenced = useNotificationLevel(thread.id) === 'none';
+  const isTyping = useTypingUsernames(thread.id).length > 0;
+  const previewColor = unread.isUnread ? 'text' : 'textTertiary';
   const date = new Date(thread.lastActivityAt);
 
   function describeLastMessage(): string {
@@ -73,12 +75,11 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
-          <Text
-            color={unread.isUnread ? 'text' : 'textTertiary'}
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {describeLastMessage()}
+          {thread.lastMessage?.call?.status === 'missed' && !isTyping && (
+            <Icon name="phone-missed" size={18} color="danger" />
+          )}
+          <Text color={isTyping ? 'primary' : previewColor} numberOfLines={1} className="flex-1">
+            {isTyping ? t('typing.preview') : describeLastMessage()}
           </Text>
           {isSilenced && <Icon name="bell-off-outline" size={18} color="textTertiary" />}
           <UnreadBadge count={unread.mentionCount} />
