@@ -2,6 +2,7 @@ import type { Device } from '@shared/device/Device';
 import { FakeAudioRouter } from '@test/fakes/FakeAudioRouter';
 import { FakeCallService } from '@test/fakes/FakeCallService';
 import { DevPushGateway } from '../DevPushGateway';
+import { browser } from './standIns/browser';
 import { BrowserNotifier } from './standIns/BrowserNotifier';
 import { clipboard } from './standIns/clipboard';
 import { crashReporter } from './standIns/crashReporter';
@@ -22,6 +23,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     storage,
     network,
     links,
+    browser,
     clipboard,
     crashReporter,
     permissions,

@@ -39,17 +39,6 @@ test('channel', async ({ openPhone }) => {
   await captureScreen(phone, 'message-delete');
 });
 
-test('profile', async ({ openPhone }) => {
-  const phone = await openPhone({ user });
-  await phone.openTab('Profile');
-  await captureScreen(phone, 'profile');
-  await phone.getButton(/Username/).click();
-  await captureScreen(phone, 'edit-username');
-  await phone.getButton('Back').click();
-  await phone.getButton(/Language/).click();
-  await captureScreen(phone, 'language');
-});
-
 test('loading', async ({ openPhone }) => {
   const home = await openPhone({
     user,

@@ -18,7 +18,7 @@ interface PreviewServerOptions {
 export function createPreviewServer({ apiUrl, outputDirectory }: PreviewServerOptions): Express {
   const server = express();
   server.get('/settings.json', (_request, response) => response.json({ apiUrl }));
-  server.get('/invite/:code', (_request, response) =>
+  server.get(['/invite/:code', '/oauth'], (_request, response) =>
     response.sendFile('index.html', { root: PUBLIC_DIRECTORY }),
   );
   for (const directory of FONT_DIRECTORIES) {

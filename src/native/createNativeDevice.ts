@@ -1,6 +1,7 @@
 import type { Settings } from '@config/settings';
 import type { Device } from '@shared/device/Device';
 import { createAudioRouter } from './audioRouter/createAudioRouter';
+import { browser } from './browser';
 import { createCallService } from './callService/createCallService';
 import { clipboard } from './clipboard';
 import { DateTimePicker } from './DateTimePicker';
@@ -30,6 +31,7 @@ export function createNativeDevice(settings: Settings): Device {
     storage,
     network,
     links,
+    browser,
     clipboard,
     permissions,
     ringer,

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import {
+  checkNotifications,
   openSettings,
   PERMISSIONS,
   request,
@@ -40,5 +41,6 @@ const REQUESTS: Record<PermissionName, () => Promise<boolean>> = {
 
 export const permissions: Permissions = {
   request: name => REQUESTS[name](),
+  areNotificationsAllowed: async () => (await checkNotifications()).status === RESULTS.GRANTED,
   openSettings: () => openSettings('application'),
 };

@@ -47,6 +47,7 @@ export function createFakeDevice() {
       subscribe: (listener: (url: string) => void) => linkListeners.add(listener),
       open: (url: string) => linkListeners.notify(url),
     },
+    browser: { returnUrl: 'com.fivestack.app://oauth', open: jest.fn(async (_url: string) => {}) },
     clipboard: {
       readText: async () => clipboardText,
       writeText: async (text: string) => void (clipboardText = text),
@@ -54,6 +55,7 @@ export function createFakeDevice() {
     crashReporter: { reportError: jest.fn(), addBreadcrumb: jest.fn() },
     permissions: {
       request: jest.fn(async (_name: string) => true),
+      areNotificationsAllowed: jest.fn(async () => true),
       openSettings: jest.fn(async () => {}),
     },
     webRtc: createFakeWebRtc(),

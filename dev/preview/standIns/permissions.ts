@@ -20,5 +20,6 @@ async function requestCapture(name: 'microphone' | 'camera'): Promise<boolean> {
 
 export const permissions: Permissions = {
   request: name => (name === 'notifications' ? Promise.resolve(true) : requestCapture(name)),
+  areNotificationsAllowed: () => Promise.resolve(true),
   openSettings: () => Promise.resolve(alert('Allow the microphone in this site’s settings.')),
 };

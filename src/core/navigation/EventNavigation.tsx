@@ -1,5 +1,6 @@
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useCallEvents } from '@features/call';
+import { useAccountLinkCompletion } from '@features/linkedAccount';
 import { useMatchEvents } from '@features/matchmaking';
 import { useNotifications } from '@features/notification';
 import type { StackRoutes } from '@shared/navigation/routes';
@@ -14,6 +15,7 @@ export function EventNavigation({
 }): null {
   const navigation = useStackNavigation();
   const { isConversationOpen, openConversation } = useMessageNotifications(navigationRef);
+  useAccountLinkCompletion();
   useCallEvents();
   useMatchEvents();
   useNotifications({

@@ -1,2 +1,3 @@
+export { RestoreAccountScreen } from './screens/RestoreAccountScreen/RestoreAccountScreen';
 export { SignInCodeScreen } from './screens/SignInCodeScreen/SignInCodeScreen';
 export { WelcomeScreen } from './screens/WelcomeScreen/WelcomeScreen';

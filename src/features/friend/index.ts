@@ -1,6 +1,7 @@
 export { FriendButton } from './components/FriendButton';
 export { BlockAction } from './components/BlockAction';
-export { PresenceAvatar } from './components/PresenceAvatar';
+export { PresenceAvatar, presenceIcons } from './components/PresenceAvatar';
+export { RemoveFriendAction } from './components/RemoveFriendAction';
 export { useFriendEvents } from './hooks/useFriendEvents';
 export {
   persistedRelationshipsQuery,

@@ -1,1 +1,2 @@
+export { useShop } from './hooks/useShop';
 export { ShopScreen } from './screens/ShopScreen/ShopScreen';

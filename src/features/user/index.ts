@@ -1,5 +1,7 @@
 export { LanguageSheet } from './components/LanguageSheet';
 export { useAccountSync } from './hooks/useAccountSync';
+export { useProfileEvents } from './hooks/useProfile';
 export { AccountSetupScreen } from './screens/AccountSetupScreen/AccountSetupScreen';
-export { EditUsernameScreen } from './screens/EditUsernameScreen/EditUsernameScreen';
+export { EditProfileScreen } from './screens/EditProfileScreen/EditProfileScreen';
 export { ProfileScreen } from './screens/ProfileScreen/ProfileScreen';
+export { UserProfileScreen } from './screens/UserProfileScreen/UserProfileScreen';

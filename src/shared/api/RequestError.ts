@@ -7,6 +7,8 @@ export interface Failure {
   code: FailureCode;
   limit?: number;
   retryAfterMs?: number;
+  /** The end of a suspension or of a deleted account's grace period. */
+  endsAt?: string;
 }
 
 /** A failed HTTP or socket request. It holds no header, token or request body. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { getIdentityColor } from '@shared/theme/identity';
 import { avatarRadiusRatio, type IdentityColor } from '@shared/theme/tokens';
 import { getInitials } from '@shared/utils/text';
@@ -28,6 +28,9 @@ export function Avatar({
   color = getIdentityColor(id),
   imageUrl,
 }: AvatarProps): ReactElement {
+  const [loadedUrl, setLoadedUrl] = useState<string>();
+  // The initials would show through a transparent image.
+  const isImageLoaded = imageUrl !== undefined && imageUrl === loadedUrl;
   const initials = getInitials(name);
   const hasTwoInitials = size >= TWO_INITIALS_MIN_SIZE;
   const fontSize = size * (hasTwoInitials ? 0.36 : 0.45);
@@ -39,15 +42,23 @@ export function Avatar({
         angle={135}
         radius={size * avatarRadiusRatio}
       />
-      <Text
-        variant="title"
-        color="onAvatar"
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize * 1.3 }}
-      >
-        {hasTwoInitials ? initials : Array.from(initials)[0]}
-      </Text>
-      {imageUrl !== undefined && <BackendImage path={imageUrl} radius={size * avatarRadiusRatio} />}
+      {!isImageLoaded && (
+        <Text
+          variant="title"
+          color="onAvatar"
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.3 }}
+        >
+          {hasTwoInitials ? initials : Array.from(initials)[0]}
+        </Text>
+      )}
+      {imageUrl !== undefined && (
+        <BackendImage
+          path={imageUrl}
+          radius={size * avatarRadiusRatio}
+          onLoad={() => setLoadedUrl(imageUrl)}
+        />
+      )}
     </Tile>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { FRAME_SCALE, frames } from '@shared/cosmetics/art';
+import { getIdentityColor } from '@shared/theme/identity';
 import { Avatar } from './Avatar';
 import { IconTile } from './Tile';
 
@@ -14,10 +15,13 @@ interface UserAvatarProps {
 
 /** A user's picture or initials in their equipped frame, which extends beyond `size`. */
 export function UserAvatar({ user, size, hasFrame = true }: UserAvatarProps): ReactElement {
-  const { frame: frameId = '', avatarUrl, isDeleted } = user.appearance ?? {};
+  const { frame: frameId = '', avatarUrl, isBot, isDeleted } = user.appearance ?? {};
   const Frame = hasFrame ? frames[frameId] : undefined;
   if (isDeleted) {
     return <IconTile icon="account-off" color="slate" size={size} />;
+  }
+  if (isBot && avatarUrl === undefined) {
+    return <IconTile icon="robot" color={getIdentityColor(user.id)} size={size} />;
   }
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>

@@ -33,6 +33,12 @@ export interface LinkSource {
   subscribe(listener: (url: string) => void): () => void;
 }
 
+export interface SystemBrowser {
+  /** The URL with which a web page returns to the app. It arrives through `LinkSource`. */
+  returnUrl: string;
+  open(url: string): Promise<void>;
+}
+
 export interface Clipboard {
   readText(): Promise<string>;
   writeText(text: string): Promise<void>;
@@ -43,6 +49,8 @@ export type PermissionName = 'microphone' | 'camera' | 'notifications';
 export interface Permissions {
   /** Resolves to whether the permission is granted, and prompts when the system still allows it. */
   request(name: PermissionName): Promise<boolean>;
+  /** Reads the state of the notification permission without a prompt. */
+  areNotificationsAllowed(): Promise<boolean>;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
 }
@@ -70,6 +78,7 @@ export interface Device {
   storage: KeyValueStorage;
   network: NetworkMonitor;
   links: LinkSource;
+  browser: SystemBrowser;
   clipboard: Clipboard;
   crashReporter: CrashReporter;
   permissions: Permissions;

@@ -10,6 +10,9 @@ export function describeFailure(t: TFunction, failure: Failure): string {
       ? t('errors.retryInSeconds', { count: seconds })
       : t('errors.retryInMinutes', { count: Math.ceil(seconds / 60) });
   }
+  if (failure.code === 'account_suspended' && failure.endsAt !== undefined) {
+    return t('errors.suspendedUntil', { date: new Date(failure.endsAt) });
+  }
   // A newer backend can send a code that this release has no sentence for.
   return t([`errors.${failure.code}`, 'errors.internal'], {
     limit: failure.limit,

@@ -12,9 +12,13 @@ import { withTimeout } from '@shared/utils/withTimeout';
 
 type Credentials = Schemas['SignInResult'];
 
+/** Why a session ended, when the user did not simply sign out. */
+type EndReason = 'revoked' | 'accountDeleted';
+
 interface SessionState {
   isRestored: boolean;
   credentials: Credentials | null;
+  endReason?: EndReason;
 }
 
 const credentialsFormat: StoredFormat<Credentials> = { name: 'session', migrations: [] };
@@ -74,6 +78,12 @@ export class Session {
     });
   }
 
+  /** Starts the account's grace period. The backend revokes all of its sessions. */
+  async deleteAccount(): Promise<void> {
+    await this.http('delete', '/me', {});
+    await this.clearCredentials('accountDeleted');
+  }
+
   getAccessToken(): string {
     return this.store.getState().credentials?.tokens.accessToken ?? '';
   }
@@ -122,7 +132,7 @@ export class Session {
       }
     } catch (error) {
       if (hasFailureCode(error, 'unauthorized') && getUnchangedCredentials()) {
-        await this.clearCredentials();
+        await this.clearCredentials('revoked');
       }
       throw error;
     }
@@ -133,8 +143,8 @@ export class Session {
     await this.device.secureStorage.writeSecret(encodeStoredValue(credentialsFormat, credentials));
   }
 
-  private async clearCredentials(): Promise<void> {
-    this.store.setState({ credentials: null });
+  private async clearCredentials(endReason?: EndReason): Promise<void> {
+    this.store.setState({ credentials: null, endReason });
     await this.device.secureStorage.removeSecret();
   }
 }

@@ -71,6 +71,15 @@
                 <data android:host="invite" />
             </intent-filter>
 
+            <!-- Returns from social sign-in and account linking. -->
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="com.fivestack.app" />
+                <data android:host="oauth" />
+            </intent-filter>
+
             <intent-filter android:autoVerify="true">
                 <action android:name="android.intent.action.VIEW" />
                 <category android:name="android.intent.category.DEFAULT" />

@@ -7,7 +7,7 @@ import { UserAvatar } from '@shared/components/UserAvatar';
 import { useIsOffline } from '@shared/realtime/useIsOffline';
 import { useRelationship } from '../hooks/useRelationships';
 
-const presenceIcons = {
+export const presenceIcons = {
   online: { name: 'circle', color: 'statusActive' },
   idle: { name: 'moon-waning-crescent', color: 'warning' },
   dnd: { name: 'minus-circle', color: 'danger' },

@@ -1,19 +1,16 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
-import { ConfirmedAction } from '@shared/components/ConfirmedAction';
 import { IconButton } from '@shared/components/IconButton';
-import { ListGroup } from '@shared/components/ListGroup';
-import { ListRow } from '@shared/components/ListRow';
-import { Sheet } from '@shared/components/Sheet';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { useAction } from '@shared/hooks/useAction';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useRelationshipActions } from '../hooks/useRelationships';
-import { BlockAction } from './BlockAction';
 import { PresenceAvatar } from './PresenceAvatar';
+import { RelationshipSummary } from './RelationshipSummary';
 
 interface RelationshipRowProps {
   relationship: Schemas['Relationship'];
@@ -26,15 +23,15 @@ export function RelationshipRow({
 }: RelationshipRowProps): ReactElement {
   const { t } = useTranslation();
   const { addFriend, removeFriend, unblockUser } = useRelationshipActions();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const navigation = useStackNavigation();
   const action = useAction((perform: () => Promise<void>) => perform());
-  const { user, type, presence = 'offline' } = relationship;
+  const { user, type } = relationship;
   const { id: userId, username } = user;
 
   return (
     <View className="min-h-[68px] flex-row items-center gap-2 px-4">
       <Touchable
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => navigation.navigate('UserProfile', { userId })}
         className="flex-1 flex-row items-center gap-3.5 self-stretch"
       >
         <PresenceAvatar user={user} size={44} />
@@ -42,9 +39,7 @@ export function RelationshipRow({
           <Text variant="titleSmall" numberOfLines={1}>
             {username}
           </Text>
-          <Text variant="bodySmall" color="textTertiary">
-            {type === 'friend' ? t(`presence.${presence}`) : t(`friends.types.${type}`)}
-          </Text>
+          <RelationshipSummary relationship={relationship} />
         </View>
       </Touchable>
       {type === 'friend' && renderContactActions(user)}
@@ -73,34 +68,6 @@ export function RelationshipRow({
           label={t('block.unblock')}
           onPress={() => action.mutate(() => unblockUser(userId))}
         />
-      )}
-      {isSheetOpen && (
-        <Sheet onClose={() => setIsSheetOpen(false)}>
-          {close => (
-            <ListGroup isNested title={username}>
-              {type === 'friend' && (
-                <ConfirmedAction
-                  icon="account-remove"
-                  title={t('friends.removeTitle', { username })}
-                  description={t('friends.removeDescription')}
-                  confirmLabel={t('friends.removeConfirm')}
-                  perform={() => removeFriend(userId)}
-                >
-                  {askConfirmation => (
-                    <ListRow
-                      isDestructive
-                      icon="account-remove-outline"
-                      label={t('friends.remove')}
-                      trailing={null}
-                      onPress={askConfirmation}
-                    />
-                  )}
-                </ConfirmedAction>
-              )}
-              <BlockAction user={user} onDone={close} />
-            </ListGroup>
-          )}
-        </Sheet>
       )}
     </View>
   );

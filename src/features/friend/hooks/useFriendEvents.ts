@@ -15,16 +15,23 @@ export function useFriendEvents(): void {
   const { realtime } = useAccountScope();
   const { chosenPresence } = useCurrentUser();
 
-  useRealtimeEvent(
-    'relationship:update',
-    () => void queryClient.invalidateQueries({ queryKey: RELATIONSHIPS_KEY }),
-  );
-  useRealtimeEvent('presence', ({ userId, presence }) =>
+  function refetchRelationships(): void {
+    void queryClient.invalidateQueries({ queryKey: RELATIONSHIPS_KEY });
+  }
+
+  function updateFriend(userId: string, change: Partial<Schemas['Relationship']>): void {
     updateCachedQuery<Schemas['RelationshipList']>(queryClient, RELATIONSHIPS_KEY, ({ items }) => ({
       items: items.map(item =>
-        item.user.id === userId && item.type === 'friend' ? { ...item, presence } : item,
+        item.user.id === userId && item.type === 'friend' ? { ...item, ...change } : item,
       ),
-    })),
+    }));
+  }
+
+  useRealtimeEvent('relationship:update', refetchRelationships);
+  useRealtimeEvent('profile:update', refetchRelationships);
+  useRealtimeEvent('presence', ({ userId, presence }) => updateFriend(userId, { presence }));
+  useRealtimeEvent('activity:update', ({ userId, activities }) =>
+    updateFriend(userId, { activities }),
   );
 
   // A report also publishes a newly chosen presence.

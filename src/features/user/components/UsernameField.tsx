@@ -1,20 +1,29 @@
 import type { ReactElement } from 'react';
+import type { Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@shared/api/limits';
 import { TextField } from '@shared/components/TextField';
 import type { SubmitForm } from '@shared/hooks/useSubmitForm';
 import type { UsernameValues } from '../input';
 
-export function UsernameField({ form }: { form: SubmitForm<UsernameValues> }): ReactElement {
+interface UsernameFieldProps<Values extends UsernameValues> {
+  form: SubmitForm<Values>;
+  autoFocus?: boolean;
+}
+
+export function UsernameField<Values extends UsernameValues>({
+  form,
+  autoFocus,
+}: UsernameFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
       control={form.control}
-      name="username"
+      name={'username' as Path<Values>}
       label={t('username.label')}
       hint={t('username.hint', { min: limits.usernameMinLength, max: limits.usernameMaxLength })}
       icon="at"
-      autoFocus
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoComplete="username-new"
       autoCorrect={false}

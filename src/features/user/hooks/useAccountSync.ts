@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSession } from '@shared/session/SessionContext';
 
-/** Picks up a username or a language that was changed on another device. */
+export const ACCOUNT_KEY = ['account'];
+
+/** Picks up the profile and the settings that were changed on another device. */
 export function useAccountSync(): void {
   const session = useSession();
   useQuery({
-    queryKey: ['account'],
+    queryKey: ACCOUNT_KEY,
     queryFn: async () => {
       const account = await session.http('get', '/me', {});
       await session.updateAccount(account);

@@ -47,3 +47,11 @@ test('starts a new code when the user types after a rejected one', async () => {
 
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('4');
 });
+
+test('says when a suspension ends', async () => {
+  await requestCode(buildFailure(403, 'account_suspended', { endsAt: '2027-02-09T12:00:00Z' }));
+
+  await enterText('Six-digit code', '481726');
+
+  expect(await screen.findByText(/suspended until February 9, 2027/)).toBeOnTheScreen();
+});

@@ -21,12 +21,12 @@ import { ResendButton } from './partials/ResendButton';
 export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'>): ReactElement {
   const { t } = useTranslation();
   const { email } = route.params;
-  const { verifyCode } = useSignIn();
+  const { signIn } = useSignIn();
   const form = useSubmitForm({
     schema: codeSchema,
     defaultValues: { code: '' },
     errorFields: { code_incorrect: 'code', code_expired: 'code' },
-    onSubmit: ({ code }) => verifyCode(email, code),
+    onSubmit: ({ code }) => signIn({ email, code }),
   });
   const code = useWatch({ control: form.control, name: 'code' });
 

@@ -12,6 +12,8 @@ import type { ScreenProps } from '@shared/navigation/routes';
 import { useSignIn } from '../../hooks/useSignIn';
 import { createEmailSchema } from '../../input';
 import { LanguageButton } from './partials/LanguageButton';
+import { SessionEndBanner } from './partials/SessionEndBanner';
+import { SocialSignInButtons } from './partials/SocialSignInButtons';
 import { TeamIllustration } from './partials/TeamIllustration';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
@@ -33,6 +35,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <Wordmark />
         <LanguageButton />
       </View>
+      <SessionEndBanner />
       <ScrollContent>
         <TeamIllustration />
         <View className="gap-2 px-1">
@@ -58,6 +61,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             onSubmitEditing={form.submit}
           />
           <SubmitButton form={form} label={t('welcome.continue')} />
+          <SocialSignInButtons />
           <Text variant="caption" color="textTertiary" className="py-2 text-center">
             {t('welcome.hint')}
           </Text>

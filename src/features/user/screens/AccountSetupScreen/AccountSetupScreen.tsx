@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useUpdateAccount } from '@features/account';
 import { Avatar } from '@shared/components/Avatar';
 import { Introduction } from '@shared/components/Introduction';
 import { ListGroup } from '@shared/components/ListGroup';
@@ -12,14 +13,13 @@ import { SubmitButton } from '@shared/components/SubmitButton';
 import { TextButton } from '@shared/components/TextButton';
 import { IconTile } from '@shared/components/Tile';
 import { Wordmark } from '@shared/components/Wordmark';
+import { useSubmitForm } from '@shared/hooks/useSubmitForm';
 import { useLocale } from '@shared/i18n/languages';
 import { useSession } from '@shared/session/SessionContext';
 import { getIdentityColor } from '@shared/theme/identity';
 import { LanguageRow } from '../../components/LanguageRow';
 import { UsernameField } from '../../components/UsernameField';
-import { useUpdateAccount } from '../../hooks/useUpdateAccount';
-import { useUsernameForm } from '../../hooks/useUsernameForm';
-import { normalizeUsername } from '../../input';
+import { createUsernameSchema, normalizeUsername, usernameErrorFields } from '../../input';
 
 export function AccountSetupScreen(): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,12 @@ export function AccountSetupScreen(): ReactElement {
   const accountId = useStore(session.store, state => state.credentials?.account.id ?? '');
   const [locale, setLocale] = useLocale();
   const updateAccount = useUpdateAccount();
-  const form = useUsernameForm('', ({ username }) => updateAccount({ username, locale }));
+  const form = useSubmitForm({
+    schema: createUsernameSchema(t),
+    defaultValues: { username: '' },
+    errorFields: usernameErrorFields,
+    onSubmit: ({ username }) => updateAccount({ username, locale }),
+  });
   const username = normalizeUsername(useWatch({ control: form.control, name: 'username' }));
 
   return (
@@ -49,7 +54,7 @@ export function AccountSetupScreen(): ReactElement {
         >
           {t('accountSetup.description')}
         </Introduction>
-        <UsernameField form={form} />
+        <UsernameField autoFocus form={form} />
         <ListGroup isNested>
           <LanguageRow onSelect={setLocale} />
         </ListGroup>

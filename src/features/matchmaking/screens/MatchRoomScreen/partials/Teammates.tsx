@@ -9,7 +9,9 @@ import { Icon } from '@shared/components/Icon';
 import { IconButton } from '@shared/components/IconButton';
 import { LevelMeter } from '@shared/components/LevelMeter';
 import { Text } from '@shared/components/Text';
+import { Touchable } from '@shared/components/Touchable';
 import { useCopyText } from '@shared/hooks/useCopyText';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { getNameColor } from '@shared/theme/nameColor';
 import { RankEmblem } from '../../../components/RankEmblem';
 import { getTierName } from '../../../games';
@@ -57,6 +59,7 @@ export function TeammateRow({
   member: Schemas['MatchMember'];
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const copyText = useCopyText();
   const { user, tierIndex, playerName } = member;
   const isOwn = user.id === useCurrentUser().id;
@@ -64,32 +67,37 @@ export function TeammateRow({
 
   return (
     <View className="min-h-[60px] flex-row items-center gap-3 px-3.5 py-1">
-      <SpeakerAvatar user={user} size={40} isSpeaking={presence === 'speaking'} />
-      <View accessible className="flex-1">
-        <View className="flex-row items-center gap-1.5">
-          <Text
-            variant="titleSmall"
-            numberOfLines={1}
-            className="shrink"
-            style={{ color: getNameColor(user) }}
-          >
-            {user.username}
-          </Text>
-          {presence === 'speaking' && <LevelMeter color="statusActive" height={13} />}
-          {presence === 'muted' && <Icon name="microphone-off" size={16} color="danger" />}
-          {presence === 'absent' && (
-            <Text variant="caption" color="textTertiary">
-              {t('match.notInVoice')}
+      <Touchable
+        onPress={() => navigation.navigate('UserProfile', { userId: user.id })}
+        className="min-h-touch flex-1 flex-row items-center gap-3"
+      >
+        <SpeakerAvatar user={user} size={40} isSpeaking={presence === 'speaking'} />
+        <View className="flex-1">
+          <View className="flex-row items-center gap-1.5">
+            <Text
+              variant="titleSmall"
+              numberOfLines={1}
+              className="shrink"
+              style={{ color: getNameColor(user) }}
+            >
+              {user.username}
             </Text>
-          )}
+            {presence === 'speaking' && <LevelMeter color="statusActive" height={13} />}
+            {presence === 'muted' && <Icon name="microphone-off" size={16} color="danger" />}
+            {presence === 'absent' && (
+              <Text variant="caption" color="textTertiary">
+                {t('match.notInVoice')}
+              </Text>
+            )}
+          </View>
+          <View className="flex-row items-center gap-1">
+            <RankEmblem game={match.game} tierIndex={tierIndex} size={18} />
+            <Text variant="bodySmall" color="textTertiary" className="shrink">
+              {[getTierName(t, match.game, tierIndex), playerName].filter(Boolean).join(' · ')}
+            </Text>
+          </View>
         </View>
-        <View className="flex-row items-center gap-1">
-          <RankEmblem game={match.game} tierIndex={tierIndex} size={18} />
-          <Text variant="bodySmall" color="textTertiary" className="shrink">
-            {[getTierName(t, match.game, tierIndex), playerName].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-      </View>
+      </Touchable>
       {isOwn ? (
         <View className="rounded-tag bg-surface3 px-2 py-1">
           <Text variant="caption">{t('voice.participant.you')}</Text>

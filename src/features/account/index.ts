@@ -1,0 +1,9 @@
+export { DataExportRow } from './components/DataExportRow';
+export { DevicesRow } from './components/DevicesRow';
+export { DmPolicyRow } from './components/DmPolicyRow';
+export { NotificationsRow } from './components/NotificationsRow';
+export { SignOutRow } from './components/SignOutRow';
+export { useUpdateAccount } from './hooks/useUpdateAccount';
+export { DeleteAccountScreen } from './screens/DeleteAccountScreen/DeleteAccountScreen';
+export { DevicesScreen } from './screens/DevicesScreen/DevicesScreen';
+export { NotificationSettingsScreen } from './screens/NotificationSettingsScreen/NotificationSettingsScreen';

@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@shared/components/Button';
+import { ErrorText } from '@shared/components/ErrorText';
+import { Introduction } from '@shared/components/Introduction';
+import { Screen } from '@shared/components/Screen';
+import { ScreenHeader } from '@shared/components/ScreenHeader';
+import { ScrollContent } from '@shared/components/ScrollContent';
+import { IconTile } from '@shared/components/Tile';
+import { describeError } from '@shared/i18n/describeFailure';
+import type { ScreenProps } from '@shared/navigation/routes';
+import { useSignIn } from '../../hooks/useSignIn';
+
+export function RestoreAccountScreen({
+  navigation,
+  route,
+}: ScreenProps<'RestoreAccount'>): ReactElement {
+  const { t } = useTranslation();
+  const { proof, erasesAt } = route.params;
+  const restoration = useMutation({ mutationFn: useSignIn().restoreAccount });
+
+  return (
+    <Screen surface="backdrop">
+      <ScreenHeader />
+      <ScrollContent>
+        <Introduction
+          illustration={<IconTile icon="account-reactivate" color="amber" size={60} />}
+          title={t('restoreAccount.title')}
+        >
+          {t('restoreAccount.description', { date: new Date(erasesAt) })}
+        </Introduction>
+        <View className="gap-2.5 px-1">
+          {restoration.error && <ErrorText>{describeError(t, restoration.error)}</ErrorText>}
+          <Button
+            label={t('restoreAccount.restore')}
+            isLoading={restoration.isPending}
+            onPress={() => restoration.mutate(proof)}
+          />
+          <Button
+            variant="secondary"
+            label={t('restoreAccount.decline')}
+            isDisabled={restoration.isPending}
+            onPress={() => navigation.popToTop()}
+          />
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schemas } from '@shared/api/types';
+import { ActivityTile } from '@shared/components/ActivityTile';
+import { Button } from '@shared/components/Button';
+import { ConfirmedAction } from '@shared/components/ConfirmedAction';
+import { DetailRow } from '@shared/components/DetailRow';
+import { ErrorText } from '@shared/components/ErrorText';
+import { Icon } from '@shared/components/Icon';
+import { Text } from '@shared/components/Text';
+import { useAccountLink } from '../../../hooks/useAccountLink';
+
+interface ProviderCardProps {
+  summary: Schemas['LinkProviderSummary'];
+  account: Schemas['LinkedAccount'] | undefined;
+}
+
+export function ProviderCard({
+  summary: { provider, name },
+  account,
+}: ProviderCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { connect, isConnecting, disconnect } = useAccountLink(provider);
+  const isActive = account?.isExpired === false;
+
+  return (
+    <View role="group" aria-label={name} className="rounded-cardLarge bg-surface1 p-1 pt-2">
+      <DetailRow
+        leading={<ActivityTile provider={provider} />}
+        title={name}
+        description={
+          account
+            ? t('linkedAccounts.linkedAs', { name: account.displayName })
+            : t('linkedAccounts.notLinked')
+        }
+        trailing={isActive && <Icon name="check-circle" color="statusActive" />}
+      />
+      <View className="gap-3.5 px-3 pb-3 pt-1">
+        {account?.isExpired ? (
+          <ErrorText>{t('linkedAccounts.expired', { name })}</ErrorText>
+        ) : (
+          <Text color="textSecondary">
+            {account?.activity
+              ? t(`activity.summaries.${provider}`, { title: account.activity.title })
+              : t(`linkedAccounts.${isActive ? 'idle' : 'benefits'}.${provider}`)}
+          </Text>
+        )}
+        <View className="flex-row gap-2">
+          {account && (
+            <ConfirmedAction
+              icon="link-variant-off"
+              title={t('linkedAccounts.disconnectTitle', { name })}
+              description={t(`linkedAccounts.disconnectDescriptions.${provider}`)}
+              confirmLabel={t('linkedAccounts.disconnect')}
+              perform={disconnect}
+            >
+              {(askConfirmation, isPending) => (
+                <Button
+                  isCompact
+                  variant="secondary"
+                  label={t('linkedAccounts.disconnect')}
+                  isLoading={isPending}
+                  onPress={askConfirmation}
+                  className="flex-1"
+                />
+              )}
+            </ConfirmedAction>
+          )}
+          {!isActive && (
+            <Button
+              isCompact
+              icon="open-in-new"
+              label={t(account ? 'linkedAccounts.reconnect' : 'linkedAccounts.connect')}
+              isLoading={isConnecting}
+              onPress={connect}
+              className="flex-1"
+            />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
