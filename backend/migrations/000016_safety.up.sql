@@ -41,7 +41,7 @@ CREATE INDEX ON reports (subject_id, sequence);
 CREATE INDEX ON reports (target_id);
 
 CREATE TABLE safety_actions (
-    id              uuid PRIMARY KEY,
+    id              uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     sequence        bigint NOT NULL GENERATED ALWAYS AS IDENTITY UNIQUE,
     report_id       uuid NOT NULL REFERENCES reports ON DELETE CASCADE,
     -- report_id, and the other reports of the target that the action resolved.

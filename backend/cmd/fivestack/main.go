@@ -1,7 +1,9 @@
 // Command fivestack is the production backend. It reads its settings from the environment.
 //
-//	fivestack migrate   applies the pending database migrations
-//	fivestack serve     serves the API, the sockets and the background tasks
+//	fivestack migrate                 applies the pending database migrations
+//	fivestack serve                   serves the API, the sockets and the background tasks
+//	fivestack grant-reviewer EMAIL    gives an account access to the safety console
+//	fivestack revoke-reviewer EMAIL   ends that access
 package main
 
 import (
@@ -13,6 +15,7 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jonboulle/clockwork"
@@ -20,9 +23,10 @@ import (
 	"fivestack/backend/internal/app"
 	"fivestack/backend/internal/config"
 	"fivestack/backend/internal/database"
+	"fivestack/backend/internal/safetyconsole"
 )
 
-var errUsage = errors.New("usage: fivestack serve | migrate")
+var errUsage = errors.New("usage: fivestack serve | migrate | grant-reviewer EMAIL | revoke-reviewer EMAIL")
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -35,14 +39,19 @@ func main() {
 }
 
 func runCommand(ctx context.Context, args []string, environment map[string]string) error {
-	if len(args) != 1 {
-		return errUsage
-	}
-	switch args[0] {
-	case "serve":
+	switch {
+	case len(args) == 1 && args[0] == "serve":
 		return runServe(ctx, environment)
-	case "migrate":
-		return runMigrate(ctx, environment)
+	case len(args) == 1 && args[0] == "migrate":
+		return runWithDatabase(ctx, environment, (*database.DB).Migrate)
+	case len(args) == 2 && args[0] == "grant-reviewer":
+		return runWithDatabase(ctx, environment, func(db *database.DB) error {
+			return safetyconsole.GrantReviewer(ctx, db, args[1], time.Now())
+		})
+	case len(args) == 2 && args[0] == "revoke-reviewer":
+		return runWithDatabase(ctx, environment, func(db *database.DB) error {
+			return safetyconsole.RevokeReviewer(ctx, db, args[1])
+		})
 	default:
 		return errUsage
 	}
@@ -76,7 +85,7 @@ func runServe(ctx context.Context, environment map[string]string) error {
 	})
 }
 
-func runMigrate(ctx context.Context, environment map[string]string) error {
+func runWithDatabase(ctx context.Context, environment map[string]string, run func(*database.DB) error) error {
 	settings, err := config.LoadDatabase(environment)
 	if err != nil {
 		return err
@@ -86,5 +95,5 @@ func runMigrate(ctx context.Context, environment map[string]string) error {
 		return err
 	}
 	defer db.Pool.Close()
-	return db.Migrate()
+	return run(db)
 }

@@ -201,6 +201,7 @@ func (n *node) wireFeatures() (features, error) {
 	routes.socialHandlers = n.wireSocial(shared, routes.messageHandler.Service, routes.voiceHandler.Service)
 
 	wired := features{routes: routes, sessions: sessions, hub: hub, tasks: tasks, pages: map[string]http.Handler{}}
-	err = errors.Join(n.wireBots(shared, &wired), n.wireAccounts(shared, &wired), n.wireSafety(shared, &wired))
+	err = errors.Join(n.wireBots(shared, &wired), n.wireAccounts(shared, &wired))
+	n.wireSafety(shared, &wired)
 	return wired, err
 }

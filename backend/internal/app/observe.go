@@ -1,7 +1,6 @@
 package app
 
 import (
-	"errors"
 	"fmt"
 	"net/http"
 	"runtime/debug"
@@ -10,17 +9,15 @@ import (
 
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/prometheus/client_golang/prometheus"
+	"github.com/prometheus/client_golang/prometheus/promauto"
 )
 
 // newObserver returns a middleware that measures and logs each API request.
 func (n *node) newObserver() func(http.Handler) http.Handler {
-	durations := prometheus.NewHistogramVec(prometheus.HistogramOpts{
+	durations := promauto.With(n.metrics).NewHistogramVec(prometheus.HistogramOpts{
 		Name: "fivestack_http_request_duration_seconds",
 		Help: "Handling time of API requests.",
 	}, []string{"method", "route", "status"})
-	if registered, ok := errors.AsType[prometheus.AlreadyRegisteredError](n.metrics.Register(durations)); ok {
-		durations = registered.ExistingCollector.(*prometheus.HistogramVec)
-	}
 
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {

@@ -26,8 +26,9 @@ func (n *node) newRouter(features features) http.Handler {
 	router.Get("/readyz", n.newReadinessHandler(features.hub))
 	router.Handle("/socket.io/", features.hub)
 	applink.Mount(router, n.Config.AppLinks)
+	observe := n.newObserver()
 	for path, page := range features.pages {
-		router.With(n.newObserver(), n.recoverPanic, n.newClientIPResolver()).Mount(path, page)
+		router.With(observe, n.recoverPanic, n.newClientIPResolver()).Mount(path, page)
 	}
 
 	strictHandler := api.NewStrictHandlerWithOptions(features.routes, nil, api.StrictHTTPServerOptions{
@@ -36,7 +37,7 @@ func (n *node) newRouter(features features) http.Handler {
 	})
 	api.HandlerWithOptions(strictHandler, api.ChiServerOptions{
 		BaseRouter: router.With(
-			n.newObserver(),
+			observe,
 			n.recoverPanic,
 			n.newClientIPResolver(),
 			middleware.SetHeader("Cache-Control", "no-store"),

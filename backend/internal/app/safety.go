@@ -1,7 +1,13 @@
 package app
 
 import (
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+
 	"fivestack/backend/internal/report"
+	"fivestack/backend/internal/safetyconsole"
 )
 
 type reportHandler = report.Handler
@@ -11,10 +17,25 @@ type safetyHandlers struct {
 	reportHandler
 }
 
-func (n *node) wireSafety(shared sharedServices, wired *features) error {
-	wired.routes.reportHandler.Service = &report.Service{
+func (n *node) wireSafety(shared sharedServices, wired *features) {
+	routes := &wired.routes
+	routes.reportHandler.Service = &report.Service{
 		DB: n.db, Clock: n.Clock, Permissions: shared.permissions,
 		CreateLimiter: shared.limits.NewLimiter("report-create", n.Config.Safety.ReportCreate),
 	}
-	return nil
+
+	reviews := &safetyconsole.Service{
+		DB: n.db, Clock: n.Clock, Events: shared.events, Tasks: shared.tasks,
+		Messages: routes.messageHandler.Service, Users: routes.userHandler.Service,
+		Servers: routes.serverHandler.Service, Icons: routes.serverHandler.Service.GetIconStore(),
+		DisconnectUser: func(ctx context.Context, userID uuid.UUID) error {
+			return errors.Join(wired.sessions.RevokeUserSessions(ctx, userID), routes.botHandler.Service.DisconnectOwned(ctx, userID))
+		},
+	}
+	reviews.RegisterTasks(shared.tasks)
+	console := &safetyconsole.Console{
+		Service: reviews, Sessions: wired.sessions, Bucket: shared.bucket, Logger: n.Logger,
+		IsSecure: n.Config.PublicURL.Scheme == "https",
+	}
+	wired.pages[safetyconsole.Path] = console.NewRouter()
 }

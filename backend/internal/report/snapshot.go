@@ -29,6 +29,10 @@ type Snapshot struct {
 	AttachmentIDs []uuid.UUID            `json:"attachmentIds,omitempty"`
 	Verdict       *contentfilter.Verdict `json:"verdict,omitempty"`
 
+	// A user has these fields.
+	Bio        string `json:"bio,omitempty"`
+	StatusText string `json:"statusText,omitempty"`
+
 	// A server has these fields.
 	ServerName   string   `json:"serverName,omitempty"`
 	ChannelNames []string `json:"channelNames,omitempty"`
@@ -115,7 +119,7 @@ func captureUser(ctx context.Context, tx *database.Queries, userID uuid.UUID) (t
 	if err != nil {
 		return target{}, fmt.Errorf("get user: %w", err)
 	}
-	return target{subjectID: user.ID}, nil
+	return target{subjectID: user.ID, snapshot: Snapshot{Bio: user.Bio, StatusText: user.StatusText}}, nil
 }
 
 // hideRefusal makes a target that the reporter cannot see indistinguishable from a missing one.

@@ -60,6 +60,18 @@ WHERE c.id = @id;
 -- name: ListAttachmentsByID :many
 SELECT * FROM attachments WHERE id = ANY(@ids::uuid[]) ORDER BY position;
 
+-- name: GetReportState :one
+SELECT
+    (CASE r.target_type
+        WHEN 'message' THEN EXISTS (SELECT FROM messages m WHERE m.id = r.target_id AND m.deleted_at IS NULL)
+        WHEN 'server' THEN EXISTS (SELECT FROM servers s WHERE s.id = r.target_id AND s.removed_at IS NULL)
+        ELSE EXISTS (
+            SELECT FROM users u WHERE u.id = r.target_id AND (u.bio <> '' OR u.status_text <> '' OR u.appearance ? 'avatarUrl')
+        )
+    END)::boolean AS is_target_present,
+    ARRAY(SELECT a.kind FROM safety_actions a WHERE a.report_ids @> ARRAY[r.id] AND a.reverted_at IS NULL)::text[] AS applied_kinds
+FROM reports r WHERE r.id = @id;
+
 -- name: ListAffectedReportIDs :many
 -- The report, and the open ones that need no decision of their own: all reports of a removed target,
 -- or else those of the same message text.
@@ -71,18 +83,19 @@ WHERE r.id = @id AND (other.id = r.id OR other.status = 'open' AND (
 
 -- name: CreateSafetyAction :exec
 INSERT INTO safety_actions (
-    id, report_id, report_ids, reviewer_id, kind, note, notice_id, suspended_until, removed_content, created_at
+    report_id, report_ids, reviewer_id, kind, note, notice_id, suspended_until, removed_content, created_at
 ) VALUES (
-    @id, @report_id, @report_ids, @reviewer_id, @kind, @note, @notice_id, @suspended_until, @removed_content, @now
+    @report_id, @report_ids, @reviewer_id, @kind, @note, @notice_id, @suspended_until, @removed_content, @now
 );
 
 -- name: GetSafetyAction :one
-SELECT * FROM safety_actions WHERE id = @id;
+SELECT * FROM safety_actions WHERE id = @id AND report_id = @report_id;
 
--- name: MarkSafetyActionReverted :one
-UPDATE safety_actions SET reverted_at = @now::timestamptz, reverted_by = @reviewer_id::uuid
-WHERE id = @id AND reverted_at IS NULL AND created_at > @cutoff
-RETURNING *;
+-- name: MarkSafetyActionReverted :exec
+UPDATE safety_actions SET reverted_at = @now::timestamptz, reverted_by = @reviewer_id::uuid WHERE id = @id;
+
+-- name: WithdrawNotice :one
+DELETE FROM notices WHERE id = @id RETURNING user_id;
 
 -- name: UpdateReportStatuses :many
 -- A report's status follows from its actions that stand. Returns the reports whose status changed.
@@ -138,6 +151,14 @@ UPDATE messages
 SET content = @content, components = @components, reply_to_id = @reply_to_id, mention_ids = @mention_ids,
     attachment_count = (SELECT count(*) FROM attached), deleted_at = NULL, revision = revision + 1
 WHERE messages.id = @id;
+
+-- name: ClearProfile :exec
+UPDATE users SET bio = '', status_text = '', appearance = appearance - 'avatarUrl' WHERE id = @id;
+
+-- name: RestoreProfile :exec
+-- Keeps what the user has written since.
+UPDATE users SET bio = coalesce(nullif(bio, ''), @bio::text), status_text = coalesce(nullif(status_text, ''), @status_text::text)
+WHERE id = @id;
 
 -- name: SetServerRemoval :one
 UPDATE servers SET removed_at = @removed_at WHERE id = @id RETURNING *;
