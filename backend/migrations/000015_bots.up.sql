@@ -119,6 +119,6 @@ CREATE INDEX ON flow_targets (channel_id);
 CREATE FUNCTION is_bot_active(bot_id uuid, at_time timestamptz) RETURNS boolean LANGUAGE sql STABLE AS $$
     SELECT NOT EXISTS (
         SELECT FROM bots b JOIN users u ON u.id IN (b.id, b.owner_id)
-        WHERE b.id = bot_id AND u.suspended_until > at_time
+        WHERE b.id = bot_id AND (u.suspended_until > at_time OR u.erases_at IS NOT NULL)
     )
 $$;

@@ -38,6 +38,7 @@ func (n *node) wireAccounts(shared sharedServices, wired *features) error {
 		DB: n.db, Redis: n.redis, KeyPrefix: n.Config.RedisKeyPrefix, Clock: n.Clock, Logger: n.Logger,
 		Events: shared.events, Tasks: shared.tasks, Bucket: shared.bucket,
 		Sessions: wired.sessions, Servers: routes.serverHandler.Service,
+		DisconnectBots: routes.botHandler.Service.DisconnectOwned, EraseBots: routes.botHandler.Service.EraseOwned,
 		ExportLimiter:   shared.limits.NewLimiter("export-create", settings.DataExport),
 		DownloadLimiter: shared.limits.NewLimiter("export-download", settings.DataDownload),
 	}

@@ -49,6 +49,11 @@ var botRoutes = routeGroup{
 			"scripts": []any{}, "flow": api.Flow{Scripts: []api.FlowScript{}}, "startId": "start", "version": 0, "settings": []any{},
 		}
 	},
+	bodies: map[string]map[string]any{
+		"createBot":         {"kind": api.BotKindFlow},
+		"installBot":        {"permissions": []any{}},
+		"createInteraction": {"id": uuid.New(), "type": api.InteractionTypeCommand},
+	},
 }
 
 // botOperations is written out, so that opening an operation to bots is a deliberate change.

@@ -47,6 +47,8 @@ type routeGroup struct {
 	// prepare creates what the group's routes name. It returns pairs of a path parameter and its
 	// value, and properties for the request body.
 	prepare func(testsupport.Community) (parameters []string, body map[string]any)
+	// bodies holds, by operation, the properties that conflict with the shared body.
+	bodies map[string]map[string]any
 }
 
 var routeGroups = []routeGroup{accountRoutes, botRoutes, safetyRoutes}
@@ -256,6 +258,9 @@ func startRouteFixture(t *testing.T) routeFixture {
 func (f routeFixture) send(client *testsupport.Client, r route) testsupport.Response {
 	body := maps.Clone(f.body)
 	body["clientId"] = uuid.New()
+	for _, group := range routeGroups {
+		maps.Copy(body, group.bodies[r.operationID])
+	}
 	if r.operationID == "verifySignInCode" {
 		body["email"] = "no-code@example.com"
 	}

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"fivestack/backend/internal/account"
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/testsupport"
 )
@@ -102,6 +103,30 @@ func TestSuspensionOfOwnerStopsFlowBot(t *testing.T) {
 	c.Execute("UPDATE users SET suspended_until = $1 WHERE id = $2", c.Clock.Now().Add(time.Minute), c.Owner.Account.ID)
 
 	c.Member.RunCommand(c.ChannelID, botID, "go", "").RequireError(api.ErrorCodeInteractionUnavailable)
+}
+
+func TestDeletionOfOwnerStopsBotAtOnce(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	bot := c.Outsider.CreateCodeBot()
+	socket := bot.Connect()
+
+	c.Outsider.DeleteAccount()
+
+	socket.RequireClose(websocket.ClosePolicyViolation)
+	bot.RequireConnectError(api.ErrorCodeUnauthorized)
+}
+
+func TestErasureOfOwnerErasesBots(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	botID := publishStrangerFlow(c, newCommandScript(newMessageBlock("hello")))
+	c.InstallBot(botID)
+	c.Outsider.DeleteAccount()
+	c.Clock.Advance(31 * 24 * time.Hour)
+
+	c.EnqueueTask(account.SweepTask)
+
+	c.WaitUntil("the bot is erased", func() bool { return c.CountRows("bots") == 0 })
+	assert.Zero(t, c.CountRows("memberships WHERE is_bot")+c.CountRows("users WHERE is_bot AND username <> ''"))
 }
 
 func TestBotRequestsAreRateLimited(t *testing.T) {

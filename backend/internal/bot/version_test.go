@@ -2,6 +2,7 @@ package bot_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -37,6 +38,17 @@ func TestUnknownBlockTypeIsNamedByPath(t *testing.T) {
 	response := c.Owner.PublishFlow(c.Owner.CreateFlowBot(), newCommandScript(api.FlowBlock{ID: "block", Type: "launch"}))
 
 	assert.Contains(t, response.RequireError(api.ErrorCodeInvalidRequest).Message, "/scripts/0/blocks/0/type")
+}
+
+func TestDeeplyNestedFlowIsOversized(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	const depth = 4900 // Just within the nesting that encoding/json accepts.
+	blocks := strings.Repeat(`{"id":"deep","type":"hasRole","thenBlocks":[`, depth) + strings.Repeat("]}", depth)
+	body := `{"scripts":[{"trigger":{"id":"start","type":"botAdded"},"blocks":[` + blocks + `]}]}`
+
+	response := c.Owner.Put(testsupport.GetBotPath(c.Owner.CreateFlowBot())+"/flow", body)
+
+	assert.Equal(t, api.FlowProblemCodeTooManyBlocks, testsupport.Decode[api.FlowDraft](response, http.StatusOK).Problems[0].Code)
 }
 
 func TestOnlyChangedFlowGetsNewVersion(t *testing.T) {

@@ -10,19 +10,14 @@ import (
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/event"
+	"fivestack/backend/internal/icon"
 )
 
 // AddBot makes bot a member of the server of change. The limit of servers per user does not apply.
 func AddBot(ctx context.Context, change *admin.Change, bot api.User) error {
 	stored := change.Server
-	rowCount, err := change.Tx.CreateMembership(ctx, database.CreateMembershipParams{
-		ServerID: stored.ID, UserID: bot.ID, Now: change.Now, MaxMembers: maxMembersPerServer,
-	})
-	if err != nil {
-		return fmt.Errorf("create membership: %w", err)
-	}
-	if rowCount == 0 {
-		return api.NewLimitError(api.ErrorCodeServerFull, "server already has %d members", maxMembersPerServer)
+	if err := insertMembership(ctx, change.Tx, stored.ID, bot.ID, change.Now); err != nil {
+		return err
 	}
 	if err := change.Tx.MarkBotMembership(ctx, database.MarkBotMembershipParams{ServerID: stored.ID, UserID: bot.ID}); err != nil {
 		return fmt.Errorf("mark membership of bot: %w", err)
@@ -37,5 +32,5 @@ func AddBot(ctx context.Context, change *admin.Change, bot api.User) error {
 
 // Summarize returns the API form of a server's id, name and icon.
 func Summarize(id uuid.UUID, name string, iconID *uuid.UUID) api.ServerSummary {
-	return api.ServerSummary{ID: id, Name: name}
+	return api.ServerSummary{ID: id, Name: name, IconURL: icon.GetURL(iconID)}
 }

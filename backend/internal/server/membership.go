@@ -27,7 +27,10 @@ func addMember(ctx context.Context, tx *database.Queries, serverID, userID uuid.
 	if serverCount >= maxServersPerUser {
 		return api.NewLimitError(api.ErrorCodeServerLimitReached, "user is already in %d servers", maxServersPerUser)
 	}
+	return insertMembership(ctx, tx, serverID, userID, now)
+}
 
+func insertMembership(ctx context.Context, tx *database.Queries, serverID, userID uuid.UUID, now time.Time) error {
 	rowCount, err := tx.CreateMembership(ctx, database.CreateMembershipParams{
 		ServerID: serverID, UserID: userID, Now: now, MaxMembers: maxMembersPerServer,
 	})
