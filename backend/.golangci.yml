@@ -37,7 +37,7 @@ linters:
             - { pkg: fivestack/backend/internal/testsupport, desc: only tests import test support }
         layer-0:
           list-mode: lax
-          files: ['**/internal/{api,batch,config,database,event,task}/*.go', '!$test']
+          files: ['**/internal/{api,batch,config,database,event,task,translation}/*.go', '!$test']
           allow:
             - fivestack/backend/internal/batch
           deny:
@@ -52,6 +52,7 @@ linters:
             - fivestack/backend/internal/database
             - fivestack/backend/internal/event
             - fivestack/backend/internal/task
+            - fivestack/backend/internal/translation
           deny:
             - { pkg: fivestack/backend/internal, desc: layer 1 imports only lower layers }
         layer-2:
@@ -77,6 +78,7 @@ linters:
             - fivestack/backend/internal/realtime
             - fivestack/backend/internal/storage
             - fivestack/backend/internal/task
+            - fivestack/backend/internal/translation
           deny:
             - { pkg: fivestack/backend/internal, desc: layer 2 imports only lower layers }
         layer-3:
@@ -108,6 +110,7 @@ linters:
             - fivestack/backend/internal/shop
             - fivestack/backend/internal/storage
             - fivestack/backend/internal/task
+            - fivestack/backend/internal/translation
             - fivestack/backend/internal/user
           deny:
             - { pkg: fivestack/backend/internal, desc: layer 3 imports only lower layers }
@@ -150,6 +153,7 @@ linters:
             - fivestack/backend/internal/socialsignin
             - fivestack/backend/internal/storage
             - fivestack/backend/internal/task
+            - fivestack/backend/internal/translation
             - fivestack/backend/internal/unread
             - fivestack/backend/internal/user
             - fivestack/backend/internal/voice
@@ -198,6 +202,7 @@ linters:
             - fivestack/backend/internal/socialsignin
             - fivestack/backend/internal/storage
             - fivestack/backend/internal/task
+            - fivestack/backend/internal/translation
             - fivestack/backend/internal/ticket
             - fivestack/backend/internal/unread
             - fivestack/backend/internal/user
@@ -233,6 +238,7 @@ linters:
             - fivestack/backend/internal/socialsignin
             - fivestack/backend/internal/storage
             - fivestack/backend/internal/task
+            - fivestack/backend/internal/translation
             - fivestack/backend/internal/ticket
             - fivestack/backend/internal/unread
             - fivestack/backend/internal/user

@@ -23,7 +23,6 @@ func (n *node) newAuthenticator(users *auth.Service) *bot.Authenticator {
 }
 
 func (n *node) wireBots(shared sharedServices, wired *features) error {
-	templates, err := template.Load(n.Config.PublicURL)
 	settings, routes := n.Config.Bots, &wired.routes
 	bots := &bot.Service{
 		Runner:             shared.changes,
@@ -32,7 +31,7 @@ func (n *node) wireBots(shared sharedServices, wired *features) error {
 		Messages:           routes.messageHandler.Service,
 		Roles:              routes.roleHandler.Service,
 		Moderation:         routes.moderationHandler.Service,
-		Templates:          templates,
+		Templates:          template.Load(n.Config.PublicURL),
 		RunTimeout:         settings.FlowRunTimeout,
 		CreateLimiter:      shared.limits.NewLimiter("bot-create", settings.BotCreateRate),
 		EditLimiter:        shared.limits.NewLimiter("bot-edit", settings.BotEditRate),
@@ -41,5 +40,5 @@ func (n *node) wireBots(shared sharedServices, wired *features) error {
 	bots.RegisterTasks(shared.tasks)
 	routes.botHandler.Service = bots
 	routes.messageHandler.Service.OnKeywordCandidate = bots.EnqueueMessage
-	return err
+	return nil
 }

@@ -10,6 +10,7 @@ import (
 
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/task"
+	"fivestack/backend/internal/translation"
 )
 
 const (
@@ -24,20 +25,6 @@ type codeEmail struct {
 	To     string
 	Code   string
 	Locale api.Locale
-}
-
-// codeEmailTexts holds the subject and the body format of each locale.
-var codeEmailTexts = map[api.Locale]struct{ subject, body string }{
-	api.LocaleEn: {
-		subject: "Your Fivestack sign-in code",
-		body: "Your Fivestack code is:\n\n%s\n\nIt works once and expires in %.0f minutes.\n" +
-			"If you didn't ask for it, you can ignore this email.\n",
-	},
-	api.LocaleEs: {
-		subject: "Tu código para entrar en Fivestack",
-		body: "Tu código de Fivestack es:\n\n%s\n\nSirve una sola vez y caduca en %.0f minutos.\n" +
-			"Si no lo has pedido, puedes ignorar este correo.\n",
-	},
 }
 
 // RegisterTasks registers the package's tasks with queue.
@@ -65,8 +52,8 @@ func (s *Service) sendCodeEmail(ctx context.Context, payload []byte) error {
 	if err := json.Unmarshal(plaintext, &email); err != nil {
 		return fmt.Errorf("decode code email: %w", err)
 	}
-	texts := codeEmailTexts[email.Locale]
-	return s.Mailer.Send(ctx, email.To, texts.subject, fmt.Sprintf(texts.body, email.Code, codeLifetime.Minutes()))
+	subject, body := translation.GetText(email.Locale, "signIn.subject"), translation.GetText(email.Locale, "signIn.body", "{code}", email.Code)
+	return s.Mailer.Send(ctx, email.To, subject, body+"\n")
 }
 
 func (s *Service) purgeExpired(ctx context.Context) error {

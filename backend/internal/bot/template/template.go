@@ -1,23 +1,16 @@
-// Package template defines the ready-made bots. Their texts are in locales/, one file per locale.
+// Package template defines the ready-made bots. Their texts are the "bot." keys of translation.
 package template
 
 import (
-	"cmp"
-	"embed"
-	"encoding/json"
-	"fmt"
 	"net/url"
-	"strings"
 
 	"github.com/google/uuid"
 
 	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/translation"
 )
 
 const fallbackLocale = "en"
-
-//go:embed locales/*.json
-var localeFiles embed.FS
 
 // Template is a ready-made bot in one language.
 type Template struct {
@@ -39,25 +32,11 @@ func GetUserID(key api.BotTemplate, serverID uuid.UUID) uuid.UUID {
 // Catalogue holds the ready-made bots by locale.
 type Catalogue map[string][]Template
 
-// Load builds the catalogue of the backend at publicURL. A missing text falls back to English.
-func Load(publicURL url.URL) (Catalogue, error) {
-	files, err := localeFiles.ReadDir("locales")
-	if err != nil {
-		return nil, err
-	}
-	textsByLocale := map[string]map[string]string{}
-	for _, file := range files {
-		var texts map[string]string
-		encoded, err := localeFiles.ReadFile("locales/" + file.Name())
-		if err = cmp.Or(err, json.Unmarshal(encoded, &texts)); err != nil {
-			return nil, fmt.Errorf("read bot texts %s: %w", file.Name(), err)
-		}
-		textsByLocale[strings.TrimSuffix(file.Name(), ".json")] = texts
-	}
-
+// Load builds the catalogue of the backend at publicURL.
+func Load(publicURL url.URL) Catalogue {
 	catalogue := Catalogue{}
-	for locale, texts := range textsByLocale {
-		translate := func(key string) string { return cmp.Or(texts[key], textsByLocale[fallbackLocale][key]) }
+	for _, locale := range translation.ListLocales() {
+		translate := func(key string) string { return translation.GetText(locale, "bot."+key) }
 		newTemplate := func(key api.BotTemplate, scripts []api.FlowScript) Template {
 			return Template{key, translate(string(key) + ".name"), translate(string(key) + ".description"), api.Flow{Scripts: scripts}}
 		}
@@ -68,7 +47,7 @@ func Load(publicURL url.URL) (Catalogue, error) {
 			newTemplate(api.BotTemplateInviteGuard, buildInviteGuard(translate, publicURL)),
 		}
 	}
-	return catalogue, nil
+	return catalogue
 }
 
 // List returns the ready-made bots in locale, or in English when it has no texts.

@@ -6,21 +6,16 @@ import (
 	"unicode/utf8"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/bot/flow"
 	"fivestack/backend/internal/bot/template"
 )
 
-func loadCatalogue(t *testing.T) template.Catalogue {
-	catalogue, err := template.Load(url.URL{Scheme: "https", Host: "fivestack.example"})
-	require.NoError(t, err)
-	return catalogue
-}
+var catalogue = template.Load(url.URL{Scheme: "https", Host: "fivestack.example"})
 
 func TestEveryTemplateIsValidInEveryLocale(t *testing.T) {
-	for locale, templates := range loadCatalogue(t) {
+	for locale, templates := range catalogue {
 		for _, readyMade := range templates {
 			assert.Empty(t, flow.Validate(readyMade.Flow), "%s in %s", readyMade.Key, locale)
 			assert.LessOrEqual(t, utf8.RuneCountInString(readyMade.Name), api.MaxBotNameLength, "%s in %s", readyMade.Key, locale)
@@ -30,7 +25,5 @@ func TestEveryTemplateIsValidInEveryLocale(t *testing.T) {
 }
 
 func TestLocaleWithoutTextsGetsEnglish(t *testing.T) {
-	catalogue := loadCatalogue(t)
-
 	assert.Equal(t, catalogue.List("en"), catalogue.List("xx"))
 }
