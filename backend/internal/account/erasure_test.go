@@ -44,7 +44,7 @@ func TestErasureLeavesReferencesOnlyInSharedHistory(t *testing.T) {
 	assert.Subset(t, []string{
 		"users.id", "messages.author_id", "messages.mention_ids", "messages.content", "message_mentions.author_id",
 		"message_mentions.target_id", "audit_entries.actor_id", "audit_entries.target_id", "channel_members.user_id",
-		"dm_threads.unique_key",
+		"dm_threads.unique_key", "reports.reporter_id", "reports.subject_id", "reports.target_id",
 	}, findInTables(t, b, subject.Account.ID.String()))
 }
 

@@ -50,6 +50,7 @@ func TestExportHasUsersDataAndUploads(t *testing.T) {
 		"linked-accounts.json": marker + " title", "relationships.json": "other", "servers.json": marker + " nickname",
 		"conversations.json": `"dm"`, "messages.json": "direct message", "attachments.json": marker + ".txt",
 		"reactions.json": "🔥", "moderation-received.json": "Spam", "matchmaking.json": marker + "#1",
+		"reports-filed.json": "server", "bots.json": marker + " bot",
 		"quests.json": "daily_team", "avatar.png": "PNG", marker + ".txt": marker + " sent",
 	} {
 		assert.Contains(t, files[name], expected, name)

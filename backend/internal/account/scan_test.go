@@ -55,7 +55,11 @@ func createActiveUser(b *testsupport.Backend) (subject, other *testsupport.Clien
 	mention := other.SendMessage(channelID, "hello "+subject.FormatMention())
 	subject.Put(testsupport.GetMessagePath(mention)+"/reactions/🔥", nil).RequireSuccess()
 	subject.SendMessage(channelID, "server message")
-	subject.PostAttachments(channelID, subject.UploadFile(channelID, marker+".txt", []byte(marker+" sent"))).RequireSuccess()
+	upload := subject.UploadFile(channelID, marker+".txt", []byte(marker+" sent"))
+	other.CreateReport(api.ReportTargetTypeMessage, testsupport.Decode[api.Message](subject.PostAttachments(channelID, upload), 201).ID)
+	other.CreateReport(api.ReportTargetTypeUser, subject.Account.ID)
+	subject.CreateReport(api.ReportTargetTypeServer, joined.ID)
+	subject.PostBot(api.BotKindCode, marker+" bot").RequireSuccess()
 	subject.UploadFile(channelID, marker+"-draft.txt", []byte(marker+" unsent"))
 	b.WaitForIdleQueue()
 	return subject, other

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/event"
 	"fivestack/backend/internal/testsupport"
 )
 
@@ -58,7 +59,7 @@ func TestOpenSocketSendsUnderNewUsername(t *testing.T) {
 	socket := community.Member.Connect()
 
 	community.Member.SetUsername("renamed").RequireStatus(http.StatusOK)
-	socket.RequireNoEvent() // The node has now processed the change.
+	testsupport.ReadEvent[api.ProfileReference](socket, event.ProfileUpdate) // The node has now processed the change.
 
 	ack := socket.Emit("message:send", testsupport.NewSendRequest(community.ChannelID, "hello"))
 	assert.Equal(t, "renamed", testsupport.DecodeAck[api.Message](ack).Author.Username)
