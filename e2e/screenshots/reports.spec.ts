@@ -34,4 +34,9 @@ test('reports and held messages', async ({ openPhone }) => {
   await phone.page.reload();
   await openSettings(phone, /^Moderation/);
   await captureScreen(phone, 'filter-level');
+  await phone.page.reload();
+  await phone.openTab('Profile');
+  await phone.getButton(/^My reports/).click();
+  await expect(phone.getText('In review')).toBeVisible();
+  await captureScreen(phone, 'my-reports');
 });

@@ -7,6 +7,7 @@ import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { ConfirmDialog } from '@shared/components/ConfirmDialog';
 import { Sheet } from '@shared/components/Sheet';
+import { useStableCallback } from '@shared/hooks/useStableCallback';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { createTextSchema } from '@shared/utils/textSchemas';
@@ -45,6 +46,10 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
   const hasUnsentNote = useWatch({ control: form.control, name: 'note' }).trim() !== '' && !isSent;
   const user = getTargetUser(target);
   const name = target.type === 'server' ? target.server.name : user && getDisplayName(t, user);
+  // The sheet can call the handler of an earlier render.
+  const handleDismissal = useStableCallback(() =>
+    hasUnsentNote ? setIsAskingToDiscard(true) : onClose(isSent),
+  );
 
   if (isAskingToDiscard) {
     return (
@@ -59,7 +64,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
     );
   }
   return (
-    <Sheet onClose={() => (hasUnsentNote ? setIsAskingToDiscard(true) : onClose(isSent))}>
+    <Sheet onClose={handleDismissal}>
       {close => {
         if (isSent) {
           return <ReportConfirmation user={user} onDone={close} />;

@@ -1,3 +1,4 @@
+import { ReportServerRow } from '@features/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServerCache } from '@features/server';
@@ -8,7 +9,7 @@ import { ListGroup } from '@shared/components/ListGroup';
 import { MenuRow } from '@shared/components/MenuRow';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
-/** Transfer and Delete for the owner; Leave for everyone else. */
+/** Transfer and Delete for the owner; Report and Leave for everyone else. */
 export function MembershipActions({ server }: { server: Schemas['Server'] }): ReactElement {
   const { t } = useTranslation();
   const { http } = useAccountScope();
@@ -19,6 +20,7 @@ export function MembershipActions({ server }: { server: Schemas['Server'] }): Re
   if (useCurrentUser().id !== server.ownerId) {
     return (
       <ListGroup>
+        <ReportServerRow server={server} />
         <DangerRow
           icon="exit-to-app"
           label={t('serverSettings.leave')}
