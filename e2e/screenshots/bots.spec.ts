@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { chooseOption, confirmDialog, openSettings } from '../support/administration';
 import { API_URL, ApiUser, createUsername } from '../support/ApiUser';
-import { createBot, holdBlockOver, installBot, openBuilder } from '../support/bots';
+import { createBot, holdBlockOver, openBuilder } from '../support/bots';
+import { acceptConsent } from '../support/codeBots';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture';
 
@@ -40,7 +41,7 @@ async function createSampleServer() {
     { name: 'Scrim Bot', description: 'Collects sign-ups for Friday scrims.' },
     { scripts: [{ trigger, blocks: [signUpCard] }] },
   );
-  await installBot(owner, server.id, bot.id);
+  await acceptConsent(owner, server.id, bot.id);
   return { owner, server, bot };
 }
 
@@ -147,7 +148,7 @@ test('bot builder', async ({ openPhone }) => {
 test('bots in a channel', async ({ openPhone }) => {
   const { owner, server } = await createSampleServer();
   const codeBot = await createBot(owner, { name: 'Queue Bot' });
-  await installBot(owner, server.id, codeBot.id);
+  await acceptConsent(owner, server.id, codeBot.id);
   await fetch(`${API_URL}/channels/${server.textChannelId}/messages`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${codeBot.token}` },
