@@ -60,13 +60,13 @@ test('bot directory', async ({ openPhone }) => {
   await expect(phone.getText('No bots found')).toBeVisible();
   await captureScreen(phone, 'bots-directory-empty');
   await phone.getButton('Clear').click();
-  await phone.getButton(/^Role picker/).click();
+  await phone.getButton(/^Role Picker/).click();
   await captureScreen(phone, 'bots-consent');
   await phone.getButton('Add to Night Shift').click();
   await expect(phone.getText('Added')).toBeVisible();
   await phone.getButton('Back').click();
   await captureScreen(phone, 'bots-installed');
-  await phone.getButton(/^Role picker/).click();
+  await phone.getButton(/^Role Picker/).click();
   await phone.getButton('Remove bot').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'bots-settings');
   await phone.getButton('Copy into the builder').click();

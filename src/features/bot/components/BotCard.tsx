@@ -34,7 +34,7 @@ export function BotCard({
           {bot.name}
         </Text>
         {bot.description !== '' && (
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
             {bot.description}
           </Text>
         )}

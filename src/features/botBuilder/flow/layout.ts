@@ -9,7 +9,7 @@ import {
   type Slot,
 } from './tree';
 
-export const NODE_HEADER_HEIGHT = 64;
+export const NODE_HEADER_HEIGHT = 68;
 export const BRANCH_NODE_WIDTH = 172;
 const SCRIPT_NODE_WIDTH = 264;
 const PREVIEW_HEIGHT = 50;

@@ -23,7 +23,7 @@ export function CardView({ card, children }: CardViewProps): ReactElement {
         {fields.length > 0 && (
           <View className="flex-row flex-wrap gap-y-2">
             {fields.map(({ name, value }, index) => (
-              <View key={index} accessible className="min-w-[33%] max-w-full pr-3">
+              <View key={index} accessible className="min-w-[30%] max-w-full pr-3">
                 <Text variant="caption" color="textTertiary">
                   {name}
                 </Text>

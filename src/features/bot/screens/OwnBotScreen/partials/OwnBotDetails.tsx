@@ -75,7 +75,10 @@ export function OwnBotDetails({ ownBot, serverId }: OwnBotDetailsProps): ReactEl
             onPress={() => navigation.navigate('FlowRuns', path)}
           />
         )}
+      </ListGroup>
+      <ListGroup>
         <SwitchRow
+          icon="earth"
           label={t('bots.makePublic')}
           description={t(canInstall ? 'bots.makePublicHint' : 'errors.bot_not_published')}
           value={pendingChange?.isPublic ?? ownBot.isPublic}

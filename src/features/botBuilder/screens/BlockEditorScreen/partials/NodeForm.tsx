@@ -1,11 +1,15 @@
 import { type ReactElement, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActionBar } from '@shared/components/ActionBar';
+import { Button } from '@shared/components/Button';
 import { DeleteRow } from '@shared/components/DangerRow';
-import { EditorForm } from '@shared/components/EditorForm';
+import { FormDiscardGuard } from '@shared/components/DiscardGuard';
 import { ErrorText } from '@shared/components/ErrorText';
 import { ListGroup } from '@shared/components/ListGroup';
 import { MenuRow } from '@shared/components/MenuRow';
+import { ScrollContent } from '@shared/components/ScrollContent';
 import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
@@ -32,19 +36,30 @@ export function NodeForm({ node }: { node: FlowNode }): ReactElement {
     schema: createNodeSchema(t, node.type),
     defaultValues: getNodeValues(node),
     onSubmit: values => {
-      if (fieldNames.length > 0) {
+      if (JSON.stringify(values) !== JSON.stringify(getNodeValues(node))) {
         changeFlow(replaceNode(flow, applyNodeValues(node, values)));
       }
       selectNode(node.id);
       closeScreen();
     },
   });
+  const { isDirty } = useFormState({ control: form.control });
 
   return (
-    <EditorForm
-      form={form}
-      submitLabel={t('common.done')}
-      footer={
+    <>
+      <ScrollContent>
+        <View className="gap-2.5 rounded-card bg-surface1 p-3.5">
+          <View className="flex-row items-center gap-3">
+            <NodeIcon type={node.type} size={44} />
+            <Text variant="bodySmall" color="textSecondary" className="flex-1">
+              {t(`builder.nodes.${node.type}.description`)}
+            </Text>
+          </View>
+          {problem && <ErrorText>{describeProblem(t, problem)}</ErrorText>}
+        </View>
+        {fieldNames.map(name => (
+          <NodeField key={name} control={form.control} type={node.type} name={name} />
+        ))}
         <ListGroup>
           {listDestinations(flow, node).length > 0 && (
             <MenuRow icon="arrow-all" label={t('builder.move')} onPress={() => setIsMoving(true)} />
@@ -63,20 +78,11 @@ export function NodeForm({ node }: { node: FlowNode }): ReactElement {
             />
           )}
         </ListGroup>
-      }
-    >
-      <View className="gap-2.5 rounded-card bg-surface1 p-3.5">
-        <View className="flex-row items-center gap-3">
-          <NodeIcon type={node.type} size={44} />
-          <Text variant="bodySmall" color="textSecondary" className="flex-1">
-            {t(`builder.nodes.${node.type}.description`)}
-          </Text>
-        </View>
-        {problem && <ErrorText>{describeProblem(t, problem)}</ErrorText>}
-      </View>
-      {fieldNames.map(name => (
-        <NodeField key={name} control={form.control} type={node.type} name={name} />
-      ))}
-    </EditorForm>
+      </ScrollContent>
+      <ActionBar label={t(isDirty ? 'builder.changed' : 'builder.unchanged')}>
+        <Button isCompact label={t('common.done')} onPress={form.submit} />
+      </ActionBar>
+      <FormDiscardGuard control={form.control} />
+    </>
   );
 }

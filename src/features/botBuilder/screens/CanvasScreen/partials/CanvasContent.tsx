@@ -56,7 +56,9 @@ export function CanvasContent({
           isDragged={drag?.node.id === node.id}
           style={getRectStyle(rect)}
         >
-          <CanvasNode node={node} width={rect.width} onPress={() => onEditNode(node.id)} />
+          {isHeld => (
+            <CanvasNode node={node} width={rect.width} onEdit={isHeld ? undefined : onEditNode} />
+          )}
         </Draggable>
       ))}
       {visibleSlots.map(({ slot, rect, isLast }) => (

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@shared/components/Icon';
@@ -18,10 +18,10 @@ const MAX_PREVIEW_CHOICES = 2;
 interface CanvasNodeProps {
   node: FlowNode;
   width: number;
-  onPress: () => void;
+  onEdit?: (nodeId: string) => void;
 }
 
-export function CanvasNode({ node, width, onPress }: CanvasNodeProps): ReactElement {
+function CanvasNodeView({ node, width, onEdit }: CanvasNodeProps): ReactElement {
   const { t } = useTranslation();
   const { flow, problems, selection } = useFlowEditor();
   const problem = problems.find(({ blockId }) => blockId === node.id);
@@ -33,7 +33,7 @@ export function CanvasNode({ node, width, onPress }: CanvasNodeProps): ReactElem
     <Touchable
       aria-label={[describeNode(t, flow, node), problemText].filter(Boolean).join('. ')}
       accessibilityHint={t('builder.nodeHint')}
-      onPress={onPress}
+      onPress={() => onEdit?.(node.id)}
       className="grow rounded-[18px] bg-surface2"
       style={isSelected ? { boxShadow: shadows.primary } : undefined}
     >
@@ -62,6 +62,9 @@ export function CanvasNode({ node, width, onPress }: CanvasNodeProps): ReactElem
     </Touchable>
   );
 }
+
+/** The canvas renders again for each target of a drag, and its nodes do not change. */
+export const CanvasNode = memo(CanvasNodeView);
 
 function ChoicePreview({ block }: { block: Block }): ReactElement {
   const choices = listChildBranches(block);

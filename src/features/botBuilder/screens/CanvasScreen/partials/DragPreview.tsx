@@ -10,6 +10,9 @@ import { NodeHeader } from './NodeHeader';
 // It floats above the pointer, so that the thumb does not cover it.
 const PREVIEW_STYLE = { position: 'absolute', left: -70, top: -76, width: 190 } as const;
 
+/** Keeps the icon on screen when the pointer is at the left edge. */
+const MIN_POINTER_X = 76;
+
 interface DragPreviewProps {
   node: FlowNode;
   position: SharedValue<Point>;
@@ -18,7 +21,7 @@ interface DragPreviewProps {
 export function DragPreview({ node, position }: DragPreviewProps): ReactElement {
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: position.get().x },
+      { translateX: Math.max(position.get().x, MIN_POINTER_X) },
       { translateY: position.get().y },
       { rotate: '-4deg' },
     ],

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { createRequiredContext } from '@shared/utils/createRequiredContext';
@@ -23,30 +23,34 @@ interface DraggableProps {
   getNode: () => FlowNode | undefined;
   isDragged: boolean;
   style?: ViewStyle;
-  children: ReactNode;
+  /** The content must ignore a press while `isHeld`, because that press is the drag. */
+  children: (isHeld: boolean) => ReactNode;
 }
 
 /** Starts a drag after a long press, so that a swipe still scrolls. */
 export function Draggable({ getNode, isDragged, style, children }: DraggableProps): ReactElement {
   const { onStart, onMove, onEnd } = useDragHandlers();
+  const [isHeld, setIsHeld] = useState(false);
   const gesture = Gesture.Pan()
     .activateAfterLongPress(LONG_PRESS_DELAY_MS)
     .runOnJS(true)
     .onStart(({ absoluteX: x, absoluteY: y }) => {
+      setIsHeld(true);
       const node = getNode();
       if (node) {
         onStart(node, { x, y });
       }
     })
     .onUpdate(({ absoluteX: x, absoluteY: y }) => onMove({ x, y }))
-    .onEnd((_event, isSuccessful) => onEnd(isSuccessful));
+    .onEnd((_event, isSuccessful) => {
+      onEnd(isSuccessful);
+      // The release is also reported as a press, directly after this callback.
+      setTimeout(() => setIsHeld(false), 0);
+    });
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
-      <View collapsable={false} style={style}>
-        {/* The new key remounts the content, which ends the press that began on it. */}
-        <View key={String(isDragged)} className="grow" style={{ opacity: isDragged ? 0.45 : 1 }}>
-          {children}
-        </View>
+      <View collapsable={false} style={[style, { opacity: isDragged ? 0.45 : 1 }]}>
+        {children(isHeld)}
       </View>
     </GestureDetector>
   );

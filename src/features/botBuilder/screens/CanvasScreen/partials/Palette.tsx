@@ -12,7 +12,7 @@ import { findNode, type FlowNode } from '../../../flow/tree';
 import { useFlowEditor } from '../../../hooks/useFlowEditor';
 import { Draggable } from './Draggable';
 
-const ROW_STYLE = { gap: 8, paddingHorizontal: 16 };
+const ROW_STYLE = { gap: 6, paddingHorizontal: 10 };
 
 interface PaletteProps {
   draggedNode?: FlowNode;
@@ -52,20 +52,22 @@ export function Palette({ draggedNode, createNode, onSelect }: PaletteProps): Re
       >
         {listNodeTypes(category).map(type => (
           <Draggable key={type} getNode={() => createNode(type)} isDragged={type === draggedType}>
-            <Touchable
-              aria-label={t('builder.addNode', { name: t(`builder.nodes.${type}.title`) })}
-              accessibilityHint={t(`builder.nodes.${type}.description`)}
-              onPress={() => onSelect(type)}
-              className={clsx(
-                'min-w-[72px] items-center gap-2 rounded-[18px] border-2 px-1.5 py-2.5',
-                type === draggedType
-                  ? 'border-dashed border-primary'
-                  : 'border-transparent bg-surface2',
-              )}
-            >
-              <NodeIcon type={type} size={40} />
-              <Text variant="caption">{t(`builder.nodes.${type}.name`)}</Text>
-            </Touchable>
+            {isHeld => (
+              <Touchable
+                aria-label={t('builder.addNode', { name: t(`builder.nodes.${type}.title`) })}
+                accessibilityHint={t(`builder.nodes.${type}.description`)}
+                onPress={isHeld ? undefined : () => onSelect(type)}
+                className={clsx(
+                  'min-w-[76px] items-center gap-2 rounded-[18px] border-2 px-1.5 py-2.5',
+                  type === draggedType
+                    ? 'border-dashed border-primary'
+                    : 'border-transparent bg-surface2',
+                )}
+              >
+                <NodeIcon type={type} size={40} />
+                <Text variant="caption">{t(`builder.nodes.${type}.name`)}</Text>
+              </Touchable>
+            )}
           </Draggable>
         ))}
       </ScrollView>
