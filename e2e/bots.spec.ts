@@ -40,7 +40,7 @@ test('a bot built by dragging gives a role to the member who presses its button'
   const { roles } = await owner.call('GET', `/servers/${server.id}`);
   const memberPath = `/servers/${server.id}/members/${member.id}`;
   await expect
-    .poll(async () => (await owner.call('GET', memberPath)).roleIds)
+    .poll(async () => (await owner.call('GET', memberPath)).member.roleIds)
     .toEqual([roles.find(({ name }) => name === 'Scrim team').id]);
 });
 
