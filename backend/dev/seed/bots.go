@@ -7,6 +7,7 @@ import (
 
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/bot/flow"
+	"fivestack/backend/internal/permission"
 )
 
 const (
@@ -65,6 +66,8 @@ func (b *seedBatch) addScrimBot() {
 			UNION ALL SELECT @roleID, @serverID, @roleName, 1, 0, NULL FROM bot
 		), assignment AS (
 			INSERT INTO member_roles (server_id, user_id, role_id) SELECT @serverID, id, @botRoleID FROM bot
+		), override AS (
+			INSERT INTO permission_overrides (channel_id, user_id, allow, deny) SELECT @channelID, id, @sendMessages, 0 FROM bot
 		), installation AS (
 			INSERT INTO bot_installations (server_id, bot_id, flow_version, bindings, has_keywords, installer_id, installed_at)
 			SELECT @serverID, id, 1, @bindings, false, @ownerID, @now FROM bot
@@ -75,6 +78,7 @@ func (b *seedBatch) addScrimBot() {
 			"botID": deriveID(scrimBotName), "name": scrimBotName, "ownerID": deriveID(servers[0].members[0]), "now": b.now.Add(-time.Hour),
 			"serverID": deriveID(name), "channelID": deriveID(name, "channel", "support"), "botRoleID": deriveID(name, "role", scrimBotName),
 			"roleID": roleID, "roleName": scrimRole, "permissions": int64(required.Permissions), "commands": required.Commands,
-			"flow": definition, "bindings": bindings, "card": flow.BuildComponents(definition.Scripts[0].Blocks[0]),
+			"sendMessages": int64(permission.NewSet(api.PermissionSendMessages)),
+			"flow":         definition, "bindings": bindings, "card": flow.BuildComponents(definition.Scripts[0].Blocks[0]),
 		})
 }

@@ -42,6 +42,7 @@ func Apply(ctx context.Context, db *database.DB, now time.Time) error {
 	batch.addRewards()
 	batch.addProfiles()
 	batch.addModerationHistory()
+	batch.addScrimBot()
 	batch.addSafety()
 	batch.Queue("UPDATE servers SET member_count = (SELECT count(*) FROM memberships WHERE server_id = servers.id)")
 	batch.Queue(`UPDATE channels
