@@ -40,5 +40,6 @@ func (n *node) wireBots(shared sharedServices, wired *features) error {
 	bots.RegisterTasks(shared.tasks)
 	routes.botHandler.Service = bots
 	routes.messageHandler.Service.OnKeywordCandidate = bots.EnqueueMessage
+	routes.serverHandler.Service.OnJoin = bots.EnqueueJoin
 	return nil
 }
