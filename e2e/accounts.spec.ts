@@ -24,7 +24,8 @@ test('a friend sees an edited bio and an uploaded avatar', async ({ openPhone })
   await phone.getButton('Save').click();
 
   await expect(friendPhone.getText('Support main')).toBeVisible();
-  await expect(friendPhone.page.locator('img[src*="/avatars/"]').last()).toHaveJSProperty(
+  const { avatarUrl } = (await user.call('GET', '/me')).appearance;
+  await expect(friendPhone.page.locator(`img[src$="${avatarUrl}"]`).last()).toHaveJSProperty(
     'naturalWidth',
     256,
   );

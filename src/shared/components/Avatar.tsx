@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { getIdentityColor } from '@shared/theme/identity';
 import { avatarRadiusRatio, type IdentityColor } from '@shared/theme/tokens';
 import { getInitials } from '@shared/utils/text';
@@ -29,6 +29,7 @@ export function Avatar({
   imageUrl,
 }: AvatarProps): ReactElement {
   const [loadedUrl, setLoadedUrl] = useState<string>();
+  const handleLoad = useCallback(() => setLoadedUrl(imageUrl), [imageUrl]);
   // The initials would show through a transparent image.
   const isImageLoaded = imageUrl !== undefined && imageUrl === loadedUrl;
   const initials = getInitials(name);
@@ -53,11 +54,7 @@ export function Avatar({
         </Text>
       )}
       {imageUrl !== undefined && (
-        <BackendImage
-          path={imageUrl}
-          radius={size * avatarRadiusRatio}
-          onLoad={() => setLoadedUrl(imageUrl)}
-        />
+        <BackendImage path={imageUrl} radius={size * avatarRadiusRatio} onLoad={handleLoad} />
       )}
     </Tile>
   );

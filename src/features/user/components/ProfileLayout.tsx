@@ -12,7 +12,7 @@ import { colors, sizes } from '@shared/theme/tokens';
 
 /** The height of the banner below the status bar. */
 const BANNER_HEIGHT = 150;
-const SCRIM_COLORS = [`${colors.surface0}80`, `${colors.surface0}00`];
+const SCRIM_COLORS = [`${colors.surface0}59`, `${colors.surface0}00`];
 const FADE_COLORS = [`${colors.background}00`, colors.background];
 
 interface ProfileLayoutProps {
@@ -48,7 +48,7 @@ export function ProfileLayout({
           </View>
         </View>
         <View className="grow gap-2.5 bg-background px-4" style={{ paddingBottom: bottomInset }}>
-          <View className="-mt-[52px] mb-1 flex-row items-end justify-between gap-6 pl-2">
+          <View className="-mt-[52px] mb-2.5 flex-row items-end justify-between gap-6 pl-2">
             <View className="rounded-[32px] bg-background p-1">
               <UserAvatar user={user} size={88} />
             </View>

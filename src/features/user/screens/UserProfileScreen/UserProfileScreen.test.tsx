@@ -21,7 +21,7 @@ async function openFriends(friend = {}) {
 async function openProfile(profile: unknown = buildProfile()) {
   const app = await openFriends();
   app.backend.setRoute(PROFILE_ROUTE, profile);
-  await pressButton(/toastie/);
+  await pressButton('toastie');
   return app;
 }
 
