@@ -52,7 +52,7 @@ func (s *Service) sendCodeEmail(ctx context.Context, payload []byte) error {
 	if err := json.Unmarshal(plaintext, &email); err != nil {
 		return fmt.Errorf("decode code email: %w", err)
 	}
-	subject, body := translation.GetText(email.Locale, "signIn.subject"), translation.GetText(email.Locale, "signIn.body", "{code}", email.Code)
+	subject, body := translation.GetText(string(email.Locale), "signIn.subject"), translation.GetText(string(email.Locale), "signIn.body", "{code}", email.Code)
 	return s.Mailer.Send(ctx, email.To, subject, body+"\n")
 }
 

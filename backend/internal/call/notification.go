@@ -9,9 +9,9 @@ import (
 
 func composeRinging(call database.Call, callerName string) push.Composer {
 	return func(locale api.Locale) api.Notification {
-		body := translation.GetText(locale, "call.voice")
+		body := translation.GetText(string(locale), "call.voice")
 		if call.IsVideo {
-			body = translation.GetText(locale, "call.video")
+			body = translation.GetText(string(locale), "call.video")
 		}
 		return api.Notification{
 			ID: call.ID.String(), Title: callerName, Body: body,

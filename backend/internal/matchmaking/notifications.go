@@ -11,8 +11,8 @@ import (
 func composeMatchFound(match api.Match) push.Composer {
 	return func(locale api.Locale) api.Notification {
 		return api.Notification{
-			ID: match.ID.String(), Title: translation.GetText(locale, "match.foundTitle"),
-			Body: translation.GetText(locale, "match.foundBody", "{game}", match.Game.Name),
+			ID: match.ID.String(), Title: translation.GetText(string(locale), "match.foundTitle"),
+			Body: translation.GetText(string(locale), "match.foundBody", "{game}", match.Game.Name),
 			Data: map[string]string{"type": "match:found", "matchId": match.ID.String()},
 		}
 	}
@@ -21,8 +21,8 @@ func composeMatchFound(match api.Match) push.Composer {
 func composeTicketExpired(ticketID uuid.UUID, game api.Game) push.Composer {
 	return func(locale api.Locale) api.Notification {
 		return api.Notification{
-			ID: ticketID.String(), Title: translation.GetText(locale, "match.expiredTitle"),
-			Body: translation.GetText(locale, "match.expiredBody", "{game}", game.Name),
+			ID: ticketID.String(), Title: translation.GetText(string(locale), "match.expiredTitle"),
+			Body: translation.GetText(string(locale), "match.expiredBody", "{game}", game.Name),
 			Data: map[string]string{"type": "match:expired"},
 		}
 	}

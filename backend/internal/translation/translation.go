@@ -20,8 +20,8 @@ var textsByLocale = mustLoadTexts()
 
 // GetText returns the text of key in locale, or in English for an unknown locale. replacements are
 // pairs of a placeholder, such as "{game}", and its value.
-func GetText[Locale ~string](locale Locale, key string, replacements ...string) string {
-	text := cmp.Or(textsByLocale[string(locale)][key], textsByLocale[defaultLocale][key])
+func GetText(locale, key string, replacements ...string) string {
+	text := cmp.Or(textsByLocale[locale][key], textsByLocale[defaultLocale][key])
 	return strings.NewReplacer(replacements...).Replace(text)
 }
 
