@@ -26,7 +26,9 @@ for index, key in ipairs(KEYS) do
 	delays[index] = oldest and math.max(oldest + window - now, 0) or 0
 	if delays[index] == 0 then
 		redis.call('LPUSH', key, now)
-		redis.call('LTRIM', key, 0, count - 1)
+		if oldest then
+			redis.call('LTRIM', key, 0, count - 1)
+		end
 		redis.call('PEXPIRE', key, window)
 	end
 end

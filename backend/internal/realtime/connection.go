@@ -3,8 +3,6 @@ package realtime
 import (
 	"crypto/rand"
 	"encoding/json"
-	"errors"
-	"net"
 	"os"
 	"strconv"
 	"sync"
@@ -29,10 +27,10 @@ var (
 	closeInternalError  = &websocket.CloseError{Code: websocket.CloseInternalServerErr, Text: "internal error"}
 )
 
-var pingFrame = appendTextFrame(nil, framePing, "")
+var pingFrame = appendFrame(nil, websocket.TextMessage, framePing, "")
 
-// connection is one Engine.IO session. Its reader is its only lasting goroutine. A writer and a
-// packet handler run while they have work, so neither a slow handler nor a slow peer delays the others.
+// connection is one Engine.IO session. Its reader is its only lasting goroutine. A handler runs
+// while packets wait and a writer while the peer is behind, so neither delays anything else.
 type connection struct {
 	hub       *Hub
 	transport *transport
@@ -62,6 +60,11 @@ func (c *connection) serve() {
 		"pingInterval": c.hub.settings.PingInterval.Milliseconds(),
 		"pingTimeout":  c.hub.settings.PingTimeout.Milliseconds(),
 		"maxPayload":   api.MaxPayloadBytes,
+	})
+	// A pong that bypassed the queue could land inside a partly written frame.
+	c.transport.SetPingHandler(func(payload string) error {
+		c.send(appendFrame(nil, websocket.PongMessage, "", payload))
+		return nil
 	})
 	c.connectTimer = time.AfterFunc(c.hub.settings.ConnectTimeout, func() { c.close(closeConnectTimeout) })
 	defer c.connectTimer.Stop()
@@ -95,7 +98,7 @@ func (c *connection) isClosed() bool {
 	}
 }
 
-// send writes encoded WebSocket frames in the background.
+// send writes encoded WebSocket frames. It never blocks.
 func (c *connection) send(frames []byte) {
 	c.enqueueFrames(frames)
 	c.flush()
@@ -111,18 +114,29 @@ func (c *connection) enqueueFrames(frames []byte) (isFirst bool) {
 	return length == 1
 }
 
+// flush writes the queued frames, unless another goroutine already does. It never blocks.
 func (c *connection) flush() {
 	if c.outgoing.claimWriter() {
-		go c.writeFrames()
+		c.drainQueue()
 	}
 }
 
-func (c *connection) writeFrames() {
-	for frames := c.outgoing.drain(); frames != nil; frames = c.outgoing.drain() {
-		if err := c.transport.writeFrames(frames); err != nil {
-			c.close(getFailureReason(err))
+func (c *connection) drainQueue() {
+	for chunks := c.outgoing.drain(); chunks != nil; chunks = c.outgoing.drain() {
+		if !c.transport.startWrite(chunks) {
+			go c.waitForPeer()
+			return
 		}
 	}
+}
+
+// waitForPeer takes over as the writer of a connection whose peer is behind.
+func (c *connection) waitForPeer() {
+	if err := c.transport.finishWrite(); err != nil {
+		c.close(getFailureReason(err))
+		return
+	}
+	c.drainQueue()
 }
 
 func (c *connection) sendJSON(header string, payload any) {
@@ -132,7 +146,7 @@ func (c *connection) sendJSON(header string, payload any) {
 		c.close(closeInternalError)
 		return
 	}
-	c.send(appendTextFrame(nil, header, string(encoded)))
+	c.send(appendFrame(nil, websocket.TextMessage, header, string(encoded)))
 }
 
 // readFrames reads until the connection must close, and returns the reason.
@@ -169,9 +183,8 @@ func (c *connection) extendReadDeadline() {
 	_ = c.transport.SetReadDeadline(time.Now().Add(timeout)) // On a closed connection the next read fails.
 }
 
-// getFailureReason treats net.ErrClosed as a timeout, since a write that times out closes the socket.
 func getFailureReason(err error) *websocket.CloseError {
-	if os.IsTimeout(err) || errors.Is(err, net.ErrClosed) {
+	if os.IsTimeout(err) {
 		return closePeerTimeout
 	}
 	return closeByPeer

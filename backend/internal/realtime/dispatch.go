@@ -2,7 +2,10 @@ package realtime
 
 import (
 	"context"
+	"slices"
 	"time"
+
+	"github.com/gorilla/websocket"
 
 	"fivestack/backend/internal/event"
 )
@@ -14,6 +17,8 @@ const (
 	// after a pause is written at once.
 	minPacedSubscribers = 100
 	flushInterval       = 25 * time.Millisecond
+	// flushGroupSize is the number of connections that one goroutine writes to.
+	flushGroupSize = 128
 	// maxChunkBytes keeps one chunk well below maxQueuedBytes.
 	maxChunkBytes = 64 << 10
 )
@@ -24,8 +29,8 @@ type dispatcher struct {
 	*Hub
 	// load is nil unless the access of new connections is being loaded.
 	load *subscriptionLoad
-	// unflushed holds the connections whose queued events wait for flushTimer.
-	unflushed   []*connection
+	// paced holds the connections whose queued events wait for flushTimer.
+	paced       []*connection
 	flushTimer  <-chan time.Time
 	nextFlushAt time.Time
 }
@@ -51,7 +56,8 @@ func (d *dispatcher) run(ctx context.Context) error {
 		case envelopes := <-messages:
 			d.dispatchEnvelopes(ctx, envelopes)
 		case <-d.flushTimer:
-			d.flushConnections()
+			flushConnections(d.paced)
+			d.paced, d.flushTimer, d.nextFlushAt = nil, nil, time.Now().Add(flushInterval)
 		case request := <-requests:
 			d.load = d.startSubscriptions(ctx, request)
 		case result := <-loaded:
@@ -64,17 +70,21 @@ func (d *dispatcher) run(ctx context.Context) error {
 }
 
 func (d *dispatcher) dispatchEnvelopes(ctx context.Context, envelopes []event.Envelope) {
+	var ready []*connection
 	for len(envelopes) > 0 {
-		if topic := envelopes[0].Topic; envelopes[0].IsAccessChange() {
+		topic := envelopes[0].Topic
+		if envelopes[0].IsAccessChange() {
+			flushConnections(ready) // The change can close them.
 			d.applyAccessChange(ctx, topic)
-			envelopes = envelopes[1:]
-		} else {
-			chunk, eventCount := encodeChunk(envelopes)
-			d.broadcastChunk(topic, chunk, eventCount)
-			envelopes = envelopes[eventCount:]
+			envelopes, ready = envelopes[1:], nil
+			continue
 		}
+		chunk, eventCount := encodeChunk(envelopes)
+		ready = append(ready, d.enqueueChunk(topic, chunk, eventCount)...)
+		envelopes = envelopes[eventCount:]
 	}
-	if len(d.unflushed) > 0 && d.flushTimer == nil {
+	flushConnections(ready)
+	if len(d.paced) > 0 && d.flushTimer == nil {
 		d.flushTimer = time.After(time.Until(d.nextFlushAt))
 	}
 }
@@ -92,29 +102,35 @@ func encodeChunk(envelopes []event.Envelope) (chunk []byte, eventCount int) {
 		if envelope.Topic != envelopes[0].Topic || envelope.IsAccessChange() || len(chunk) > maxChunkBytes {
 			break
 		}
-		chunk = appendTextFrame(chunk, frameEvent, envelope.Arguments)
+		chunk = appendFrame(chunk, websocket.TextMessage, frameEvent, envelope.Arguments)
 		eventCount++
 	}
 	return chunk, eventCount
 }
 
-func (d *dispatcher) broadcastChunk(topic event.Topic, chunk []byte, eventCount int) {
+// enqueueChunk queues chunk for the subscribers of topic, and returns those to flush at once.
+func (d *dispatcher) enqueueChunk(topic event.Topic, chunk []byte, eventCount int) []*connection {
 	subscribers := d.registry.listSubscribers(topic)
+	d.metrics.deliveries.Add(float64(len(subscribers) * eventCount))
 	isPaced := len(subscribers) >= minPacedSubscribers
 	for _, c := range subscribers {
-		if !isPaced {
-			c.send(chunk)
-		} else if isFirst := c.enqueueFrames(chunk); isFirst {
-			d.unflushed = append(d.unflushed, c)
+		if isFirst := c.enqueueFrames(chunk); isFirst && isPaced {
+			d.paced = append(d.paced, c)
 		}
 	}
-	d.metrics.deliveries.Add(float64(len(subscribers) * eventCount))
+	if isPaced {
+		return nil
+	}
+	return subscribers
 }
 
-func (d *dispatcher) flushConnections() {
-	for _, c := range d.unflushed {
-		c.flush()
+// flushConnections writes in the background. The caller must not reuse the slice.
+func flushConnections(connections []*connection) {
+	for group := range slices.Chunk(connections, flushGroupSize) {
+		go func() {
+			for _, c := range group {
+				c.flush()
+			}
+		}()
 	}
-	clear(d.unflushed)
-	d.unflushed, d.flushTimer, d.nextFlushAt = d.unflushed[:0], nil, time.Now().Add(flushInterval)
 }

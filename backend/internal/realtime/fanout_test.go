@@ -5,7 +5,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -64,13 +63,12 @@ func TestDeliveryContinuesDuringConnect(t *testing.T) {
 	assert.Regexp(t, `^40\{"sid"`, memberSocket.ReadFrame(), "the event waited until the CONNECT timed out")
 }
 
-func TestPublishOnceSkipsRepeatedID(t *testing.T) {
+func TestPublishOnceSkipsRepeatedKey(t *testing.T) {
 	community := testsupport.StartCommunity(t)
 	socket := community.Member.Connect()
-	id := uuid.New()
 
 	for _, expected := range []bool{true, false} {
-		isPublished, err := community.Events.PublishOnce(t.Context(), id, event.ChannelTopic(community.ChannelID), "once", nil)
+		isPublished, err := community.Events.PublishOnce(t.Context(), "key", event.ChannelTopic(community.ChannelID), "once", nil)
 		require.NoError(t, err)
 		assert.Equal(t, expected, isPublished)
 	}

@@ -1,12 +1,11 @@
 package realtime
 
 import (
-	"encoding/binary"
-	"math"
-	"net"
+	"bytes"
 	"net/http"
 	"slices"
 	"sync"
+	"syscall"
 	"time"
 
 	"github.com/gorilla/websocket"
@@ -18,14 +17,9 @@ const (
 	writeTimeout   = 10 * time.Second
 	closeTimeout   = time.Second
 	readBufferSize = 1024
-
-	// The header of a frame, from RFC 6455, section 5.2.
-	finalTextFrame  = 0x81
-	maxShortLength  = 125
-	has16BitLength  = 126
-	has64BitLength  = 127
-	maxHeaderLength = 10
 )
+
+var writeBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
 
 var upgrader = websocket.Upgrader{
 	ReadBufferSize: readBufferSize,
@@ -38,27 +32,15 @@ var upgrader = websocket.Upgrader{
 	},
 }
 
-// appendTextFrame appends the WebSocket frame of a packet. A server's frames are not masked, so
-// every connection can write the same bytes.
-func appendTextFrame(frames []byte, header, body string) []byte {
-	length := len(header) + len(body)
-	frames = append(slices.Grow(frames, maxHeaderLength+length), finalTextFrame)
-	switch {
-	case length <= maxShortLength:
-		frames = append(frames, byte(length))
-	case length <= math.MaxUint16:
-		frames = binary.BigEndian.AppendUint16(append(frames, has16BitLength), uint16(length))
-	default:
-		frames = binary.BigEndian.AppendUint64(append(frames, has64BitLength), uint64(length))
-	}
-	return append(append(frames, header...), body...)
-}
-
 // transport is a WebSocket that writes many encoded frames in one system call.
 type transport struct {
 	*websocket.Conn
-	// writeMutex keeps the close frame from following a partly written frame.
+	// descriptor is nil for a connection that is not a plain socket.
+	descriptor syscall.RawConn
+
 	writeMutex sync.Mutex
+	// unsent is the part of a write that the kernel has not accepted.
+	unsent []byte
 }
 
 // upgradeTransport completes the WebSocket handshake, or writes an error response.
@@ -67,21 +49,62 @@ func upgradeTransport(w http.ResponseWriter, r *http.Request) (*transport, error
 	if err != nil {
 		return nil, err
 	}
-	socket.SetReadLimit(api.MaxPayloadBytes) // A larger frame closes the socket with code 1009.
-	return &transport{Conn: socket}, nil
+	socket.SetReadLimit(api.MaxPayloadBytes)                       // A larger frame closes the socket with code 1009.
+	socket.SetCloseHandler(func(int, string) error { return nil }) // closeWithReason replies.
+	t := &transport{Conn: socket}
+	if network, isSocket := socket.NetConn().(syscall.Conn); isSocket {
+		t.descriptor, _ = network.SyscallConn() // Fails only for an invalid connection.
+	}
+	return t, nil
 }
 
-// writeFrames closes the connection when it fails. A TCP connection completes one write before it
-// starts another, so the control frames with which the reader replies cannot split a frame.
-func (t *transport) writeFrames(frames net.Buffers) error {
+// startWrite writes what the kernel accepts at once, which is everything unless the peer is behind.
+// When it returns false, call finishWrite.
+func (t *transport) startWrite(chunks [][]byte) (isComplete bool) {
+	if !t.writeMutex.TryLock() {
+		return true // Only closeWithReason competes, and no frame may follow its own.
+	}
+	defer t.writeMutex.Unlock()
+
+	frames := chunks[0]
+	if len(chunks) > 1 {
+		buffer := writeBuffers.Get().(*bytes.Buffer)
+		defer writeBuffers.Put(buffer)
+		buffer.Reset()
+		for _, chunk := range chunks {
+			buffer.Write(chunk)
+		}
+		frames = buffer.Bytes()
+	}
+	if rest := frames[t.writeWithoutBlocking(frames):]; len(rest) > 0 {
+		t.unsent = slices.Clone(rest)
+	}
+	return t.unsent == nil
+}
+
+// writeWithoutBlocking returns the number of bytes written. finishWrite meets any error again.
+func (t *transport) writeWithoutBlocking(frames []byte) (byteCount int) {
+	if t.descriptor != nil {
+		_ = t.descriptor.Write(func(descriptor uintptr) (isDone bool) {
+			byteCount, _ = syscall.Write(int(descriptor), frames)
+			return true
+		})
+	}
+	return max(byteCount, 0)
+}
+
+// finishWrite waits until the kernel has accepted the rest of a write. After an error, the
+// stream may end inside a frame, so the caller must write nothing more.
+func (t *transport) finishWrite() error {
 	t.writeMutex.Lock()
 	defer t.writeMutex.Unlock()
-	_ = t.NetConn().SetWriteDeadline(time.Now().Add(writeTimeout)) // On a closed connection the write fails.
-	_, err := frames.WriteTo(t.NetConn())
-	if err != nil {
-		_ = t.Close()
+	network := t.NetConn()
+	_ = network.SetWriteDeadline(time.Now().Add(writeTimeout)) // On a closed connection the write fails.
+	if _, err := network.Write(t.unsent); err != nil {
+		return err
 	}
-	return err
+	t.unsent = nil
+	return network.SetWriteDeadline(time.Time{})
 }
 
 // interrupt ends the current read, and soon ends a write to a peer that has stopped reading.
@@ -94,7 +117,9 @@ func (t *transport) interrupt() {
 func (t *transport) closeWithReason(reason *websocket.CloseError) {
 	t.writeMutex.Lock()
 	defer t.writeMutex.Unlock()
-	message := websocket.FormatCloseMessage(reason.Code, reason.Text)
-	_ = t.WriteControl(websocket.CloseMessage, message, time.Now().Add(closeTimeout))
+	if t.unsent == nil {
+		message := websocket.FormatCloseMessage(reason.Code, reason.Text)
+		_ = t.WriteControl(websocket.CloseMessage, message, time.Now().Add(closeTimeout))
+	}
 	_ = t.Close()
 }
