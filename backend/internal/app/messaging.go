@@ -37,6 +37,7 @@ func (n *node) wireMessaging(shared sharedServices) messagingHandlers {
 		Attachments:     routes.attachmentHandler.Service,
 		Notifications:   shared.notifications,
 		Logger:          n.Logger,
+		Batches:         message.NewSendBatches(n.db),
 		SendLimiter:     shared.limits.NewLimiter("message-send", rates.MessageSend),
 		EditLimiter:     shared.limits.NewLimiter("message-edit", rates.MessageEdit),
 		TypingLimiter:   shared.limits.NewLimiter("typing", rates.Typing),

@@ -5,11 +5,14 @@ import (
 	"net/http"
 	"runtime/debug"
 	"strconv"
+	"sync/atomic"
 	"time"
 
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/promauto"
+
+	"fivestack/backend/internal/database"
 )
 
 // newObserver returns a middleware that measures and logs each API request.
@@ -23,12 +26,13 @@ func (n *node) newObserver() func(http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 			start := time.Now()
 			response := middleware.NewWrapResponseWriter(w, r.ProtoMajor)
-			next.ServeHTTP(response, r)
+			var queryCount atomic.Int64
+			next.ServeHTTP(response, r.WithContext(database.WithQueryCount(r.Context(), &queryCount)))
 
 			duration, route, status := time.Since(start), getRoutePattern(r), response.Status()
 			durations.WithLabelValues(r.Method, route, strconv.Itoa(status)).Observe(duration.Seconds())
 			n.Logger.DebugContext(r.Context(), "request",
-				"method", r.Method, "route", route, "status", status, "duration", duration)
+				"method", r.Method, "route", route, "status", status, "duration", duration, "queryCount", queryCount.Load())
 		})
 	}
 }

@@ -15,7 +15,7 @@ const (
 	timeout = 10 * time.Second
 	// collectionDelay lets a batch fill. It applies only after a batch of several calls, so
 	// sequential calls never wait.
-	collectionDelay = time.Millisecond
+	collectionDelay = 2 * time.Millisecond
 )
 
 // Processor returns one output per input, in the same order. Its error fails every call of the

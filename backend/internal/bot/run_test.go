@@ -183,7 +183,7 @@ func TestServerStopsFlowTasksWithItsLastKeywordFlow(t *testing.T) {
 	inspector, queueName := asynq.NewInspectorFromRedisClient(c.Redis), task.ListQueueNames(c.Sandbox.KeyPrefix)[1]
 	require.NoError(t, inspector.PauseQueue(queueName))
 
-	c.Member.SendMessage(c.ChannelID, "spam")
+	c.Member.SendMessage(c.ChannelID, "spam "+c.Owner.FormatMention()) // Its notification task creates the queue.
 
 	pending, err := inspector.ListPendingTasks(queueName)
 	require.NoError(t, err)

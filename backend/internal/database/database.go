@@ -27,6 +27,8 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 	if err != nil {
 		return nil, fmt.Errorf("DATABASE_URL: %w", err) // pgx redacts the password.
 	}
+	poolConfig.AfterConnect = registerUUIDCodec
+	poolConfig.ConnConfig.Tracer = queryCounter{}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("DATABASE_URL: %w", err)

@@ -19,6 +19,8 @@ sql:
           role_ids: RoleIDs
           session_ids: SessionIDs
           user_ids: UserIDs
+          author_ids: AuthorIDs
+          client_ids: ClientIDs
           ids: IDs
           mention_ids: MentionIDs
           other_ids: OtherIDs

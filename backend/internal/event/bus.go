@@ -6,7 +6,6 @@ import (
 	"log/slog"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
 
 	"fivestack/backend/internal/batch"
@@ -14,8 +13,8 @@ import (
 
 const (
 	publishTimeout = 3 * time.Second
-	// OnceWindow is the time for which PublishOnce remembers an id.
-	OnceWindow = 2 * time.Minute
+	// OnceWindow is the time for which PublishOnce remembers a key.
+	OnceWindow = 5 * time.Minute
 )
 
 // publishScript sends the lines of several publications as one message. It omits a publication
@@ -69,15 +68,15 @@ func (b *Bus) PublishToAll(ctx context.Context, topics []Topic, name Name, paylo
 	}
 }
 
-// PublishOnce sends an event unless any node has sent one with id within OnceWindow, and reports
+// PublishOnce sends an event unless any node has sent one with key within OnceWindow, and reports
 // whether it did. A retried operation uses it, since its first attempt may have ended
 // between the commit and the event.
-func (b *Bus) PublishOnce(ctx context.Context, id uuid.UUID, topic Topic, name Name, payload any) (bool, error) {
+func (b *Bus) PublishOnce(ctx context.Context, key string, topic Topic, name Name, payload any) (bool, error) {
 	lines, err := encodeEvent([]Topic{topic}, name, payload)
 	if err != nil {
 		return false, err
 	}
-	isPublished, err := b.publishLines(ctx, publication{lines: lines, onceKey: b.channel + ":" + id.String()})
+	isPublished, err := b.publishLines(ctx, publication{lines: lines, onceKey: b.channel + ":" + key})
 	if err != nil {
 		return false, fmt.Errorf("publish %s: %w", name, err)
 	}

@@ -16,6 +16,7 @@ import (
 	"fivestack/backend/internal/permission"
 	"fivestack/backend/internal/push"
 	"fivestack/backend/internal/task"
+	"fivestack/backend/internal/translation"
 )
 
 const (
@@ -24,11 +25,6 @@ const (
 	maxPreviewLength   = 200
 )
 
-var attachmentBodiesByLocale = map[api.Locale]string{
-	api.LocaleEn: "Sent an attachment",
-	api.LocaleEs: "Envió un archivo adjunto",
-}
-
 // RegisterTasks registers the package's tasks with queue.
 func (s *Service) RegisterTasks(queue *task.Queue) {
 	queue.Bulk.Handle(notifyTask, s.notifyRecipients)
@@ -36,8 +32,11 @@ func (s *Service) RegisterTasks(queue *task.Queue) {
 
 // enqueueNotification only logs a failure, since the message is already committed. The task is not
 // retried, because that would notify the first recipients again.
-func (s *Service) enqueueNotification(ctx context.Context, messageID uuid.UUID) {
-	if err := s.Tasks.Bulk.Enqueue(ctx, notifyTask, messageID[:], asynq.MaxRetry(0)); err != nil {
+func (s *Service) enqueueNotification(ctx context.Context, stored database.Message) {
+	if len(stored.MentionIDs) == 0 && stored.ReplyToID == nil && !s.Batches.mayNotifyAlways(ctx, stored.ChannelID) {
+		return
+	}
+	if err := s.Tasks.Bulk.Enqueue(ctx, notifyTask, stored.ID[:], asynq.MaxRetry(0)); err != nil {
 		s.Logger.ErrorContext(ctx, "message notification not enqueued", "error", err)
 	}
 }
@@ -98,7 +97,7 @@ func (s *Service) createComposer(ctx context.Context, channel permission.Channel
 	}
 	preview := createPreview(message)
 	return func(locale api.Locale) api.Notification {
-		body := cmp.Or(preview, attachmentBodiesByLocale[locale])
+		body := cmp.Or(preview, translation.GetText(string(locale), "message.attachment"))
 		return api.Notification{ID: message.ID.String(), Title: title, Body: body, Data: data}
 	}, nil
 }

@@ -63,12 +63,15 @@ func getAudience(stored database.Message) event.Topic {
 	return event.ChannelTopic(stored.ChannelID)
 }
 
-// publishNew announces a message that was just sent, or released for the first time.
-func (s *Service) publishNew(ctx context.Context, stored database.Message, message api.Message) {
-	s.Events.Publish(ctx, getAudience(stored), event.MessageNew, message)
-	if !stored.Filtered {
-		s.enqueueNotification(ctx, stored.ID)
+// publishNew announces a message that was just sent, or released for the first time. It returns
+// false when that revision was already announced.
+func (s *Service) publishNew(ctx context.Context, stored database.Message, message api.Message) (bool, error) {
+	key := fmt.Sprintf("%s:%d", stored.ID, stored.Revision)
+	isPublished, err := s.Events.PublishOnce(ctx, key, getAudience(stored), event.MessageNew, message)
+	if isPublished && !stored.Filtered {
+		s.enqueueNotification(ctx, stored)
 	}
+	return isPublished, err
 }
 
 // publishHiding makes the channel drop the earlier revisions of a message.
@@ -114,10 +117,10 @@ func (s *Service) PublishReview(ctx context.Context, messageID uuid.UUID, isNew 
 	message := messages[0]
 	message.OwnReactions = nil
 	if isNew {
-		s.publishNew(ctx, stored, message)
+		_, err = s.publishNew(ctx, stored, message)
 	} else {
 		s.Events.Publish(ctx, getAudience(stored), event.MessageNew, message)
 	}
 	s.OnKeywordCandidate(ctx, stored.ID)
-	return nil
+	return err
 }

@@ -35,6 +35,7 @@ type Service struct {
 	Attachments     *attachment.Service
 	Notifications   *push.Service
 	Logger          *slog.Logger
+	Batches         *SendBatches
 	SendLimiter     *ratelimit.Limiter
 	EditLimiter     *ratelimit.Limiter
 	TypingLimiter   *ratelimit.Limiter

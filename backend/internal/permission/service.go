@@ -11,6 +11,7 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/batch"
 	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/event"
 )
@@ -38,11 +39,15 @@ type Channel struct {
 type Service struct {
 	db    *database.Queries
 	clock clockwork.Clock
+	// accessLoads is nil in a transaction.
+	accessLoads *batch.Runner[accessKey, *accessRow]
 }
 
 // NewService returns a Service.
 func NewService(db *database.DB, clock clockwork.Clock) *Service {
-	return &Service{db: db.Queries, clock: clock}
+	service := &Service{db: db.Queries, clock: clock}
+	service.accessLoads = batch.NewRunner(service.listChannelAccess)
+	return service
 }
 
 // GetMember returns the roles of a member, or not_found for a non-member.
@@ -68,12 +73,12 @@ func (s *Service) RequireInServer(ctx context.Context, userID, serverID uuid.UUI
 
 // GetChannel returns a channel, or not_found when the user cannot view it.
 func (s *Service) GetChannel(ctx context.Context, userID, channelID uuid.UUID) (Channel, error) {
-	row, err := s.db.GetChannelAccess(ctx, database.GetChannelAccessParams{ChannelID: channelID, UserID: userID})
-	if database.IsNoRows(err) {
-		return s.getDirectChannel(ctx, userID, channelID)
-	}
+	row, err := s.loadChannelAccess(ctx, accessKey{userID: userID, channelID: channelID})
 	if err != nil {
 		return Channel{}, fmt.Errorf("get channel access: %w", err)
+	}
+	if row == nil {
+		return s.getDirectChannel(ctx, userID, channelID)
 	}
 	now := s.clock.Now()
 	channel, isVisible := newChannelRules(row.ChannelAccess).evaluate(Evaluate(row.MemberAccess, now), now)

@@ -83,19 +83,33 @@ func (s *Service) Notify(ctx context.Context, userIDs []uuid.UUID, compose Compo
 		queue = s.Tasks.Fanout
 	}
 	users, err := s.DB.ListUserLocales(ctx, userIDs)
+	usersByLocale := map[api.Locale][]database.ListUserLocalesRow{}
 	for _, user := range users {
-		notification := compose(api.Locale(user.Locale))
-		if category, _, _ := strings.Cut(notification.Data["type"], ":"); slices.Contains(user.DisabledNotifications, category) {
-			continue
-		}
-		s.Events.Publish(ctx, event.UserTopic(user.ID), event.Notification, notification)
-		if s.Sender != nil && user.HasPushToken {
-			err = errors.Join(err, enqueueDelivery(ctx, queue, delivery{UserID: user.ID, Notification: notification}))
-		}
+		usersByLocale[api.Locale(user.Locale)] = append(usersByLocale[api.Locale(user.Locale)], user)
+	}
+	for locale, localUsers := range usersByLocale {
+		err = errors.Join(err, s.notifyUsers(ctx, queue, localUsers, compose(locale)))
 	}
 	if err != nil {
 		s.Logger.ErrorContext(ctx, "notification not sent", "error", err)
 	}
+}
+
+func (s *Service) notifyUsers(
+	ctx context.Context, queue *task.Queue, users []database.ListUserLocalesRow, notification api.Notification,
+) (err error) {
+	category, _, _ := strings.Cut(notification.Data["type"], ":")
+	users = slices.DeleteFunc(users, func(user database.ListUserLocalesRow) bool {
+		return slices.Contains(user.DisabledNotifications, category)
+	})
+	topics := api.ConvertAll(users, func(user database.ListUserLocalesRow) event.Topic { return event.UserTopic(user.ID) })
+	s.Events.PublishToAll(ctx, topics, event.Notification, notification)
+	for _, user := range users {
+		if s.Sender != nil && user.HasPushToken {
+			err = errors.Join(err, enqueueDelivery(ctx, queue, delivery{UserID: user.ID, Notification: notification}))
+		}
+	}
+	return err
 }
 
 func enqueueDelivery(ctx context.Context, queue *task.Queue, delivery delivery) error {

@@ -1,29 +1,10 @@
--- name: CreateMessage :one
--- The channel's row lock is held until the commit, so sequences follow commit order. A repeated
--- client id fails the whole statement, which leaves no gap. Sending marks the channel as read.
-WITH channel AS (
-    UPDATE channels SET last_sequence = last_sequence + 1
-    WHERE channels.id = @channel_id
-    RETURNING channels.id, last_sequence
-), read_state AS (
-    INSERT INTO read_states (user_id, channel_id, read_sequence)
-    SELECT @author_id, channel.id, channel.last_sequence FROM channel
-    ON CONFLICT (user_id, channel_id) DO UPDATE SET read_sequence = excluded.read_sequence
-)
-INSERT INTO messages (
-    channel_id, sequence, author_id, client_id, content, call, reply_to_id, mention_ids, attachment_count, filtered,
-    components, created_at
-)
-SELECT channel.id, channel.last_sequence, @author_id, @client_id, @content, @call, @reply_to_id, @mention_ids,
-    @attachment_count, @filtered, @components, @now
-FROM channel
-RETURNING *;
-
 -- name: GetMessage :one
 SELECT * FROM messages WHERE id = @id AND channel_id = @channel_id;
 
--- name: GetMessageByClientID :one
-SELECT * FROM messages WHERE author_id = @author_id AND client_id = @client_id;
+-- name: ListMessagesByClientID :many
+SELECT m.*
+FROM (SELECT unnest((SELECT @author_ids::uuid[])) AS author_id, unnest((SELECT @client_ids::uuid[])) AS client_id) sent
+JOIN messages m ON m.author_id = sent.author_id AND m.client_id = sent.client_id;
 
 -- name: ListMessagesByID :many
 SELECT * FROM messages WHERE id = ANY(@ids::uuid[]);
