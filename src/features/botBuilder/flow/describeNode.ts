@@ -11,6 +11,11 @@ import {
   type Slot,
 } from './tree';
 
+/** Shows each `{role:NAME}` variable as its name. */
+function simplifyRoleVariables(text: string): string {
+  return text.replace(/\{role:([^{}]+)\}/g, '$1');
+}
+
 export function getNodeTitle(t: TFunction, node: FlowNode): string {
   return node.type === 'command' && node.command
     ? t('builder.commandTitle', { command: node.command })
@@ -22,8 +27,10 @@ export function getNodeSummary(t: TFunction, flow: Flow, node: FlowNode): string
   if (isTrigger(node)) {
     const { componentId = '', keywords = [] } = node;
     const choice = listBranches(flow).find(({ id }) => id === componentId);
-    const isAnyOption = !choice && findNode(flow, componentId) !== undefined;
-    return isAnyOption ? t('builder.anyOption') : (choice?.label ?? keywords.join(', '));
+    if (choice) {
+      return getBranchLabel(t, choice);
+    }
+    return findNode(flow, componentId) ? t('builder.anyOption') : keywords.join(', ');
   }
   if (node.durationSec) {
     return formatDuration(t, node.durationSec);
@@ -31,7 +38,9 @@ export function getNodeSummary(t: TFunction, flow: Flow, node: FlowNode): string
   if (node.type === 'inChannel') {
     return node.channelName ? `#${node.channelName}` : '';
   }
-  return node.roleName || node.card?.title || node.text || node.placeholder || '';
+  return simplifyRoleVariables(
+    node.roleName || node.card?.title || node.text || node.placeholder || '',
+  );
 }
 
 export function describeNode(t: TFunction, flow: Flow, node: FlowNode): string {
@@ -46,7 +55,7 @@ export function describeNode(t: TFunction, flow: Flow, node: FlowNode): string {
 export function getBranchLabel(t: TFunction, { kind, label, owner }: Branch): string {
   return kind === 'then' || kind === 'else'
     ? t(`builder.branches.${kind}`)
-    : (label ?? getNodeTitle(t, owner));
+    : simplifyRoleVariables(label ?? getNodeTitle(t, owner));
 }
 
 export function describeSlot(t: TFunction, flow: Flow, { branchId, index }: Slot): string {

@@ -17,7 +17,7 @@ import { useFlowEditor } from '../../../hooks/useFlowEditor';
 import type { CanvasViewport, Size } from '../../../services/CanvasViewport';
 import { Toolbar } from './Toolbar';
 
-const MIN_SCALE = 0.4;
+const MIN_SCALE = 0.25;
 const MAX_SCALE = 1.6;
 /** Lets the last blocks scroll clear of the toolbar. */
 const BOTTOM_PADDING = 110;

@@ -6,7 +6,12 @@ import { Icon } from '@shared/components/Icon';
 import { Touchable } from '@shared/components/Touchable';
 import { identityColors, shadows } from '@shared/theme/tokens';
 import { catalog } from '../../../flow/catalog';
-import { describeNode, describeProblem, getNodeSummary } from '../../../flow/describeNode';
+import {
+  describeNode,
+  describeProblem,
+  getBranchLabel,
+  getNodeSummary,
+} from '../../../flow/describeNode';
 import { BRANCH_NODE_WIDTH, hasPreview } from '../../../flow/layout';
 import { type Block, type FlowNode, isTrigger, listChildBranches } from '../../../flow/tree';
 import { useFlowEditor } from '../../../hooks/useFlowEditor';
@@ -67,11 +72,13 @@ function CanvasNodeView({ node, width, onEdit }: CanvasNodeProps): ReactElement 
 export const CanvasNode = memo(CanvasNodeView);
 
 function ChoicePreview({ block }: { block: Block }): ReactElement {
+  const { t } = useTranslation();
   const choices = listChildBranches(block);
   const hiddenCount = choices.length - MAX_PREVIEW_CHOICES;
   return (
     <View className="mx-2.5 h-10 flex-row items-center gap-1.5 rounded-control bg-background px-1.5">
-      {choices.slice(0, MAX_PREVIEW_CHOICES).map(({ id, label }) => {
+      {choices.slice(0, MAX_PREVIEW_CHOICES).map(choice => {
+        const { id } = choice;
         const isPrimary = block.buttons?.find(button => button.id === id)?.style === 'primary';
         return (
           <View
@@ -82,7 +89,7 @@ function ChoicePreview({ block }: { block: Block }): ReactElement {
             )}
           >
             <CanvasText variant="caption" className="text-center">
-              {label}
+              {getBranchLabel(t, choice)}
             </CanvasText>
           </View>
         );

@@ -86,6 +86,8 @@ export function Workspace({ isLocked, onEditNode, onOpenMenu }: WorkspaceProps):
     <DragContext value={dragHandlers}>
       <View
         className={clsx('flex-1 overflow-hidden bg-surface0', isLocked && 'pointer-events-none')}
+        // The layout and the pointer both count from the left, in every language.
+        style={{ direction: 'ltr' }}
       >
         <Canvas viewport={viewport} layout={layout} onOpenMenu={onOpenMenu}>
           <CanvasContent

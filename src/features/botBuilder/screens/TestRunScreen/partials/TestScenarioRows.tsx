@@ -6,7 +6,7 @@ import { SelectRow } from '@shared/components/SelectRow';
 import { SwitchRow } from '@shared/components/SwitchRow';
 import { setMembership } from '@shared/utils/setMembership';
 import { NodeIcon } from '../../../components/NodeIcon';
-import { describeNode } from '../../../flow/describeNode';
+import { describeNode, getBranchLabel } from '../../../flow/describeNode';
 import { listBlocks, listBranches } from '../../../flow/tree';
 import { useFlowEditor } from '../../../hooks/useFlowEditor';
 
@@ -36,10 +36,13 @@ export function TestScenarioRows({ scenario, onChange }: TestScenarioRowsProps):
       <SelectRow
         icon="lightning-bolt"
         label={t('builder.test.start')}
-        options={starts.map(({ id, label, owner }) => ({
-          label: label ?? describeNode(t, flow, owner),
-          value: id,
-          leading: <NodeIcon type={owner.type} size={28} />,
+        options={starts.map(branch => ({
+          label:
+            branch.kind === 'script'
+              ? describeNode(t, flow, branch.owner)
+              : getBranchLabel(t, branch),
+          value: branch.id,
+          leading: <NodeIcon type={branch.owner.type} size={28} />,
         }))}
         value={scenario.startId}
         onChange={startId => onChange({ ...scenario, startId })}
