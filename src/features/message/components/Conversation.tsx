@@ -8,6 +8,7 @@ import { useBlockedUserIds } from '@features/friend';
 import { useUnreadBoundary } from '@features/unread';
 import type { Schemas } from '@shared/api/types';
 import { ConfirmDialog } from '@shared/components/ConfirmDialog';
+import { useMessageAnnouncements } from '../hooks/useMessageAnnouncements';
 import { useMessageFocus } from '../hooks/useMessageFocus';
 import { useMessaging } from '../hooks/useMessaging';
 import { useReplyTarget } from '../hooks/useReplyTarget';
@@ -59,6 +60,7 @@ export function Conversation({
   const [, setReplyTo] = useReplyTarget(channel.id);
   const [editedMessage, setEditedMessage] = useState<EditedMessage | null>(null);
   const [deletedMessageId, setDeletedMessageId] = useState<string | null>(null);
+  useMessageAnnouncements(channel.id);
 
   const canSend = channel.permissions.includes('sendMessages');
   const canReact = channel.permissions.includes('addReactions');

@@ -98,11 +98,12 @@ export function MessageList({
       onAnchorChange(undefined);
       return;
     }
+    setIsFollowing(true);
     if (query.hasPreviousPage) {
       historyCache.releaseOlderPages(channel.id);
+    } else {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
-    setIsFollowing(true);
-    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
   useImperativeHandle(ref, () => ({ showLatest }));
 
@@ -135,7 +136,8 @@ export function MessageList({
   const newerPages = {
     hasNextPage: query.hasPreviousPage,
     isFetching: query.isFetching,
-    fetchNextPage: query.fetchPreviousPage,
+    // `isFetching` can be one render behind a revalidation, which must not be cancelled.
+    fetchNextPage: () => query.fetchPreviousPage({ cancelRefetch: false }),
   };
 
   if (rows.length === 0 && !query.hasNextPage) {

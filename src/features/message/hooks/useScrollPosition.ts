@@ -27,6 +27,8 @@ export function useScrollPosition<Item>(
   const isFollowing = useRef(startsAtEnd);
   const isDragging = useRef(false);
   const rowsHeight = useRef(0);
+  /** The height of the content at the last scroll event. */
+  const scrolledHeight = useRef(0);
   const metrics = useRef({ offset: 0, contentHeight: Infinity, viewportHeight: 0 });
 
   function followEnd(): void {
@@ -76,12 +78,12 @@ export function useScrollPosition<Item>(
         isDragging.current = false;
       },
       onScroll: ({ nativeEvent: { contentSize, contentOffset } }) => {
-        const { offset, contentHeight } = metrics.current;
-        // Rows that are removed above the viewport lower the offset too.
-        const removedHeight = Math.max(0, contentHeight - contentSize.height);
-        if (contentOffset.y < offset - removedHeight) {
+        // The list also lowers its offset when rows above the viewport are removed or resized.
+        const isByUser = isDragging.current || contentSize.height === scrolledHeight.current;
+        if (isByUser && contentOffset.y < metrics.current.offset) {
           isFollowing.current = false;
         }
+        scrolledHeight.current = contentSize.height;
         updateMetrics({ offset: contentOffset.y, contentHeight: contentSize.height });
       },
     },

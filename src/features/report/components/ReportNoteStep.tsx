@@ -21,7 +21,7 @@ export function ReportNoteStep({ form, reason, onBack }: ReportNoteStepProps): R
   const keyboardHeight = useKeyboardState(state => state.height);
   return (
     <View className="gap-3" style={{ paddingBottom: keyboardHeight }}>
-      <View className="-ml-2 flex-row items-center gap-1">
+      <View className="-ms-2 flex-row items-center gap-1">
         <IconButton icon="arrow-left" label={t('report.changeReason')} onPress={onBack} />
         <Text role="heading" variant="titleLarge" className="flex-1">
           {t(`report.reasons.${reason}`)}

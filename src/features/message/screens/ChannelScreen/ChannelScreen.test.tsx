@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildChannel, buildMessage, buildServer, currentUser, otherUser } from '@test/factories';
 import { enterText, prepareSignedInApp, pressButton } from '@test/launchApp';
 import { buildFailure } from '@test/StubBackend';
@@ -169,5 +170,18 @@ test('delivers an edit that was made offline', async () => {
 
   await waitFor(() =>
     expect(app.backend.listRequests(route)).toMatchObject([{ body: { content: 'fixed' } }]),
+  );
+});
+
+test('announces a message of another member to screen readers', async () => {
+  const app = await openChannel([buildMessage(1)]);
+  await screen.findByText('message 1');
+
+  app.emit('message:new', buildMessage(2, { content: '**gg** ||twist||' }));
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'toastie: gg [spoiler]',
+    ),
   );
 });
