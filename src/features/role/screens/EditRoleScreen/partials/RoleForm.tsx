@@ -98,7 +98,7 @@ export function RoleForm({
             ))}
           </ListGroup>
         ))}
-        {role && !isEveryone && (
+        {role && !isEveryone && role.botId === undefined && (
           <ListGroup>
             <DeleteRow
               label={t('roles.delete')}
