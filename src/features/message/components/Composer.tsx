@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CommandSuggestions, useCommands } from '@features/botInteraction';
 import { UploadTray, useUploads } from '@features/attachment';
+import { CommandSuggestions, useCommands } from '@features/botInteraction';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';

@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BotReplies } from '@features/botInteraction';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BotReplies } from '@features/botInteraction';
 import { useBlockedUserIds } from '@features/friend';
 import { useUnreadBoundary } from '@features/unread';
 import type { Schemas } from '@shared/api/types';

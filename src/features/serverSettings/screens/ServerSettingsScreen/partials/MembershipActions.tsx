@@ -1,6 +1,6 @@
-import { ReportServerRow } from '@features/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReportServerRow } from '@features/report';
 import { useServerCache } from '@features/server';
 import { useAccountScope, useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
