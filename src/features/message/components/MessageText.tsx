@@ -9,8 +9,6 @@ import { findMentionLabel } from '../mentions';
 import { formatMention } from '../messagePreview';
 import type { MessageRowModel } from '../messageRows';
 
-/** A message keeps its own direction, whatever the language of the interface. */
-const CONTENT_STYLE: TextStyle = { writingDirection: 'auto' };
 const CODE_STYLE: TextStyle = {
   fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
   fontSize: 14,
@@ -95,12 +93,7 @@ export function MessageText({
     return null;
   }
   return (
-    <Text
-      testID="message-content"
-      color={color}
-      numberOfLines={numberOfLines}
-      style={CONTENT_STYLE}
-    >
+    <Text testID="message-content" color={color} numberOfLines={numberOfLines}>
       {spans.map(renderSpan)}
       {row.message?.editedAt !== undefined && (
         <Text variant="caption" color={isOnAccent ? 'text' : 'textTertiary'}>
