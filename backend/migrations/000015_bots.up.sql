@@ -122,3 +122,13 @@ CREATE FUNCTION is_bot_active(bot_id uuid, at_time timestamptz) RETURNS boolean 
         WHERE b.id = bot_id AND (u.suspended_until > at_time OR u.erases_at IS NOT NULL)
     )
 $$;
+
+-- The messages into which a flow inserted a user's name. Erasing the user deletes them.
+CREATE TABLE flow_named_users (
+    user_id    uuid NOT NULL REFERENCES users,
+    bot_id     uuid NOT NULL,
+    client_id  uuid NOT NULL,
+    channel_id uuid NOT NULL REFERENCES channels ON DELETE CASCADE,
+    PRIMARY KEY (user_id, client_id)
+);
+CREATE INDEX ON flow_named_users (channel_id);

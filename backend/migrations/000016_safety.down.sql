@@ -1,3 +1,22 @@
+CREATE OR REPLACE FUNCTION can_message(sender uuid, recipient uuid) RETURNS boolean LANGUAGE sql STABLE AS $$
+    SELECT are_friends(sender, recipient) OR (
+        sender <> recipient
+        AND NOT is_blocked(sender, recipient)
+        AND EXISTS (
+            SELECT FROM users WHERE id = recipient AND dm_policy = 'community' AND email <> '' AND erases_at IS NULL
+        )
+        AND (
+            EXISTS (
+                SELECT FROM memberships a JOIN memberships b USING (server_id)
+                WHERE a.user_id = sender AND b.user_id = recipient
+            ) OR EXISTS (
+                SELECT FROM match_tickets a JOIN match_tickets b USING (match_id)
+                WHERE a.user_id = sender AND b.user_id = recipient
+            )
+        )
+    )
+$$;
+
 DROP VIEW member_access;
 CREATE VIEW member_access AS
 SELECT

@@ -25,7 +25,7 @@ CREATE TABLE reports (
     reporter_id uuid REFERENCES users,
     target_type text NOT NULL CHECK (target_type IN ('message', 'user', 'server')),
     target_id   uuid NOT NULL,
-    -- The user who answers for the target: the author, the user, or the owner at the time.
+    -- The user who answers for the target: the author, the user, or the owner of a server or a bot.
     subject_id  uuid NOT NULL REFERENCES users,
     reason      text NOT NULL CHECK (reason IN ('spam', 'harassment', 'sexual', 'violence', 'other')),
     note        text CHECK (char_length(note) <= 1000),
@@ -87,3 +87,23 @@ CROSS JOIN LATERAL (
     JOIN roles r ON r.id = mr.role_id
     WHERE mr.server_id = m.server_id AND mr.user_id = m.user_id
 ) assigned;
+
+CREATE OR REPLACE FUNCTION can_message(sender uuid, recipient uuid) RETURNS boolean LANGUAGE sql STABLE AS $$
+    SELECT are_friends(sender, recipient) OR (
+        sender <> recipient
+        AND NOT is_blocked(sender, recipient)
+        AND EXISTS (
+            SELECT FROM users WHERE id = recipient AND dm_policy = 'community' AND email <> '' AND erases_at IS NULL
+        )
+        AND (
+            EXISTS (
+                SELECT FROM memberships a JOIN memberships b USING (server_id)
+                JOIN servers s ON s.id = a.server_id AND s.removed_at IS NULL
+                WHERE a.user_id = sender AND b.user_id = recipient
+            ) OR EXISTS (
+                SELECT FROM match_tickets a JOIN match_tickets b USING (match_id)
+                WHERE a.user_id = sender AND b.user_id = recipient
+            )
+        )
+    )
+$$;

@@ -101,6 +101,7 @@ func (s *Service) deleteRows(ctx context.Context, userID uuid.UUID) error {
 			tx.DeleteUserRows(ctx, userID),
 			tx.EraseSafetyData(ctx, userID),
 			tx.DetachUploadsFromMessages(ctx, database.DetachUploadsFromMessagesParams{UserID: userID, Now: now}),
+			tx.DeleteMessagesNamingUser(ctx, database.DeleteMessagesNamingUserParams{UserID: userID, Now: now}),
 			tx.DiscardUploads(ctx, userID),
 			tx.DeleteAbandonedThreads(ctx, userID),
 			tx.LeaveGroupsAndMatches(ctx, userID),

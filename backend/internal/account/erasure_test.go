@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/bot/template"
 	"fivestack/backend/internal/testsupport"
 )
 
@@ -150,4 +151,36 @@ func TestRemovedServerPassesToSuccessor(t *testing.T) {
 	eraseAccount(c, c.Owner)
 
 	assert.Equal(t, 1, c.CountRows("servers WHERE owner_id = $1 AND member_count = 1", c.Member.Account.ID))
+}
+
+func TestServerSkipsSuspendedMember(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	c.Join(c.Outsider)
+	c.Execute("UPDATE users SET suspended_until = $1 WHERE id = $2", c.Clock.Now().Add(365*day), c.Member.Account.ID)
+
+	eraseAccount(c, c.Owner, c.Outsider)
+
+	requireOwner(t, c, c.Outsider)
+}
+
+func TestRemovedServerWithoutSuccessorIsDeleted(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	c.Execute("UPDATE servers SET removed_at = $1", c.Clock.Now().Add(29*day))
+	c.Execute("DELETE FROM memberships WHERE user_id = $1", c.Member.Account.ID)
+
+	eraseAccount(c, c.Owner)
+
+	assert.Zero(t, c.CountRows("servers"))
+}
+
+func TestErasureDeletesGreetingThatNamesUser(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	c.InstallBot(template.GetID(api.BotTemplateWelcome))
+	c.Join(c.Outsider)
+	c.WaitForIdleQueue()
+	require.Contains(t, findInTables(t, c.Backend, "outsider"), "messages.components")
+
+	eraseAccount(c, c.Outsider)
+
+	assert.Empty(t, findInTables(t, c.Backend, "outsider"))
 }

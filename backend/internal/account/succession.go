@@ -1,6 +1,7 @@
 package account
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
@@ -24,6 +25,8 @@ func (s *Service) leaveServers(ctx context.Context, caller api.Caller) error {
 			}
 		}
 		switch {
+		case server.RemovedAt != nil && server.OwnerID == caller.UserID && successor == nil:
+			err = cmp.Or(s.DB.DeleteServer(ctx, server.ID), s.Servers.GetIconStore().Discard(ctx, server.IconID))
 		case server.RemovedAt != nil:
 			err = s.leaveRemovedServer(ctx, caller, server.ID, successor)
 		case server.OwnerID == caller.UserID && successor == nil:
@@ -62,7 +65,7 @@ func (s *Service) leaveRemovedServer(ctx context.Context, caller api.Caller, ser
 
 // findSuccessor returns nil when no other member can own the server.
 func (s *Service) findSuccessor(ctx context.Context, serverID, ownerID uuid.UUID) (*api.User, error) {
-	row, err := s.DB.FindSuccessor(ctx, database.FindSuccessorParams{ServerID: serverID, OwnerID: ownerID})
+	row, err := s.DB.FindSuccessor(ctx, database.FindSuccessorParams{ServerID: serverID, OwnerID: ownerID, Now: s.Clock.Now()})
 	if database.IsNoRows(err) {
 		return nil, nil
 	}

@@ -1,11 +1,6 @@
 package app
 
 import (
-	"context"
-	"errors"
-
-	"github.com/google/uuid"
-
 	"fivestack/backend/internal/report"
 	"fivestack/backend/internal/safetyconsole"
 )
@@ -28,9 +23,7 @@ func (n *node) wireSafety(shared sharedServices, wired *features) {
 		DB: n.db, Clock: n.Clock, Events: shared.events, Tasks: shared.tasks,
 		Messages: routes.messageHandler.Service, Users: routes.userHandler.Service,
 		Servers: routes.serverHandler.Service, Icons: routes.serverHandler.Service.GetIconStore(),
-		DisconnectUser: func(ctx context.Context, userID uuid.UUID) error {
-			return errors.Join(wired.sessions.RevokeUserSessions(ctx, userID), routes.botHandler.Service.DisconnectOwned(ctx, userID))
-		},
+		DisconnectBots: routes.botHandler.Service.DisconnectOwned,
 	}
 	reviews.RegisterTasks(shared.tasks)
 	console := &safetyconsole.Console{

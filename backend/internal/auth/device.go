@@ -39,11 +39,6 @@ func (s *Service) RevokeOtherDevices(ctx context.Context, caller api.Caller) err
 	return s.revokeSessions(ctx, database.RevokeSessionsParams{UserID: caller.UserID, ExceptID: caller.SessionID})
 }
 
-// RevokeUserSessions revokes every session of a user.
-func (s *Service) RevokeUserSessions(ctx context.Context, userID uuid.UUID) error {
-	return s.revokeSessions(ctx, database.RevokeSessionsParams{UserID: userID})
-}
-
 // revokeSessions also deletes the push tokens of the sessions, and ends their sockets and voice.
 func (s *Service) revokeSessions(ctx context.Context, selection database.RevokeSessionsParams) error {
 	if err := s.DB.RevokeSessions(ctx, selection); err != nil {

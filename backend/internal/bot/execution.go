@@ -85,8 +85,26 @@ func (e *execution) sendMessage(ctx context.Context, action flow.Action) error {
 			return fmt.Errorf("create flow target: %w", err)
 		}
 	}
+	if err := e.recordNamedUsers(ctx, action, request); err != nil {
+		return err
+	}
 	_, err := e.Messages.Send(ctx, e.bot, request)
 	return explainNotFound(err)
+}
+
+func (e *execution) recordNamedUsers(ctx context.Context, action flow.Action, request api.MessageSendRequest) error {
+	for name, userID := range map[api.FlowVariable]uuid.UUID{api.FlowVariableUser: e.actorID, api.FlowVariableTarget: e.target.UserID} {
+		if userID == uuid.Nil || !action.UsesVariable(name) {
+			continue
+		}
+		err := e.DB.CreateFlowNamedUser(ctx, database.CreateFlowNamedUserParams{
+			UserID: userID, BotID: e.bot.UserID, ClientID: request.ClientID, ChannelID: request.ChannelID,
+		})
+		if err != nil {
+			return fmt.Errorf("record named user: %w", err)
+		}
+	}
+	return nil
 }
 
 func (e *execution) changeRole(ctx context.Context, block api.FlowBlock) error {

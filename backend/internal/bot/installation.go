@@ -76,6 +76,9 @@ func (s *Service) Uninstall(ctx context.Context, caller api.Caller, serverID, bo
 			change.PublishAccessChange(event.UserTopic(userID)) // An earlier attempt can have failed to publish it.
 			return err
 		}
+		if err := authorizeInstaller(ctx, change, offer{userID: userID, installed: installed}); err != nil {
+			return err
+		}
 		return removeBot(ctx, change, userID)
 	})
 }

@@ -172,3 +172,13 @@ func TestDeletedRoleMarksInstallationForReview(t *testing.T) {
 	assert.True(t, listInstallations(c)[0].NeedsReview)
 	assert.False(t, c.InstallBot(botID).NeedsReview)
 }
+
+func TestManagerCannotRemoveBotOfHigherRank(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	botID := c.InstallCodeBot().Account.ID
+	roleID := c.CreateRole("Manager", c.Member, api.PermissionManageServer).ID
+	order := api.RoleOrder{RoleIds: []uuid.UUID{findRole(t, c, "Code Bot").ID, roleID}}
+	c.Owner.Put(c.GetPath("/role-order"), order).RequireSuccess()
+
+	c.Member.Delete(c.GetInstallationPath(botID)).RequireError(api.ErrorCodeRankTooLow)
+}

@@ -133,3 +133,9 @@ func TestInviteGuardExemptsModerators(t *testing.T) {
 
 	assert.Len(t, c.Owner.ListMessages(c.ChannelID).Items, 1)
 }
+
+func TestUnsetOptionalRoleNeedsNoReview(t *testing.T) {
+	c := startWithTemplate(t, api.BotTemplateInviteGuard)
+
+	assert.False(t, listInstallations(c)[0].NeedsReview)
+}

@@ -121,6 +121,5 @@ func (s *Service) PublishReview(ctx context.Context, messageID uuid.UUID, isNew 
 	} else {
 		s.Events.Publish(ctx, getAudience(stored), event.MessageNew, message)
 	}
-	s.OnKeywordCandidate(ctx, stored.ID)
 	return err
 }

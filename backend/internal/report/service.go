@@ -75,11 +75,13 @@ func (s *Service) Create(ctx context.Context, caller api.Caller, creation api.Re
 	if err != nil {
 		return api.Report{}, fmt.Errorf("create report: %w", err)
 	}
-	subject, err := s.DB.GetUser(ctx, stored.SubjectID)
+	rows, err := s.DB.ListReportsOfReporter(ctx, database.ListReportsOfReporterParams{
+		ReporterID: &caller.UserID, BeforeSequence: stored.Sequence + 1, RowLimit: 1,
+	})
 	if err != nil {
-		return api.Report{}, fmt.Errorf("get subject: %w", err)
+		return api.Report{}, fmt.Errorf("get report: %w", err)
 	}
-	return convertReport(database.ListReportsOfReporterRow{Report: stored, Username: subject.Username, Appearance: subject.Appearance}), nil
+	return convertReport(rows[0]), nil
 }
 
 // CreateForHeldMessage files the classifier's report. text is the content before masking.
@@ -128,7 +130,7 @@ func convertReport(row database.ListReportsOfReporterRow) api.Report {
 	if converted.TargetType == api.ReportTargetTypeServer {
 		converted.ServerName = new(DecodeSnapshot(stored).ServerName)
 	} else {
-		converted.User = &api.User{ID: stored.SubjectID, Username: row.Username, Appearance: api.Appearance(row.Appearance)}
+		converted.User = &api.User{ID: row.UserID, Username: row.Username, Appearance: api.Appearance(row.Appearance)}
 	}
 	return converted
 }

@@ -22,6 +22,9 @@ var errTargetNotFound = api.NewError(api.ErrorCodeNotFound, "target not found")
 
 // Snapshot is the target as it was when it was reported. It names users only by id.
 type Snapshot struct {
+	// BotID is the reported bot or the author of the message, whose owner is the subject.
+	BotID uuid.UUID `json:"botId,omitzero"`
+
 	// A message has these fields, and Verdict when the classifier held it.
 	Content       string                 `json:"content,omitempty"`
 	ChannelID     uuid.UUID              `json:"channelId,omitzero"`
@@ -81,7 +84,26 @@ func captureMessage(ctx context.Context, tx *database.Queries, message database.
 	snapshot := Snapshot{
 		Content: message.Content, Components: message.Components, ChannelID: message.ChannelID, AttachmentIDs: attachmentIDs,
 	}
-	return target{subjectID: message.AuthorID, snapshot: snapshot}, err
+	if err != nil {
+		return target{}, err
+	}
+	return attributeTarget(ctx, tx, message.AuthorID, snapshot)
+}
+
+// attributeTarget makes userID the subject, or its owner when it is a bot.
+func attributeTarget(ctx context.Context, tx *database.Queries, userID uuid.UUID, snapshot Snapshot) (target, error) {
+	bot, err := tx.GetOwnedBot(ctx, userID)
+	if database.IsNoRows(err) {
+		return target{subjectID: userID, snapshot: snapshot}, nil
+	}
+	if err != nil {
+		return target{}, fmt.Errorf("get bot: %w", err)
+	}
+	snapshot.BotID = userID
+	if snapshot.ChannelID == uuid.Nil {
+		snapshot.Bio = bot.Description
+	}
+	return target{subjectID: bot.OwnerID, snapshot: snapshot}, nil
 }
 
 // RetainAttachments keeps the files of a message for reviewers, and returns their ids in a stable order.
@@ -119,7 +141,7 @@ func captureUser(ctx context.Context, tx *database.Queries, userID uuid.UUID) (t
 	if err != nil {
 		return target{}, fmt.Errorf("get user: %w", err)
 	}
-	return target{subjectID: user.ID, snapshot: Snapshot{Bio: user.Bio, StatusText: user.StatusText}}, nil
+	return attributeTarget(ctx, tx, user.ID, Snapshot{Bio: user.Bio, StatusText: user.StatusText})
 }
 
 // hideRefusal makes a target that the reporter cannot see indistinguishable from a missing one.

@@ -1,7 +1,9 @@
 package safetyconsole
 
 import (
+	"cmp"
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -55,8 +57,7 @@ func (c *change) applyEffect(ctx context.Context, action *database.CreateSafetyA
 	case kindDismiss:
 		return c.releaseHeldMessage(ctx)
 	case kindSuspend:
-		c.runAfterCommit(func(ctx context.Context) error { return c.DisconnectUser(ctx, c.report.SubjectID) })
-		return nil
+		return nil // suspendSubject follows the log entry.
 	case kindWarn:
 		notice.Kind = string(api.NoticeKindSafetyWarning)
 	case kindRemoveContent:
@@ -77,6 +78,19 @@ func (c *change) applyEffect(ctx context.Context, action *database.CreateSafetyA
 	action.NoticeID = &stored.ID
 	c.publish(event.UserTopic(notice.UserID), event.NoticeNew, moderation.ConvertNotice(stored))
 	return err
+}
+
+// suspendSubject applies the logged suspensions, and ends the user's sessions and match ticket with them.
+func (c *change) suspendSubject(ctx context.Context) error {
+	userID := c.report.SubjectID
+	c.runAfterCommit(func(ctx context.Context) error {
+		return errors.Join(c.Events.PublishAccessChange(ctx, event.UserTopic(userID)), c.DisconnectBots(ctx, userID))
+	})
+	return cmp.Or(
+		c.tx.UpdateSuspension(ctx, userID),
+		c.tx.RevokeSessions(ctx, database.RevokeSessionsParams{UserID: userID}),
+		c.tx.CancelMatchTicket(ctx, userID),
+	)
 }
 
 func (c *change) revertEffect(ctx context.Context, action database.SafetyAction) error {
@@ -123,6 +137,10 @@ func (c *change) releaseHeldMessage(ctx context.Context) error {
 	}
 	isNew, err := message.Release(ctx, c.tx, c.report.TargetID, c.now)
 	c.publishMessageState(isNew)
+	c.runAfterCommit(func(ctx context.Context) error {
+		c.Messages.OnKeywordCandidate(ctx, c.report.TargetID)
+		return nil
+	})
 	return err
 }
 

@@ -235,3 +235,42 @@ func TestRemovedServerIsDeletedAfterThirtyDays(t *testing.T) {
 
 	assert.Zero(t, f.CountRows("servers"))
 }
+
+func TestSuspensionCancelsMatchTicket(t *testing.T) {
+	f := startFixture(t)
+	_, reportID := f.reportMessage("rude")
+	f.Member.JoinQueue(testsupport.DuoChoice)
+
+	f.console.decide(reportID, "suspend")
+
+	assert.Zero(t, f.CountRows("match_tickets WHERE status = 'queued'"))
+}
+
+func TestOwnerAnswersForReportedBot(t *testing.T) {
+	f := startFixture(t)
+	message := f.InstallCodeBot().SendMessage(f.ChannelID, "rude")
+	filed := f.Member.CreateReport(api.ReportTargetTypeMessage, message.ID)
+
+	f.console.decide(filed.ID, "warn")
+
+	assert.Equal(t, message.Author, *filed.User)
+	assert.Equal(t, []api.NoticeKind{api.NoticeKindSafetyWarning}, listNoticeKinds(f.Owner))
+}
+
+func TestReleasedDMIsNotUnreadForItsAuthor(t *testing.T) {
+	f := startFixture(t)
+	threadID := f.Member.OpenThread(f.Owner).ID
+	f.Member.SendMessage(threadID, testsupport.HeldText)
+
+	f.console.decide(f.getAutomaticReportID(), "dismiss")
+
+	assert.Zero(t, f.Member.GetReadState(threadID).MentionCount)
+}
+
+func TestRemovedServerAllowsNoDM(t *testing.T) {
+	f := startFixture(t)
+
+	f.console.decide(f.Member.CreateReport(api.ReportTargetTypeServer, f.Server.ID).ID, "removeServer")
+
+	f.Owner.PostThread(f.Member).RequireError(api.ErrorCodeUserUnavailable)
+}

@@ -27,6 +27,7 @@ var errAttachmentNotFound = api.NewError(api.ErrorCodeNotFound, "This file is no
 type reportView struct {
 	database.GetReportForReviewRow
 	Snapshot       report.Snapshot
+	BotName        string
 	Location       database.GetMessageLocationRow
 	Attachments    []database.Attachment
 	IsSuspended    bool
@@ -92,6 +93,13 @@ func (c *Console) loadReportView(ctx context.Context, current reviewer, reportID
 	view.IsSuspended = view.User.SuspendedUntil != nil && view.User.SuspendedUntil.After(c.Clock.Now())
 	if view.Location, err = c.DB.GetMessageLocation(ctx, view.Snapshot.ChannelID); err != nil && !database.IsNoRows(err) {
 		return view, fmt.Errorf("get message location: %w", err)
+	}
+	if botID := view.Snapshot.BotID; botID != uuid.Nil {
+		bot, err := c.DB.GetUser(ctx, botID)
+		if err != nil {
+			return view, fmt.Errorf("get bot: %w", err)
+		}
+		view.BotName = bot.Username
 	}
 	if view.Attachments, err = c.DB.ListAttachmentsByID(ctx, view.Snapshot.AttachmentIDs); err != nil {
 		return view, fmt.Errorf("list attachments: %w", err)

@@ -40,8 +40,8 @@ type Service struct {
 	Servers  *server.Service
 	Users    *user.Service
 	Icons    icon.Store
-	// DisconnectUser ends the sessions and the bot connections of a suspended user.
-	DisconnectUser func(ctx context.Context, userID uuid.UUID) error
+	// DisconnectBots closes the sockets of a suspended user's bots.
+	DisconnectBots func(ctx context.Context, ownerID uuid.UUID) error
 }
 
 // decision is what a reviewer submits.
@@ -174,9 +174,9 @@ func (c *change) applyAction(ctx context.Context, kind actionKind, note *string,
 	if err := c.tx.CreateSafetyAction(ctx, action); err != nil {
 		return fmt.Errorf("log action: %w", err)
 	}
-	if kind == kindSuspend { // The suspension derives from the logged actions.
-		if err := c.tx.UpdateSuspension(ctx, c.report.SubjectID); err != nil {
-			return fmt.Errorf("update suspension: %w", err)
+	if kind == kindSuspend {
+		if err := c.suspendSubject(ctx); err != nil {
+			return fmt.Errorf("suspend user: %w", err)
 		}
 	}
 	return c.updateStatuses(ctx, action.ReportIds)

@@ -4,6 +4,7 @@ import (
 	"context"
 	"maps"
 	"slices"
+	"strings"
 
 	"fivestack/backend/internal/api"
 )
@@ -14,6 +15,13 @@ type Action struct {
 	// Text is the content of a message or the reason of a moderation action.
 	Text       string
 	Components *api.MessageComponents
+	// templates holds the texts before their variables were filled.
+	templates []string
+}
+
+// UsesVariable reports whether a text of the action contains the variable name.
+func (a Action) UsesVariable(name api.FlowVariable) bool {
+	return strings.Contains(strings.ToLower(strings.Join(a.templates, " ")), "{"+string(name)+"}")
 }
 
 // Environment answers the conditions of a run and performs its actions.
@@ -71,13 +79,14 @@ func (i *interpreter) runCondition(ctx context.Context, block api.FlowBlock) (er
 }
 
 func (i *interpreter) runAction(ctx context.Context, block api.FlowBlock) error {
-	action := Action{Block: block, Components: BuildComponents(block)}
+	action := Action{Block: block, Components: BuildComponents(block), templates: []string{getText(block)}}
 	if hasReason(block.Type) {
 		action.Text = i.variables.fillText(block.Text, api.MaxReasonLength)
 	} else {
 		action.Text = i.variables.fillContent(getText(block))
 	}
 	for _, text := range action.Components.ListTexts() {
+		action.templates = append(action.templates, *text.Value)
 		*text.Value = i.variables.fillText(*text.Value, text.MaxLength)
 	}
 	i.steps = append(i.steps, api.FlowStep{BlockID: block.ID, Type: block.Type, Text: action.Text, Components: action.Components})

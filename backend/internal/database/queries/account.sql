@@ -13,7 +13,7 @@ WHERE m.user_id = @user_id
 ORDER BY m.sequence;
 
 -- name: FindSuccessor :one
--- The highest-ranked, longest-standing member who is a person and not deleted.
+-- The highest-ranked, longest-standing member who is a person, and neither deleted nor suspended.
 WITH ranked AS (
     SELECT m.user_id, r.position AS rank, m.sequence
     FROM roles r
@@ -21,24 +21,26 @@ WITH ranked AS (
     JOIN memberships m ON m.server_id = mr.server_id AND m.user_id = mr.user_id
     JOIN users u ON u.id = m.user_id
     WHERE r.server_id = @server_id AND u.id <> @owner_id AND u.email <> '' AND u.erases_at IS NULL
+        AND (u.suspended_until > @now::timestamptz) IS NOT TRUE
     ORDER BY r.position DESC, m.sequence
     LIMIT 1
 ), earliest AS (
     SELECT m.user_id FROM memberships m
     JOIN users u ON u.id = m.user_id
     WHERE m.server_id = @server_id AND u.id <> @owner_id AND u.email <> '' AND u.erases_at IS NULL
+        AND (u.suspended_until > @now::timestamptz) IS NOT TRUE
     ORDER BY m.sequence
     LIMIT 1
-), restorable AS (
-    -- A member in their own grace period comes last. They pass the server on unless they return.
+), unavailable AS (
+    -- A member who cannot sign in comes last. A deleted one passes the server on unless they return.
     SELECT m.user_id FROM users u
     JOIN memberships m ON m.user_id = u.id AND m.server_id = @server_id
-    WHERE u.id <> @owner_id AND u.email <> '' AND u.erases_at IS NOT NULL
+    WHERE u.id <> @owner_id AND u.email <> ''
     ORDER BY m.sequence
     LIMIT 1
 )
 SELECT id, username, appearance FROM users
-WHERE id = coalesce((SELECT user_id FROM ranked), (SELECT user_id FROM earliest), (SELECT user_id FROM restorable));
+WHERE id = coalesce((SELECT user_id FROM ranked), (SELECT user_id FROM earliest), (SELECT user_id FROM unavailable));
 
 -- name: ListUsersDueForErasure :many
 SELECT id FROM users WHERE erases_at <= @now::timestamptz ORDER BY erases_at;

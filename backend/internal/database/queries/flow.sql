@@ -52,3 +52,14 @@ INSERT INTO flow_targets (client_id, channel_id, target) SELECT @client_id, id, 
 
 -- name: GetFlowTarget :one
 SELECT target FROM flow_targets WHERE client_id = @client_id;
+
+-- name: CreateFlowNamedUser :exec
+-- Inserts no row for a deleted channel.
+INSERT INTO flow_named_users (user_id, bot_id, client_id, channel_id)
+SELECT @user_id, @bot_id, @client_id, id FROM channels WHERE id = @channel_id
+ON CONFLICT DO NOTHING;
+
+-- name: DeleteMessagesNamingUser :exec
+WITH named AS (DELETE FROM flow_named_users WHERE user_id = @user_id RETURNING bot_id, client_id)
+UPDATE messages SET content = '', deleted_at = @now::timestamptz
+FROM named WHERE messages.author_id = named.bot_id AND messages.client_id = named.client_id AND deleted_at IS NULL;

@@ -56,22 +56,26 @@ WHERE m.id IN (
 );
 
 -- name: ReleaseMessage :one
--- A held message of revision 0 was never visible. Returns whether it moved to the end of its channel.
+-- Moves a message to the end of its channel unless an edit was held, and returns whether it did.
 WITH held AS (
-    SELECT m.id, m.channel_id, m.revision FROM messages m
+    SELECT m.id, m.channel_id, m.author_id, m.edited_at IS NULL AS is_moved FROM messages m
     WHERE m.id = @id AND m.filtered AND m.deleted_at IS NULL
     FOR NO KEY UPDATE
 ), channel AS (
     UPDATE channels SET last_sequence = last_sequence + 1
-    FROM held WHERE channels.id = held.channel_id AND held.revision = 0
+    FROM held WHERE channels.id = held.channel_id AND held.is_moved
     RETURNING last_sequence
+), read_state AS (
+    UPDATE read_states r SET read_sequence = channel.last_sequence
+    FROM held, channel
+    WHERE r.user_id = held.author_id AND r.channel_id = held.channel_id AND r.read_sequence = channel.last_sequence - 1
 )
 UPDATE messages
 SET filtered = false, revision = messages.revision + 1,
     sequence = coalesce((SELECT last_sequence FROM channel), sequence),
-    created_at = CASE WHEN held.revision = 0 THEN @now::timestamptz ELSE created_at END
+    created_at = CASE WHEN held.is_moved THEN @now::timestamptz ELSE created_at END
 FROM held WHERE messages.id = held.id
-RETURNING (held.revision = 0)::boolean;
+RETURNING held.is_moved::boolean;
 
 -- name: HoldMessage :exec
 WITH held AS (

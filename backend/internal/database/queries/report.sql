@@ -10,9 +10,10 @@ WHERE reporter_id = @reporter_id AND target_id = @target_id AND status = 'open' 
 LIMIT 1;
 
 -- name: ListReportsOfReporter :many
-SELECT sqlc.embed(r), subject.username, subject.appearance
+-- A report about a bot shows the bot and not its owner.
+SELECT sqlc.embed(r), shown.id AS user_id, shown.username, shown.appearance
 FROM reports r
-JOIN users subject ON subject.id = r.subject_id
+JOIN users shown ON shown.id = coalesce((r.snapshot ->> 'botId')::uuid, r.subject_id)
 WHERE r.reporter_id = @reporter_id AND r.sequence < @before_sequence
 ORDER BY r.sequence DESC
 LIMIT @row_limit;
@@ -28,10 +29,13 @@ SELECT name FROM channels WHERE server_id = @server_id AND type <> 'ticket' ORDE
 -- name: EraseSafetyData :exec
 -- Removes what reports keep of an account besides its id and the text of its messages.
 WITH profile_reports AS (
-    UPDATE reports SET snapshot = '{}' WHERE target_type = 'user' AND target_id = @user_id::uuid RETURNING reports.id
+    UPDATE reports SET snapshot = '{}' WHERE target_type = 'user' AND subject_id = @user_id::uuid RETURNING reports.id
 ), removed_profiles AS (
     UPDATE safety_actions SET removed_content = NULL WHERE report_id IN (SELECT profile_reports.id FROM profile_reports)
 ), uploads AS (
     UPDATE attachments SET retained_until = NULL WHERE uploader_id = @user_id::uuid AND retained_until IS NOT NULL
 )
 DELETE FROM reviewers WHERE reviewers.user_id = @user_id::uuid;
+
+-- name: GetOwnedBot :one
+SELECT owner_id::uuid, description FROM bots WHERE id = @id AND owner_id IS NOT NULL;

@@ -35,7 +35,7 @@ SELECT * FROM roles WHERE server_id = @server_id ORDER BY position DESC, id;
 SELECT FROM users WHERE id = @id FOR NO KEY UPDATE;
 
 -- name: CountMembershipsOfUser :one
-SELECT count(*) FROM memberships WHERE user_id = @user_id;
+SELECT count(*) FROM memberships m JOIN servers s ON s.id = m.server_id WHERE m.user_id = @user_id AND s.removed_at IS NULL;
 
 -- name: CreateMembership :execrows
 -- Inserts no row when the server already has max_members members.

@@ -6,6 +6,7 @@
   <div class="stack">
     <section class="card">
       <h2 class="overline">{{getLabel .Report.TargetType}} as reported</h2>
+      {{with .BotName}}<p class="secondary">This is about the bot <bdi>{{.}}</bdi>. Warnings and suspensions apply to its owner:</p>{{end}}
       {{if eq .Report.TargetType "server"}}
       <p><strong dir="auto">{{.Snapshot.ServerName}}</strong> <span class="caption">owned by <bdi>{{.User.Username}}</bdi></span></p>
       <p class="tags">{{range .Snapshot.ChannelNames}}<bdi class="tag">{{.}}</bdi>{{end}}</p>
