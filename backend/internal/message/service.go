@@ -103,7 +103,7 @@ func (s *Service) Edit(
 	}
 	if stored.Filtered {
 		s.publishHiding(ctx, stored)
-		s.publishNew(ctx, stored, message)
+		s.Events.Publish(ctx, getAudience(stored), event.MessageNew, message)
 	} else {
 		s.Events.Publish(ctx, event.ChannelTopic(channelID), event.MessageEdit, message)
 	}
