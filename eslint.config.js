@@ -50,6 +50,10 @@ module.exports = defineConfig(
     languageOptions: { sourceType: 'commonjs', globals: globals.node },
   },
   {
+    files: ['examples/**'],
+    languageOptions: { globals: globals.node },
+  },
+  {
     files: ['test/**/*.js'],
     languageOptions: { globals: globals.jest },
   },

@@ -2436,7 +2436,7 @@ components:
         usernameMaxLength: { type: integer, enum: [32], x-enum-varnames: [MaxUsernameLength] }
     Locale:
       type: string
-      enum: [en, es]
+      enum: [en, es, pt-BR, fr, de, it, nl, pl, cs, hu, ro, bg, el, hr, lt, sv, da, 'no', fi, tr, ru, uk, ar, he, hi, th, vi, id, ja, ko, zh-CN, zh-TW]
     Permission:
       type: string
       enum:

@@ -38,6 +38,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     triggerHaptic: () => {},
     getDeviceName: () => Promise.resolve('Browser preview'),
     getLanguageTags: () => navigator.languages,
+    setLayoutDirection: direction => document.documentElement.setAttribute('dir', direction),
     LinearGradient,
     pickImages,
     DateTimePicker,

@@ -1,3 +1,5 @@
+const literalText = require('./literalText');
+
 // Node and Chromium provide these APIs, so neither Jest nor the preview detects their use.
 
 const HERMES_MESSAGE = 'Hermes does not implement it.';
@@ -34,6 +36,12 @@ module.exports = {
     ],
     'no-restricted-syntax': [
       'error',
+      ...literalText,
+      {
+        selector:
+          'JSXAttribute[name.name="className"] Literal[value=/(^| )-?([mp][lr]|left|right|rounded-[tb]?[lr])-/]',
+        message: 'Use the start and end variant of the class, which follows the layout direction.',
+      },
       {
         selector: 'Property[key.name="notation"][value.value="compact"]',
         message: 'Hermes does not implement compact notation on iOS.',

@@ -13,6 +13,7 @@ import { SessionContext } from '@shared/session/SessionContext';
 import { paperTheme } from '@shared/theme/libraryThemes';
 import { colors } from '@shared/theme/tokens';
 import { CrashBoundary } from './CrashBoundary';
+import { DirectionProvider } from './DirectionProvider';
 import { createI18n } from './i18n/createI18n';
 import { SessionGate } from './SessionGate';
 
@@ -34,9 +35,11 @@ export function App({ settings, device }: AppProps): ReactElement {
             <SafeAreaProvider>
               <KeyboardProvider>
                 <ThemeProvider theme={paperTheme}>
-                  <CrashBoundary>
-                    <SessionGate apiUrl={settings.apiUrl} />
-                  </CrashBoundary>
+                  <DirectionProvider>
+                    <CrashBoundary>
+                      <SessionGate apiUrl={settings.apiUrl} />
+                    </CrashBoundary>
+                  </DirectionProvider>
                 </ThemeProvider>
               </KeyboardProvider>
             </SafeAreaProvider>

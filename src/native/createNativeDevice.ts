@@ -17,6 +17,7 @@ import { pickImages } from './pickImages';
 import { ringer } from './ringer';
 import { secureStorage } from './secureStorage';
 import { createCrashReporter } from './sentry/createCrashReporter';
+import { setLayoutDirection } from './setLayoutDirection';
 import { shareText } from './shareText';
 import { storage } from './storage';
 import { triggerHaptic } from './triggerHaptic';
@@ -43,6 +44,7 @@ export function createNativeDevice(settings: Settings): Device {
     triggerHaptic,
     getDeviceName,
     getLanguageTags,
+    setLayoutDirection,
     LinearGradient,
     pickImages,
     DateTimePicker,

@@ -68,6 +68,7 @@ export function createFakeDevice() {
     triggerHaptic: jest.fn(),
     getDeviceName: async () => 'Test phone',
     getLanguageTags: jest.fn(() => ['en-US']),
+    setLayoutDirection: jest.fn(),
     LinearGradient: jest.fn(() => null),
     pickImages: jest.fn(async (): Promise<PickedImage[]> => []),
     DateTimePicker: jest.fn((_props: DateTimePickerProps) => null),

@@ -1,12 +1,12 @@
-import { createInstance, type i18n } from 'i18next';
+import { type BackendModule, createInstance, type i18n } from 'i18next';
 import {
   DEFAULT_LOCALE,
-  type Locale,
+  findLocale,
   selectDeviceLocale,
   selectRegionalTag,
 } from '@shared/i18n/languages';
-import en from './locales/en.json';
-import es from './locales/es.json';
+import { catalogueLoaders } from './catalogues';
+import type en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,16 +14,18 @@ declare module 'i18next' {
   }
 }
 
-const resources: Record<Locale, { translation: typeof en }> = {
-  en: { translation: en },
-  es: { translation: es },
+const bundledCatalogues: BackendModule = {
+  type: 'backend',
+  init: () => {},
+  read: (languageTag, _namespace, callback) =>
+    callback(null, catalogueLoaders[findLocale(languageTag) ?? DEFAULT_LOCALE]()),
 };
 
 /** Creates an instance in the first supported language among the device's `languageTags`. */
 export function createI18n(languageTags: readonly string[]): i18n {
-  const instance = createInstance();
+  const instance = createInstance().use(bundledCatalogues);
   void instance.init({
-    resources,
+    load: 'currentOnly',
     lng: selectRegionalTag(selectDeviceLocale(languageTags), languageTags),
     fallbackLng: DEFAULT_LOCALE,
     initAsync: false,

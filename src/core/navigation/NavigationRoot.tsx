@@ -4,10 +4,11 @@ import {
   type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { Portal } from 'react-native-paper';
 import { ToastProvider } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/DeviceContext';
+import { DirectionContext } from '@shared/i18n/DirectionContext';
 import type { StackRoutes } from '@shared/navigation/routes';
 import { navigationTheme } from '@shared/theme/libraryThemes';
 
@@ -30,6 +31,7 @@ export function NavigationRoot({
   children,
 }: NavigationRootProps): ReactElement {
   const { crashReporter } = useDevice();
+  const direction = useContext(DirectionContext);
 
   function recordRoute(): void {
     crashReporter.addBreadcrumb('navigation', navigationRef.getCurrentRoute()?.name ?? '');
@@ -38,6 +40,7 @@ export function NavigationRoot({
   return (
     <NavigationContainer
       ref={navigationRef}
+      direction={direction}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
       onReady={onReady}

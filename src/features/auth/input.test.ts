@@ -16,3 +16,7 @@ test.each(['123 456', '123-456', ' 123456\n', '１２３４５６', 'Your code i
     expect(normalizeCode(input)).toBe('123456');
   },
 );
+
+test.each(['١٢٣ ٤٥٠', '१२३४५०', '๑๒๓๔๕๐'])('reads the code %s in native digits', input => {
+  expect(normalizeCode(input)).toBe('123450');
+});

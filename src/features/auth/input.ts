@@ -11,9 +11,17 @@ export function normalizeEmail(input: string): string {
   return address.replace(/^mailto:/i, '').toLowerCase();
 }
 
+/** The Arabic, Persian, Devanagari and Thai digits, which the keypads of those languages type. */
+const NATIVE_DIGITS = ['٠١٢٣٤٥٦٧٨٩', '۰۱۲۳۴۵۶۷۸۹', '०१२३४५६७८९', '๐๑๒๓๔๕๖๗๘๙'].join('');
+
+function convertDigit(character: string): string {
+  const index = NATIVE_DIGITS.indexOf(character);
+  return index < 0 ? '' : String(index % 10);
+}
+
 /** Keeps the digits of a typed or pasted code, such as `123 456`. */
 export function normalizeCode(input: string): string {
-  return normalizeIdentifier(input).replace(/\D/g, '').slice(0, CODE_LENGTH);
+  return normalizeIdentifier(input).replace(/\D/g, convertDigit).slice(0, CODE_LENGTH);
 }
 
 export function createEmailSchema(t: TFunction): z.ZodType<{ email: string }, { email: string }> {

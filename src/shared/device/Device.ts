@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { LayoutDirection } from '@shared/i18n/DirectionContext';
 import type { Notifier } from './Notifier';
 import type { DateTimePickerProps, PickImages } from './Pickers';
 import type { PushGateway } from './PushGateway';
@@ -95,6 +96,8 @@ export interface Device {
   getDeviceName(): Promise<string>;
   /** Returns the user's BCP 47 language tags, most preferred first. */
   getLanguageTags(): readonly string[];
+  /** Tells the platform's own views and gestures which way the interface runs. */
+  setLayoutDirection(direction: LayoutDirection): void;
   LinearGradient: ComponentType<LinearGradientProps>;
   pickImages: PickImages;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -6,12 +6,63 @@ export type Locale = Schemas['Locale'];
 
 export const DEFAULT_LOCALE: Locale = 'en';
 
-export const nativeLanguageNames: Record<Locale, string> = { en: 'English', es: 'Español' };
+/** In the order of the language picker: by script, then by name. */
+export const nativeLanguageNames: Record<Locale, string> = {
+  id: 'Bahasa Indonesia',
+  cs: 'Čeština',
+  da: 'Dansk',
+  de: 'Deutsch',
+  en: 'English',
+  es: 'Español',
+  fr: 'Français',
+  hr: 'Hrvatski',
+  it: 'Italiano',
+  lt: 'Lietuvių',
+  hu: 'Magyar',
+  nl: 'Nederlands',
+  no: 'Norsk',
+  pl: 'Polski',
+  'pt-BR': 'Português do Brasil',
+  ro: 'Română',
+  fi: 'Suomi',
+  sv: 'Svenska',
+  vi: 'Tiếng Việt',
+  tr: 'Türkçe',
+  el: 'Ελληνικά',
+  bg: 'Български',
+  ru: 'Русский',
+  uk: 'Українська',
+  he: 'עברית',
+  ar: 'العربية',
+  hi: 'हिन्दी',
+  th: 'ไทย',
+  ko: '한국어',
+  ja: '日本語',
+  'zh-CN': '简体中文',
+  'zh-TW': '繁體中文',
+};
 
 export const locales = Object.keys(nativeLanguageNames) as Locale[];
 
-function findLocale(languageTag: string): Locale | undefined {
-  return locales.find(locale => languageTag === locale || languageTag.startsWith(`${locale}-`));
+/** The language subtags that differ from their locale. Android still reports `iw` and `in`. */
+const localeBySubtag: Partial<Record<string, Locale>> = {
+  in: 'id',
+  iw: 'he',
+  nb: 'no',
+  nn: 'no',
+  pt: 'pt-BR',
+  zh: 'zh-CN',
+};
+
+const TRADITIONAL_CHINESE_PATTERN = /^zh-(Hant|TW|HK|MO)\b/;
+
+/** Returns the locale that serves a BCP 47 tag, if there is one. */
+export function findLocale(languageTag: string): Locale | undefined {
+  if (TRADITIONAL_CHINESE_PATTERN.test(languageTag)) {
+    return 'zh-TW';
+  }
+  const [subtag = ''] = languageTag.split('-');
+  return localeBySubtag[subtag] ?? locales.find(locale => locale === subtag);
 }
 
 /** Returns the first supported language among the device's `languageTags`. */

@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+
+const REFERENCE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+
+/** Calls the app's i18next instance, because the language picker would leave the screen. */
+function setLanguage(page: Page, languageTag: string) {
+  return page.evaluate(tag => {
+    const root = document.getElementById('root');
+    const fiberKey = Object.keys(root).find(key => key.startsWith('__reactContainer'));
+    const findInstance = fiber =>
+      fiber && (fiber.memoizedProps?.i18n ?? findInstance(fiber.child) ?? findInstance(fiber.sibling));
+    return findInstance(root[fiberKey].stateNode.current).changeLanguage(tag).then(() => {});
+  }, languageTag);
+}
+
+/** Imitates the system's text size. It also scales the texts that limit their size on a phone. */
+function setTextScale(page: Page, scale: number) {
+  return page.evaluate(factor => {
+    for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
+      if (!element.style.fontFamily.includes('Material')) {
+        element.dataset.baseFont ??= `${element.style.fontSize} ${element.style.lineHeight}`;
+        const [size, lineHeight] = element.dataset.baseFont.split(' ').map(parseFloat);
+        element.style.fontSize = `${size * factor}px`;
+        element.style.lineHeight = lineHeight ? `${lineHeight * factor}px` : '';
+      }
+    }
+  }, scale);
+}
+
+function createLanguageVariant(languageTag: string) {
+  return async (page: Page) => {
+    await page.setViewportSize(SMALL_VIEWPORT);
+    await setLanguage(page, languageTag);
+    return async () => {
+      await setLanguage(page, 'en-US');
+      await page.setViewportSize(REFERENCE_VIEWPORT);
+    };
+  };
+}
+
+/** Each variant changes the current screen and returns the function that changes it back. */
+export const variants = {
+  small: createLanguageVariant('en-US'),
+  de: createLanguageVariant('de'),
+  ar: createLanguageVariant('ar'),
+  'large-text': async (page: Page) => {
+    await setTextScale(page, 2);
+    return () => setTextScale(page, 1);
+  },
+};

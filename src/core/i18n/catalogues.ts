@@ -1,0 +1,38 @@
+import type { ResourceKey } from 'i18next';
+import type { Locale } from '@shared/i18n/languages';
+
+/** Metro evaluates a module at its first `require`, so only the catalogues in use are loaded. */
+export const catalogueLoaders: Record<Locale, () => ResourceKey> = {
+  ar: () => require('./locales/ar.json') as ResourceKey,
+  bg: () => require('./locales/bg.json') as ResourceKey,
+  cs: () => require('./locales/cs.json') as ResourceKey,
+  da: () => require('./locales/da.json') as ResourceKey,
+  de: () => require('./locales/de.json') as ResourceKey,
+  el: () => require('./locales/el.json') as ResourceKey,
+  en: () => require('./locales/en.json') as ResourceKey,
+  es: () => require('./locales/es.json') as ResourceKey,
+  fi: () => require('./locales/fi.json') as ResourceKey,
+  fr: () => require('./locales/fr.json') as ResourceKey,
+  he: () => require('./locales/he.json') as ResourceKey,
+  hi: () => require('./locales/hi.json') as ResourceKey,
+  hr: () => require('./locales/hr.json') as ResourceKey,
+  hu: () => require('./locales/hu.json') as ResourceKey,
+  id: () => require('./locales/id.json') as ResourceKey,
+  it: () => require('./locales/it.json') as ResourceKey,
+  ja: () => require('./locales/ja.json') as ResourceKey,
+  ko: () => require('./locales/ko.json') as ResourceKey,
+  lt: () => require('./locales/lt.json') as ResourceKey,
+  nl: () => require('./locales/nl.json') as ResourceKey,
+  no: () => require('./locales/no.json') as ResourceKey,
+  pl: () => require('./locales/pl.json') as ResourceKey,
+  'pt-BR': () => require('./locales/pt-BR.json') as ResourceKey,
+  ro: () => require('./locales/ro.json') as ResourceKey,
+  ru: () => require('./locales/ru.json') as ResourceKey,
+  sv: () => require('./locales/sv.json') as ResourceKey,
+  th: () => require('./locales/th.json') as ResourceKey,
+  tr: () => require('./locales/tr.json') as ResourceKey,
+  uk: () => require('./locales/uk.json') as ResourceKey,
+  vi: () => require('./locales/vi.json') as ResourceKey,
+  'zh-CN': () => require('./locales/zh-CN.json') as ResourceKey,
+  'zh-TW': () => require('./locales/zh-TW.json') as ResourceKey,
+};

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has a screen reader speak `text` whenever it changes. `aria-live` works only on Android. */
+export function useAnnouncement(text: string | undefined): void {
+  useEffect(() => {
+    if (text !== undefined) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+}
