@@ -25,6 +25,20 @@ textarea {
   field-sizing: content;
 }
 
+/* In a right-to-left layout, a phone swaps left and right alignment and aligns inputs to the start. */
+[dir='rtl'] .text-left:not(.text-center, .text-right),
+[dir='rtl'] :is(input, textarea) {
+  text-align: right;
+}
+
+[dir='rtl'] .text-right {
+  text-align: left;
+}
+
+[dir='rtl'] :placeholder-shown {
+  direction: rtl;
+}
+
 * {
   scrollbar-width: none;
 }

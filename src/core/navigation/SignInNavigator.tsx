@@ -15,7 +15,6 @@ export function SignInNavigator({ hasAccount }: { hasAccount: boolean }): ReactE
   const [queryClient] = useState(() => createQueryClient(crashReporter));
   return (
     <QueryClientProvider client={queryClient}>
-      {' '}
       <NavigationRoot navigationRef={navigationRef}>
         {hasAccount ? (
           <Stack.Screen name="AccountSetup" component={AccountSetupScreen} />

@@ -72,13 +72,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
                 variant={isActive ? 'tabLabelActive' : 'tabLabel'}
                 color={color}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.4}
               >
                 {t(`tabs.${name}`)}
               </Text>
               <UnreadBadge
                 count={badges[name]?.count ?? 0}
-                className="absolute left-1/2 top-0 ml-0.5 border-2 border-surface3"
+                className="absolute start-1/2 top-0 ms-0.5 border-2 border-surface3"
               />
             </Touchable>
           );

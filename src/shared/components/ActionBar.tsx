@@ -6,6 +6,8 @@ import { shadows } from '@shared/theme/tokens';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
+const KEYBOARD_GAP = 8;
+
 interface ActionBarProps {
   label: string;
   error?: string;
@@ -17,14 +19,14 @@ interface ActionBarProps {
 export function ActionBar({ label, error, children }: ActionBarProps): ReactElement {
   const paddingBottom = useFloatingBarOffset();
   return (
-    <KeyboardStickyView>
+    <KeyboardStickyView offset={{ opened: paddingBottom - KEYBOARD_GAP }}>
       <View className="gap-2 px-floatingInset pt-2" style={{ paddingBottom }}>
         {error !== undefined && <ErrorText>{error}</ErrorText>}
         <View
-          className="min-h-tabBar flex-row items-center gap-4 rounded-pill bg-surface3 py-2 pl-5 pr-2.5"
+          className="min-h-tabBar flex-row flex-wrap items-center justify-end gap-x-4 rounded-[32px] bg-surface3 py-2 ps-5 pe-2.5"
           style={{ boxShadow: shadows.floating }}
         >
-          <Text aria-live="polite" variant="label" className="flex-1">
+          <Text aria-live="polite" variant="label" className="shrink grow">
             {label}
           </Text>
           {children}

@@ -41,7 +41,7 @@ export function ChannelRow({
       onPress={onPress}
       className="mx-2 min-h-touch flex-row items-center gap-2.5 rounded-control px-2.5 active:bg-surface3"
     >
-      {isUnread && <View className="absolute -left-2 h-2.5 w-1 rounded-r-tag bg-text" />}
+      {isUnread && <View className="absolute -start-2 h-2.5 w-1 rounded-e-tag bg-text" />}
       <Icon name={channelIcons[channel.type]} color={isUnread ? 'text' : 'textTertiary'} />
       <Text
         variant="labelLarge"

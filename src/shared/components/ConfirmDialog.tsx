@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { shadows } from '@shared/theme/tokens';
 import { Button } from './Button';
@@ -27,6 +27,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  useEffect(() => Keyboard.dismiss(), []); // It would cover the buttons.
   return (
     <Portal>
       <Modal visible onDismiss={onCancel} overlayAccessibilityLabel={t('common.close')}>

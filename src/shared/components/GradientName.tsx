@@ -6,6 +6,9 @@ import { nameGradients } from '@shared/cosmetics/art';
 import { typography } from '@shared/theme/tokens';
 import { Text } from './Text';
 
+// Android treats `transparent`, which is 0, as no colour, and draws black.
+const INVISIBLE_COLOR = '#FFFFFF00';
+
 interface GradientNameProps {
   user: Schemas['User'];
   variant: 'headline' | 'title';
@@ -20,11 +23,15 @@ export function GradientName({ user, variant }: GradientNameProps): ReactElement
   const scaledFontSize = fontSize * PixelRatio.getFontScale();
 
   return (
-    <View className="max-w-full" onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
+    <View
+      className="max-w-full"
+      style={{ direction: 'ltr' }}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+    >
       <Text
         variant={variant}
         numberOfLines={1}
-        style={stops && layout ? { color: 'transparent' } : undefined}
+        style={stops && layout ? { color: INVISIBLE_COLOR } : undefined}
       >
         {user.username}
       </Text>

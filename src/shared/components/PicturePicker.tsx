@@ -55,7 +55,7 @@ export function PicturePicker({
       className="self-start"
     >
       {children}
-      <View className="absolute -bottom-2 -right-3 h-8 min-w-8 items-center justify-center rounded-pill bg-surface4 px-1">
+      <View className="absolute -bottom-2 -end-3 h-8 min-w-8 items-center justify-center rounded-pill bg-surface4 px-1">
         {isUploading ? (
           <LevelMeter height={14} />
         ) : (

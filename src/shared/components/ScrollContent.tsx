@@ -7,11 +7,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 const KEYBOARD_CLEARANCE = 120;
 
 /** The padded, scrolling body of a stack screen. It keeps the focused field above the keyboard. */
-export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+export function ScrollContent({
+  children,
+  keyboardClearance = KEYBOARD_CLEARANCE,
+}: {
+  children: ReactNode;
+  keyboardClearance?: number;
+}): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={keyboardClearance}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}
     >

@@ -15,7 +15,7 @@ interface SearchFieldProps {
 export function SearchField({ label, value, autoFocus, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="min-h-composer flex-row items-center gap-2.5 rounded-input bg-surface2 pl-3.5">
+    <View className="min-h-composer flex-row items-center gap-2.5 rounded-input bg-surface2 ps-3.5">
       <Icon name="magnify" color="textTertiary" />
       <TextInput
         {...inputColorProps}

@@ -1,6 +1,9 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetHandle,
+  type BottomSheetHandleProps,
   BottomSheetModal,
   BottomSheetScrollView,
   useBottomSheet,
@@ -36,15 +39,19 @@ export function Sheet({ onClose, children, hasCover }: SheetProps): ReactElement
       onDismiss={onClose}
       // As one accessibility element, the sheet would hide its controls from VoiceOver.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       topInset={insets.top + sizes.header}
       // A sheet that opens while another closes must not restore that one later.
       stackBehavior="push"
       handleStyle={hasCover && { position: 'absolute', left: 0, right: 0 }}
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       backgroundStyle={{ backgroundColor: colors.surface1, borderRadius: radii.sheet }}
       handleIndicatorStyle={{ backgroundColor: colors.textTertiary, width: 40, opacity: 0.6 }}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <SheetContent bottomInset={insets.bottom}>{children}</SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
@@ -71,6 +78,7 @@ function SheetContent({
     <View
       aria-modal
       role="dialog"
+      onAccessibilityEscape={() => close()}
       className="gap-2.5 px-4 pt-1"
       style={{ paddingBottom: bottomInset + 16 }}
     >
@@ -78,6 +86,23 @@ function SheetContent({
         close();
       })}
     </View>
+  );
+}
+
+// The library's background and handle announce themselves, in English, as sliders.
+function Background({ pointerEvents, style }: BottomSheetBackgroundProps): ReactElement {
+  return <View pointerEvents={pointerEvents} style={style} />;
+}
+
+function Handle(props: BottomSheetHandleProps): ReactElement {
+  return (
+    <BottomSheetHandle
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+    />
   );
 }
 

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { type ReactElement, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { DirectionContext } from '@shared/i18n/DirectionContext';
@@ -8,21 +9,27 @@ interface TextProps extends NativeTextProps {
   color?: ColorToken;
 }
 
-// Letter spacing would separate the joined letters of Arabic.
-const RIGHT_TO_LEFT_STYLE = { writingDirection: 'rtl', letterSpacing: 0 } as const;
-
 /** All text goes through this component, because native views inherit no font or colour. */
 export function Text({
   variant = 'body',
   color = 'text',
+  className,
   style,
   ...props
 }: TextProps): ReactElement {
-  const directionStyle = useContext(DirectionContext) === 'rtl' && RIGHT_TO_LEFT_STYLE;
+  const isRightToLeft = useContext(DirectionContext) === 'rtl';
   return (
     <NativeText
       {...props}
-      style={[typography[variant], { color: colors[color] }, directionStyle, style]}
+      // React Native reads `left` as the start of the layout. `text-center` takes precedence.
+      className={isRightToLeft ? clsx('text-left', className) : className}
+      // Letter spacing would separate the joined letters of Arabic.
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        isRightToLeft && { letterSpacing: 0 },
+        style,
+      ]}
     />
   );
 }

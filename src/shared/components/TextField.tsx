@@ -83,7 +83,7 @@ export function TextField<Values extends FieldValues, Output>({
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={clsx(
             'min-w-0 flex-1 self-stretch p-0',
-            inputProps.multiline && 'my-3 min-h-[72px]',
+            inputProps.multiline && 'my-3 max-h-[120px] min-h-[72px]',
           )}
           style={inputTextStyle}
         />

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
 import { durationsMs, radii, shadows } from '@shared/theme/tokens';
@@ -28,7 +29,8 @@ export { useToast };
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
-  const bottom = useFloatingBarInset();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const bottom = Math.max(useFloatingBarInset(), keyboardHeight);
 
   const showToast = useCallback<ShowToast>((text, tone = 'success') => {
     AccessibilityInfo.announceForAccessibility(text);

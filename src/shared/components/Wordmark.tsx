@@ -11,7 +11,9 @@ export function Wordmark(): ReactElement {
       <View aria-hidden>
         <Logo width={28} height={28} />
       </View>
-      <Text variant="titleLarge">{t('common.appName')}</Text>
+      <Text variant="titleLarge" allowFontScaling={false}>
+        {t('common.appName')}
+      </Text>
     </View>
   );
 }

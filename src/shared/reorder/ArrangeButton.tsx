@@ -12,7 +12,7 @@ interface ArrangeButtonProps {
 export function ArrangeButton({ isArranging, onChange }: ArrangeButtonProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="pr-3">
+    <View className="pe-3">
       <TextButton
         label={t(isArranging ? 'common.done' : 'reorder.start')}
         onPress={() => onChange(!isArranging)}

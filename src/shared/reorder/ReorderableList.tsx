@@ -103,7 +103,7 @@ export function ReorderableList<Item extends { id: string }>({
           >
             <View
               aria-hidden
-              className="-mr-8 ml-8 rounded-control bg-surface4 opacity-90"
+              className="-me-8 ms-8 rounded-control bg-surface4 opacity-90"
               style={{ boxShadow: shadows.floating }}
             >
               {renderRow(liftedItem, drag.index)}

@@ -49,7 +49,7 @@ function UploadTile({ upload, onRetry, onRemove }: UploadTileProps): ReactElemen
   const { name, attachment, failure } = upload;
   const percent = Math.round(upload.progress * 100);
   return (
-    <View className="mr-2 h-24 w-24 items-center justify-center overflow-hidden rounded-input bg-surface2">
+    <View className="me-2 h-24 w-24 items-center justify-center overflow-hidden rounded-input bg-surface2">
       <UploadPreview upload={upload} />
       {failure && (
         <Touchable
@@ -81,7 +81,7 @@ function UploadTile({ upload, onRetry, onRemove }: UploadTileProps): ReactElemen
       <Touchable
         aria-label={t('attachment.remove', { name })}
         onPress={onRemove}
-        className="absolute right-0 top-0 h-touch w-touch items-end p-1.5"
+        className="absolute end-0 top-0 h-touch w-touch items-end p-1.5"
       >
         <View className="h-6 w-6 items-center justify-center rounded-pill bg-surface0">
           <Icon name="close" size={16} color="text" />

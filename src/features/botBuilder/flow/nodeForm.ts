@@ -28,7 +28,7 @@ export interface NodeValues extends Record<
 }
 
 export function splitKeywords(text: string): string[] {
-  const keywords = text.split(/[,，、\n]/).map(keyword => keyword.trim());
+  const keywords = text.split(/[,，、،\n]/).map(keyword => keyword.trim());
   return [...new Set(keywords.filter(keyword => keyword !== ''))];
 }
 

@@ -64,7 +64,7 @@ function DismissibleRow({ onDismiss, children }: DismissibleRowProps): ReactElem
   const { t } = useTranslation();
   return (
     <View className="flex-row">
-      <View aria-live="polite" className="flex-1 gap-1 py-3 pl-3.5">
+      <View aria-live="polite" className="flex-1 gap-1 py-3 ps-3.5">
         {children}
       </View>
       <IconButton

@@ -15,7 +15,7 @@ export function CardView({ card, children }: CardViewProps): ReactElement {
   return (
     <View className="flex-row overflow-hidden rounded-input bg-surface2">
       <View className="w-1" style={{ backgroundColor: color || identityColors.violet.name }} />
-      <View className="flex-1 gap-2 py-3.5 pl-2.5 pr-3.5">
+      <View className="flex-1 gap-2 py-3.5 ps-2.5 pe-3.5">
         <View className="gap-1">
           <Text variant="title">{title}</Text>
           {Boolean(description) && <Text color="textSecondary">{description}</Text>}
@@ -23,7 +23,7 @@ export function CardView({ card, children }: CardViewProps): ReactElement {
         {fields.length > 0 && (
           <View className="flex-row flex-wrap gap-y-2">
             {fields.map(({ name, value }, index) => (
-              <View key={index} accessible className="min-w-[30%] max-w-full pr-3">
+              <View key={index} accessible className="min-w-[30%] max-w-full pe-3">
                 <Text variant="caption" color="textTertiary">
                   {name}
                 </Text>

@@ -12,7 +12,7 @@ export function CallButtons({ thread }: { thread: Schemas['DMThread'] }): ReactE
   const startCall = useStartCall();
   const calling = useAction((isVideo: boolean) => startCall(thread.id, isVideo));
   return (
-    <View className="flex-row gap-1.5 pr-1.5">
+    <View className="flex-row gap-1.5 pe-1.5">
       {isActiveCall(thread.call) ? (
         <Button
           isCompact

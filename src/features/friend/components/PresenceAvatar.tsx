@@ -31,7 +31,7 @@ export function PresenceAvatar({
       {presence && !isOffline && (
         <View
           aria-label={t(`presence.${presence}`)}
-          className="absolute -bottom-1 -right-1 rounded-pill bg-background p-0.5"
+          className="absolute -bottom-1 -end-1 rounded-pill bg-background p-0.5"
         >
           <Icon {...presenceIcons[presence]} size={Math.max(12, size * 0.3)} />
         </View>

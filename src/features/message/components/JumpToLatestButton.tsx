@@ -10,7 +10,7 @@ export function JumpToLatestButton({ onPress }: { onPress: () => void }): ReactE
   return (
     <Touchable
       onPress={onPress}
-      className="absolute bottom-2 right-3 min-h-touch flex-row items-center gap-1.5 rounded-pill bg-surface3 px-4"
+      className="absolute bottom-2 end-3 min-h-touch flex-row items-center gap-1.5 rounded-pill bg-surface3 px-4"
       style={{ boxShadow: shadows.floating }}
     >
       <Icon name="arrow-down" size={18} color="primary" />

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BotTag } from '@features/botInteraction';
-import { MemberLink, useShowUser } from '@features/member';
+import { MemberLink } from '@features/member';
 import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { formatTime } from '@shared/i18n/formatDay';
@@ -47,13 +47,11 @@ function AuthorLine({
   row: MessageRowModel;
 }): ReactElement {
   const { t } = useTranslation();
-  const showUser = useShowUser();
   return (
     <View className="flex-row items-baseline gap-1.5">
       <Text
         variant="titleSmall"
         numberOfLines={1}
-        onPress={author.appearance?.isDeleted ? undefined : () => showUser(author)}
         className="shrink"
         style={{ color: getNameColor(author, message?.authorColor) }}
       >

@@ -26,7 +26,7 @@ export function MessageBubble({ row, children }: MessageBubbleProps): ReactEleme
   const { channelType } = useRowContext();
   const isOwn = row.author.id === useCurrentUser().id;
   return (
-    <View className={isOwn ? 'items-end pl-14' : 'items-start pr-14'}>
+    <View className={isOwn ? 'items-end ps-14' : 'items-start pe-14'}>
       {channelType === 'group' && row.isGroupStart && !isOwn && (
         <Text
           variant="labelSmall"
@@ -42,8 +42,8 @@ export function MessageBubble({ row, children }: MessageBubbleProps): ReactEleme
         <View
           className={clsx(
             'max-w-full overflow-hidden rounded-card bg-surface2 px-3.5 py-2.5',
-            isOwn && (row.isGroupStart ? 'rounded-br-md' : 'rounded-r-md'),
-            !isOwn && (row.isGroupStart ? 'rounded-bl-md' : 'rounded-l-md'),
+            isOwn && (row.isGroupStart ? 'rounded-ee-md' : 'rounded-e-md'),
+            !isOwn && (row.isGroupStart ? 'rounded-es-md' : 'rounded-s-md'),
           )}
         >
           {isOwn && <Gradient colors={gradients.ownBubble} angle={120} />}

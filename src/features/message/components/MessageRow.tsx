@@ -89,8 +89,8 @@ function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>)
     return (
       <>
         {replyTo && (
-          <View className="flex-row gap-1 pl-5">
-            <View className="mt-3 w-7 rounded-tl-tag border-l-2 border-t-2 border-textTertiary/40" />
+          <View className="flex-row gap-1 ps-5">
+            <View className="mt-3 w-7 rounded-ss-tag border-s-2 border-t-2 border-textTertiary/40" />
             <ReplyPreview reply={replyTo} />
           </View>
         )}
@@ -99,21 +99,17 @@ function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>)
     );
   }
 
+  const hasControls = Boolean(
+    message?.call ?? message?.components ?? replyTo ?? attachments?.length ?? message?.reactions,
+  );
+
   return (
     <Pressable
       testID="message-row"
       accessibilityActions={[{ name: 'longpress', label: t('message.actions') }]}
       accessibilityHint={isMentioned ? t('mention.mentionsYou') : undefined}
       // As one accessibility element, the row would hide its controls from VoiceOver.
-      accessible={
-        !(
-          message?.call ??
-          message?.components ??
-          replyTo ??
-          attachments?.length ??
-          message?.reactions
-        )
-      }
+      accessible={!hasControls}
       onAccessibilityAction={selectRow}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={selectRow}
@@ -124,11 +120,21 @@ function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>)
         row.isGroupStart ? 'mt-1 pt-1.5' : 'pt-0.5',
       )}
     >
+      {hasControls && (
+        <View
+          accessible
+          role="button"
+          aria-label={t('message.actions')}
+          accessibilityActions={[{ name: 'activate' }]}
+          onAccessibilityAction={selectRow}
+          className="pointer-events-none absolute end-0 top-0 h-touch w-touch"
+        />
+      )}
       {entry?.failure && <Gradient colors={FAILED_TINT} angle={90} />}
       {isMentioned && (
         <View
           testID="mention-highlight"
-          className="pointer-events-none absolute inset-0 border-l-[3px] border-primary"
+          className="pointer-events-none absolute inset-0 border-s-[3px] border-primary"
         >
           <Gradient colors={MENTION_TINT} angle={90} />
         </View>

@@ -16,7 +16,7 @@ interface ReplyBarProps {
 export function ReplyBar({ reply, onCancel }: ReplyBarProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="mb-2 flex-row items-center gap-2.5 rounded-card bg-surface1 py-1 pl-4 pr-1">
+    <View className="mb-2 flex-row items-center gap-2.5 rounded-card bg-surface1 py-1 ps-4 pe-1">
       <Icon name="reply" size={20} color="primary" />
       <View className="flex-1">
         <Text variant="labelSmall" color="primary" numberOfLines={1}>

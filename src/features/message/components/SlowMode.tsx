@@ -24,7 +24,7 @@ export function SlowModeLabel({ channel }: { channel: Schemas['Channel'] }): Rea
   }
   const color = seconds > 0 ? 'warning' : 'textTertiary';
   return (
-    <View className="ml-auto flex-row items-center gap-1 pr-1">
+    <View className="ms-auto flex-row items-center gap-1 pe-1">
       <Icon name="timer-sand" size={14} color={color} />
       <Text variant="caption" color={color} style={{ fontVariant: ['tabular-nums'] }}>
         {seconds > 0

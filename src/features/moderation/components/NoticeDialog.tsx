@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
@@ -26,6 +26,7 @@ const illustrations: Record<Schemas['NoticeKind'], { icon: IconName; color: Iden
 export function NoticeDialog(): ReactElement | null {
   const { t } = useTranslation();
   const { notice, acknowledgeNotice } = useNotices();
+  useEffect(() => notice && Keyboard.dismiss(), [notice]); // It would cover the button.
   if (!notice) {
     return null;
   }

@@ -15,7 +15,7 @@ export function ServerCard({ server, action }: ServerCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-3.5 overflow-hidden rounded-cardLarge bg-surface2 p-4">
-      <View className="absolute inset-y-0 left-[45%] right-0">
+      <View className="absolute inset-y-0 start-[45%] end-0">
         <BannerArt id={server.id} fadeColor="surface2" fadeAngle={270} />
       </View>
       <Avatar id={server.id} name={server.name} imageUrl={server.iconUrl} size={60} />

@@ -22,7 +22,7 @@ export function ThreadAvatar({
   return (
     <View style={{ width: size, height: size }}>
       <UserAvatar hasFrame={false} user={first} size={size * 0.6} />
-      <View className="absolute -bottom-0.5 -right-0.5 rounded-control bg-background p-0.5">
+      <View className="absolute -bottom-0.5 -end-0.5 rounded-control bg-background p-0.5">
         <UserAvatar hasFrame={false} user={second} size={size * 0.6} />
       </View>
     </View>

@@ -31,7 +31,7 @@ export function CloseTicketBar({
   }
 
   return (
-    <View className="mx-3 mt-3 flex-row items-center gap-2.5 rounded-card bg-surface1 py-2 pl-4 pr-2">
+    <View className="mx-3 mt-3 flex-row items-center gap-2.5 rounded-card bg-surface1 py-2 ps-4 pe-2">
       <Icon name="lock" size={18} color="primary" />
       <Text variant="bodySmall" color="textSecondary" className="flex-1">
         {t('tickets.privacy')}

@@ -33,7 +33,7 @@ function ActivityRow({ activity }: { activity: Schemas['Activity'] }): ReactElem
   const { t } = useTranslation();
   const { provider, title, detail, startedAt } = activity;
   return (
-    <View accessible className="flex-row items-center gap-3 py-2 pl-3 pr-4">
+    <View accessible className="flex-row items-center gap-3 py-2 ps-3 pe-4">
       <ActivityTile provider={provider} />
       <View className="flex-1">
         <Text variant="caption" color="textTertiary">

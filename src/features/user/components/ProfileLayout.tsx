@@ -48,7 +48,7 @@ export function ProfileLayout({
           </View>
         </View>
         <View className="grow gap-2.5 bg-background px-4" style={{ paddingBottom: bottomInset }}>
-          <View className="-mt-[52px] mb-2.5 flex-row items-end justify-between gap-6 pl-2">
+          <View className="-mt-[52px] mb-2.5 flex-row items-end justify-between gap-6 ps-2">
             <View className="rounded-[32px] bg-background p-1">
               <UserAvatar user={user} size={88} />
             </View>

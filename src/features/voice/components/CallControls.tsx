@@ -85,7 +85,13 @@ export function ControlButton({
       >
         <Icon name={icon} size={26} color={isActive ? 'onPrimary' : 'text'} />
       </View>
-      <Text variant="caption" color="textSecondary" className="text-center">
+      <Text
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="max-w-full px-0.5 text-center"
+      >
         {label}
       </Text>
     </Touchable>

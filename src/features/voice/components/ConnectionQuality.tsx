@@ -30,7 +30,7 @@ export function ConnectionQuality(): ReactElement | null {
       accessible
       aria-label={t(isGood ? 'voice.goodConnection' : 'voice.poorConnection', { detail: text })}
       className={clsx(
-        'mr-1.5 flex-row items-center gap-1.5 rounded-control px-2.5 py-1.5',
+        'me-1.5 flex-row items-center gap-1.5 rounded-control px-2.5 py-1.5',
         isGood ? 'bg-statusActiveContainer' : 'bg-warning/15',
       )}
     >

@@ -72,7 +72,7 @@ export function MiniVoiceBar(): ReactElement {
 
   return (
     <View
-      className="min-h-miniBar flex-row items-center rounded-pill bg-surface3 pr-1.5"
+      className="min-h-miniBar flex-row items-center rounded-pill bg-surface3 pe-1.5"
       style={{ boxShadow: shadows.floating }}
     >
       {status === 'connected' && (
@@ -81,7 +81,7 @@ export function MiniVoiceBar(): ReactElement {
       <Touchable
         aria-label={t('voice.openPanel', { name: target?.title, activity })}
         onPress={openRoom}
-        className="flex-1 flex-row items-center gap-2.5 self-stretch pl-3.5"
+        className="flex-1 flex-row items-center gap-2.5 self-stretch ps-3.5"
       >
         <SpeakerAvatar
           user={speaker?.user ?? currentUser}
@@ -120,7 +120,7 @@ export function MiniVoiceBar(): ReactElement {
         label={t('voice.leave')}
         color="onDangerFill"
         onPress={() => session.leave()}
-        className="ml-1 bg-dangerFill"
+        className="ms-1 bg-dangerFill"
       />
     </View>
   );

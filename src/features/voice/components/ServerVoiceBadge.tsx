@@ -10,7 +10,7 @@ export function ServerVoiceBadge({ serverId }: { serverId: string }): ReactEleme
     return null;
   }
   return (
-    <View className="absolute right-1 top-0 h-6 w-6 items-center justify-center rounded-pill border-2 border-surface0 bg-statusActive">
+    <View className="absolute end-1 top-0 h-6 w-6 items-center justify-center rounded-pill border-2 border-surface0 bg-statusActive">
       <Icon name="volume-high" size={13} color="onAvatar" />
     </View>
   );

@@ -79,7 +79,7 @@ export function VoiceChannelRow({ server, channel }: VoiceChannelRowProps): Reac
           </Text>
         </View>
       </View>
-      <View className="gap-2.5 pl-8 pr-1">
+      <View className="gap-2.5 ps-8 pe-1">
         {participants.slice(0, LISTED_PARTICIPANT_COUNT).map(participant => (
           <ParticipantLine key={participant.id} participant={participant} />
         ))}
@@ -88,7 +88,7 @@ export function VoiceChannelRow({ server, channel }: VoiceChannelRowProps): Reac
             {unlistedParticipants.slice(0, LISTED_PARTICIPANT_COUNT).map(({ id, user }) => (
               <UserAvatar key={id} user={user} size={20} />
             ))}
-            <Text variant="bodySmall" color="textTertiary" className="ml-1">
+            <Text variant="bodySmall" color="textTertiary" className="ms-1">
               {t('voice.moreCount', { count: unlistedParticipants.length })}
             </Text>
           </View>

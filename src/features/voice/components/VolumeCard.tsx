@@ -62,7 +62,7 @@ export function VolumeCard({ user }: { user: Schemas['User'] }): ReactElement {
           <View className="h-2" style={{ width: `${(volume / MAX_VOLUME) * 100}%` }}>
             <Gradient colors={gradients.primary} angle={90} />
           </View>
-          <View className="absolute left-1/2 h-2 w-0.5 bg-surface2" />
+          <View className="absolute start-1/2 h-2 w-0.5 bg-surface2" />
         </View>
         <Slider
           accessibilityLabel={title}

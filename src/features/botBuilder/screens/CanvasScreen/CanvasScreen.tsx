@@ -56,7 +56,7 @@ export function CanvasScreen({ navigation }: BuilderScreenProps<'Canvas'>): Reac
         title={botName}
         subtitle={t(`builder.status.${status}`)}
         actions={
-          <View className="flex-row items-center gap-1 pr-1.5">
+          <View className="flex-row items-center gap-1 pe-1.5">
             <IconButton
               icon="play-outline"
               label={t('builder.test.title')}

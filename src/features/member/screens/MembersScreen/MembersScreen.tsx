@@ -21,7 +21,7 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>): Re
       title={t('members.title')}
       actions={
         canBan && (
-          <View className="pr-3">
+          <View className="pe-3">
             <TextButton
               label={t(isSelecting ? 'common.cancel' : 'members.select')}
               onPress={() => navigation.setParams({ isSelecting: !isSelecting })}

@@ -18,7 +18,7 @@ export function SearchScreen({ route: { params: scope } }: ScreenProps<'Search'>
   return (
     <Screen>
       <ScreenHeader>
-        <View className="pr-2.5">
+        <View className="pe-2.5">
           <SearchField autoFocus label={t('search.title')} value={text} onChange={setText} />
         </View>
       </ScreenHeader>

@@ -35,7 +35,7 @@ export function ShopScreen(): ReactElement {
         title={t('shop.title')}
         actions={
           query.data && (
-            <View className="mr-2.5 rounded-pill bg-surface2 px-3.5 py-2.5">
+            <View className="me-2.5 rounded-pill bg-surface2 px-3.5 py-2.5">
               <TokenAmount amount={query.data.tokenBalance} />
             </View>
           )

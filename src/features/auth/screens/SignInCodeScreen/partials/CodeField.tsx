@@ -33,7 +33,7 @@ export function CodeField({ control, onComplete }: CodeFieldProps): ReactElement
   return (
     <View className="gap-2">
       <View>
-        <View aria-hidden className="flex-row gap-2">
+        <View aria-hidden className="flex-row gap-2" style={{ direction: 'ltr' }}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <CodeCell
               key={index}

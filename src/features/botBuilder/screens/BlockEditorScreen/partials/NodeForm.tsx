@@ -47,7 +47,7 @@ export function NodeForm({ node }: { node: FlowNode }): ReactElement {
 
   return (
     <>
-      <ScrollContent>
+      <ScrollContent keyboardClearance={KEYBOARD_CLEARANCE}>
         <View className="gap-2.5 rounded-card bg-surface1 p-3.5">
           <View className="flex-row items-center gap-3">
             <NodeIcon type={node.type} size={44} />

@@ -58,7 +58,7 @@ function CanvasNodeView({ node, width, onEdit }: CanvasNodeProps): ReactElement 
         />
       )}
       {problem && (
-        <View className="absolute -right-1.5 -top-1.5 rounded-pill bg-surface0">
+        <View className="absolute -end-1.5 -top-1.5 rounded-pill bg-surface0">
           <Icon name="alert-circle" size={22} color="danger" />
         </View>
       )}
@@ -95,7 +95,7 @@ function ChoicePreview({ block }: { block: Block }): ReactElement {
         );
       })}
       {hiddenCount > 0 && (
-        <CanvasText variant="caption" color="textTertiary" className="pr-1">
+        <CanvasText variant="caption" color="textTertiary" className="pe-1">
           +{hiddenCount}
         </CanvasText>
       )}

@@ -16,7 +16,7 @@ export function Toolbar({ isFitted, onToggleFit, onOpenMenu }: ToolbarProps): Re
   const { undoChange } = useFlowEditor();
   return (
     <View
-      className="absolute bottom-3 right-3 rounded-pill bg-surface2"
+      className="absolute bottom-3 end-3 rounded-pill bg-surface2"
       style={{ boxShadow: shadows.floating }}
     >
       {undoChange && (

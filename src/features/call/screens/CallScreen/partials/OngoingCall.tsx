@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -80,7 +81,10 @@ export function OngoingCall({ thread }: { thread: Schemas['DMThread'] }): ReactE
         {camera && (
           <View
             testID="own-video"
-            className="absolute bottom-6 right-6 h-40 w-28 rounded-card border-2 border-text/30 bg-surface0 p-1"
+            className={clsx(
+              'absolute end-6 rounded-card border-2 border-text/30 bg-surface0 p-1',
+              isAlone ? 'top-1 h-28 w-20' : 'bottom-6 h-40 w-28',
+            )}
           >
             <VideoView
               isCamera

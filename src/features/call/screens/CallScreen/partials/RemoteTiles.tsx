@@ -49,7 +49,7 @@ function RemoteTile({
       ) : (
         <SpeakerAvatar user={user} size={avatarSize} isSpeaking={isSpeaking} />
       )}
-      <View className="absolute bottom-3 left-3 max-w-[80%] flex-row items-center gap-1.5 rounded-control bg-surface0/70 px-2.5 py-1.5">
+      <View className="absolute bottom-3 start-3 max-w-[80%] flex-row items-center gap-1.5 rounded-control bg-surface0/70 px-2.5 py-1.5">
         {flags.isMuted && <Icon name="microphone-off" size={15} color="danger" />}
         <Text variant="labelSmall" numberOfLines={1} className="shrink">
           {user.username}

@@ -31,7 +31,7 @@ export function StructureRow({ server, item, children }: StructureRowProps): Rea
           aria-label={t('channels.editCategory', { name: item.name })}
           disabled={!canEdit}
           onPress={() => navigation.navigate('EditCategory', { serverId, categoryId: item.id })}
-          className="min-h-touch flex-1 flex-row items-center gap-2 pl-1 pr-4"
+          className="min-h-touch flex-1 flex-row items-center gap-2 ps-1 pe-4"
         >
           <Text variant="overline" color="textTertiary" numberOfLines={1} className="flex-1">
             {item.name}

@@ -44,7 +44,7 @@ export function GameGrid({ games, selectedGame, onSelect }: GameGridProps): Reac
           >
             <View className="min-h-[104px] grow justify-between gap-1 overflow-hidden rounded-card p-2.5">
               <Gradient colors={gradient} locations={[0, 0.78]} angle={165} />
-              <View className="absolute -right-5 -top-1 opacity-10">
+              <View className="absolute -end-5 -top-1 opacity-10">
                 <Icon name={icon} size={92} color="onDangerFill" />
               </View>
               <View className="flex-row justify-between">

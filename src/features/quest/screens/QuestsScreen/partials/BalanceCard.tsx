@@ -17,18 +17,18 @@ export function BalanceCard({ balance }: { balance: number }): ReactElement {
       <Gradient colors={gradients.balance} angle={120} />
       <View
         aria-hidden
-        className="absolute -right-2 top-0 h-40 w-40 items-center justify-center rounded-pill bg-text/10"
+        className="absolute -end-2 top-0 h-40 w-40 items-center justify-center rounded-pill bg-text/10"
       >
-        <View className="absolute bottom-10 left-3 -rotate-12">
+        <View className="absolute bottom-10 start-3 -rotate-12">
           <Token width={42} height={42} />
         </View>
         <View className="-mt-3 rotate-12">
           <Token width={80} height={80} />
         </View>
-        <View className="absolute bottom-8 right-6 rotate-12">
+        <View className="absolute bottom-8 end-6 rotate-12">
           <Token width={34} height={34} />
         </View>
-        <View className="absolute left-6 top-7">
+        <View className="absolute start-6 top-7">
           <Icon name="star-four-points" size={16} color="currency" />
         </View>
       </View>

@@ -35,7 +35,7 @@ export function OverrideGroup({
   const { t } = useTranslation();
   return (
     <View className="gap-2">
-      <View className="flex-row pl-1 pr-2.5">
+      <View className="flex-row ps-1 pe-2.5">
         <Text role="heading" variant="overline" color="textTertiary" className="flex-1">
           {t(`permissionGroups.${group.name}`)}
         </Text>
@@ -46,7 +46,8 @@ export function OverrideGroup({
             variant="caption"
             color="textTertiary"
             numberOfLines={1}
-            className="min-w-touch text-center"
+            adjustsFontSizeToFit
+            className="w-touch text-center"
           >
             {t(`overrides.states.${state}`)}
           </Text>
@@ -60,7 +61,7 @@ export function OverrideGroup({
             ? 'inheritAllow'
             : 'inheritDeny';
           return (
-            <View key={permission} className="flex-row items-center gap-2 py-1.5 pl-4 pr-2">
+            <View key={permission} className="flex-row items-center gap-2 py-1.5 ps-4 pe-2">
               <View className="flex-1">
                 <Text variant="label">{label}</Text>
                 <Text variant="caption" color={appearances[state].caption}>

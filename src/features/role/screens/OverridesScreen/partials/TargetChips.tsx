@@ -24,11 +24,11 @@ export function TargetChips({
 }: TargetChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row gap-2 pb-3 pr-4">
+    <View className="flex-row gap-2 pb-3 pe-4">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ gap: 8, paddingLeft: 16 }}
+        contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
       >
         {overrides.map(({ targetId, user }) => {
           const role = server.roles.find(({ id }) => id === targetId);

@@ -12,7 +12,7 @@ export function HomeSkeleton(): ReactElement {
         <SkeletonTile size={48} />
         <SkeletonTile size={48} />
       </View>
-      <View className="flex-1 rounded-tl-cardLarge bg-surface1">
+      <View className="flex-1 rounded-ss-cardLarge bg-surface1">
         <ServerPanelSkeleton />
       </View>
     </View>

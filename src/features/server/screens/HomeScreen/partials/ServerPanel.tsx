@@ -8,7 +8,7 @@ import { ServerHeader } from './ServerHeader';
 
 export function ServerPanel({ serverId }: { serverId: string }): ReactElement {
   return (
-    <View className="flex-1 overflow-hidden rounded-tl-cardLarge bg-surface1">
+    <View className="flex-1 overflow-hidden rounded-ss-cardLarge bg-surface1">
       <QueryView query={useServer(serverId)} skeleton={<ServerPanelSkeleton />}>
         {server => (
           <>

@@ -83,7 +83,7 @@ function RailServer({ server, isSelected, onPress }: RailServerProps): ReactElem
       {(isSelected || unread.isUnread) && (
         <View
           className={clsx(
-            'absolute left-0 w-1 rounded-r-tag bg-text',
+            'absolute start-0 w-1 rounded-e-tag bg-text',
             isSelected ? 'h-9' : 'h-2.5',
           )}
         />
@@ -92,7 +92,7 @@ function RailServer({ server, isSelected, onPress }: RailServerProps): ReactElem
       <ServerVoiceBadge serverId={server.id} />
       <UnreadBadge
         count={unread.mentionCount}
-        className="absolute bottom-0 right-1 border-2 border-surface0"
+        className="absolute bottom-0 end-1 border-2 border-surface0"
       />
     </Touchable>
   );

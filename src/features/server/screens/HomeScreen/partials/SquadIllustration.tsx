@@ -11,16 +11,16 @@ export function SquadIllustration(): ReactElement {
   const user = useCurrentUser();
   return (
     <View aria-hidden className="flex-row items-start justify-center gap-2.5 pt-6">
-      <View className="absolute left-[24%] top-2">
+      <View className="absolute start-[24%] top-2">
         <Icon name="star-four-points" size={16} color="primary" />
       </View>
-      <View className="absolute right-[20%] top-1">
+      <View className="absolute end-[20%] top-1">
         <Icon name="star-four-points" size={13} color="currency" />
       </View>
-      <View className="absolute left-[7%] top-12">
+      <View className="absolute start-[7%] top-12">
         <Icon name="star-four-points" size={10} color="danger" />
       </View>
-      <View className="absolute right-[7%] top-11">
+      <View className="absolute end-[7%] top-11">
         <Icon name="star-four-points" size={10} color="textTertiary" />
       </View>
       <View className="mt-[68px]">

@@ -24,7 +24,7 @@ export function InviteRow({ invite, onRevoke }: InviteRowProps): ReactElement {
       description={t('invites.usage', { name: creator.username, count: invite.uses })}
       caption={describeInviteLimits(t, invite)}
       trailing={
-        <View className="-mr-2 flex-row">
+        <View className="-me-2 flex-row">
           <IconButton
             icon="content-copy"
             color="textSecondary"

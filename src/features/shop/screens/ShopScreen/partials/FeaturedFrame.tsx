@@ -22,7 +22,7 @@ export function FeaturedFrame({
   return (
     <Touchable
       onPress={onPress}
-      className="min-h-[170px] flex-row items-center overflow-hidden rounded-cardLarge pl-4 pr-12"
+      className="min-h-[170px] flex-row items-center overflow-hidden rounded-cardLarge ps-4 pe-12"
     >
       <View aria-hidden className="absolute inset-0">
         <Volcano width="100%" height="100%" />

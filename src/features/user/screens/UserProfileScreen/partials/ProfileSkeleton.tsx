@@ -6,7 +6,7 @@ export function ProfileSkeleton(): ReactElement {
   return (
     <Skeleton>
       <View className="gap-4 px-4 pt-11">
-        <View className="mb-2 pl-3">
+        <View className="mb-2 ps-3">
           <SkeletonTile size={88} />
         </View>
         <SkeletonLine width="40%" />
