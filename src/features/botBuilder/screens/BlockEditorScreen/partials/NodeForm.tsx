@@ -24,6 +24,9 @@ import type { FlowNode } from '../../../flow/tree';
 import { useFlowEditor } from '../../../hooks/useFlowEditor';
 import { NodeField } from './NodeField';
 
+/** Leaves room for the variable chips and the action bar. */
+const KEYBOARD_CLEARANCE = 200;
+
 export function NodeForm({ node }: { node: FlowNode }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
