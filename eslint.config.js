@@ -102,6 +102,10 @@ module.exports = defineConfig(
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
+  {
+    files: ['src/core/i18n/catalogues.ts'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['[.]json$'] }] },
+  },
   importBoundaries,
   phoneRuntime,
 );

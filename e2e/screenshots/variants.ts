@@ -9,8 +9,11 @@ function setLanguage(page: Page, languageTag: string) {
     const root = document.getElementById('root');
     const fiberKey = Object.keys(root).find(key => key.startsWith('__reactContainer'));
     const findInstance = fiber =>
-      fiber && (fiber.memoizedProps?.i18n ?? findInstance(fiber.child) ?? findInstance(fiber.sibling));
-    return findInstance(root[fiberKey].stateNode.current).changeLanguage(tag).then(() => {});
+      fiber &&
+      (fiber.memoizedProps?.i18n ?? findInstance(fiber.child) ?? findInstance(fiber.sibling));
+    return findInstance(root[fiberKey].stateNode.current)
+      .changeLanguage(tag)
+      .then(() => {});
   }, languageTag);
 }
 

@@ -61,7 +61,8 @@ func TestLinkedAccountHasNameAndActivity(t *testing.T) {
 
 	require.Len(t, links, 1)
 	assert.Equal(t, accountName, links[0].DisplayName)
-	assert.Equal(t, sampleActivity, providers.Activity{Title: links[0].Activity.Title, Detail: links[0].Activity.Detail})
+	actual := providers.Activity{Title: links[0].Activity.Title, Detail: links[0].Activity.Detail}
+	assert.Equal(t, sampleActivity, actual)
 }
 
 func TestLargeNumericIDIsKeptExactly(t *testing.T) {

@@ -16,6 +16,8 @@ import { ImportStep } from '../../components/ImportStep';
 
 const MAX_LINK_LENGTH = 2000;
 
+const LINK_EXAMPLE = 'discord.new/…';
+
 export function ImportServerScreen({ navigation }: ScreenProps<'ImportServer'>): ReactElement {
   const { t } = useTranslation();
   const { http } = useAccountScope();
@@ -56,7 +58,7 @@ export function ImportServerScreen({ navigation }: ScreenProps<'ImportServer'>):
           control={form.control}
           name="link"
           label={t('serverImport.link')}
-          placeholder="discord.new/…"
+          placeholder={LINK_EXAMPLE}
           hint={t('serverImport.linkHint')}
           autoCapitalize="none"
           autoCorrect={false}
