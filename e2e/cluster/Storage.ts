@@ -1,4 +1,5 @@
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { chownSync, mkdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runCommand } from './runCommand';
@@ -12,7 +13,7 @@ async function getPostgresAccount() {
 
 /** Private PostgreSQL and Redis processes on loopback, with durable commits, set for SSDs. */
 export class Storage {
-  readonly directory = mkdtempSync(join(tmpdir(), 'fivestack-cluster-'));
+  readonly directory = join(tmpdir(), `fivestack-cluster-${randomUUID()}`);
   private readonly postgresPort = allocatePort();
   private readonly redisPort = allocatePort();
   readonly databaseUrl = `postgres://fivestack@127.0.0.1:${this.postgresPort}/postgres`;
@@ -25,6 +26,7 @@ export class Storage {
   );
 
   async start() {
+    mkdirSync(this.directory, { mode: 0o700 });
     const binaries = await runCommand(['pg_config', '--bindir']);
     const account = await getPostgresAccount();
     if (account) {
@@ -48,7 +50,7 @@ export class Storage {
 
   async stop() {
     await Promise.all([this.postgres?.stop(), this.redis.stop()]);
-    rmSync(this.directory, { recursive: true });
+    rmSync(this.directory, { recursive: true, force: true });
   }
 
   executeSql(sql: string) {
