@@ -28,6 +28,7 @@ const (
 // RegisterTasks registers the package's tasks with queue.
 func (s *Service) RegisterTasks(queue *task.Queue) {
 	queue.Bulk.Handle(notifyTask, s.notifyRecipients)
+	queue.Schedule(PurgeTask, "@every 1m", s.purgeDeletedChannels)
 }
 
 // enqueueNotification only logs a failure, since the message is already committed. The task is not

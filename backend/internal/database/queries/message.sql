@@ -87,3 +87,14 @@ DELETE FROM message_mentions mm USING held WHERE mm.channel_id = held.channel_id
 
 -- name: GetServerIDOfChannel :one
 SELECT server_id FROM channels WHERE id = @id;
+
+-- name: ListDeletedChannelIDs :many
+SELECT id FROM deleted_channels;
+
+-- name: PurgeMessages :execrows
+DELETE FROM messages WHERE id = ANY(ARRAY(
+    SELECT m.id FROM messages m WHERE m.channel_id = @channel_id ORDER BY m.sequence LIMIT @row_limit FOR UPDATE SKIP LOCKED
+));
+
+-- name: CompleteChannelPurge :exec
+DELETE FROM deleted_channels d WHERE d.id = @id AND NOT EXISTS (SELECT FROM messages WHERE channel_id = d.id);
