@@ -26,10 +26,10 @@ export function ActionBar({ label, error, children }: ActionBarProps): ReactElem
           className="min-h-tabBar flex-row flex-wrap items-center justify-end gap-x-4 rounded-[32px] bg-surface3 py-2 ps-5 pe-2.5"
           style={{ boxShadow: shadows.floating }}
         >
-          <Text aria-live="polite" variant="label" className="shrink grow">
+          <Text aria-live="polite" variant="label" className="shrink grow basis-24">
             {label}
           </Text>
-          {children}
+          <View className="flex-row items-center gap-4">{children}</View>
         </View>
       </View>
     </KeyboardStickyView>
