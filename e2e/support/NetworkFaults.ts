@@ -19,6 +19,9 @@ export class NetworkFaults {
     );
     await this.page.routeWebSocket(/socket\.io/, socket => {
       if (!this.isReachable) {
+        // An unreachable host raises an error, which Playwright cannot. An invalid frame raises one too.
+        // After a plain close, socket.io-client would wait for its connection timeout.
+        socket.send('unreachable');
         return socket.close();
       }
       this.sockets.add(socket);
