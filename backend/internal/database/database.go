@@ -28,6 +28,8 @@ func Open(ctx context.Context, databaseURL string) (*DB, error) {
 		return nil, fmt.Errorf("DATABASE_URL: %w", err) // pgx redacts the password.
 	}
 	poolConfig.AfterConnect = registerUUIDCodec
+	// JIT compilation starts from a cost estimate, and takes longer than the queries that it compiles.
+	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
 	poolConfig.ConnConfig.Tracer = queryCounter{}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {

@@ -1,5 +1,6 @@
 -- name: ListReadStates :many
 -- Each channel costs a few index lookups and at most max_count entries per mention target.
+-- With author_id <> ALL(...), the planner expects no match among few authors, and sorts every row.
 SELECT
     c.id AS channel_id,
     c.server_id,
@@ -11,7 +12,7 @@ SELECT
             SELECT count(*) FROM (
                 SELECT FROM messages unread
                 WHERE unread.channel_id = c.id AND unread.sequence > state.read_sequence
-                    AND unread.deleted_at IS NULL AND NOT unread.filtered AND unread.author_id <> ALL(blocked.ids)
+                    AND unread.deleted_at IS NULL AND NOT unread.filtered AND NOT ARRAY[unread.author_id] <@ blocked.ids
                 ORDER BY unread.sequence
                 LIMIT @max_count::integer
             ) counted
@@ -23,10 +24,11 @@ SELECT
             )) AS target (id)
             CROSS JOIN LATERAL (
                 SELECT mm.sequence FROM message_mentions mm
-                -- BETWEEN keeps target_id in the ordering, which only the primary key provides. With
-                -- equality, the planner can scan all mentions for a target that has none.
-                WHERE mm.channel_id = c.id AND mm.target_id BETWEEN target.id AND target.id
-                    AND mm.sequence > state.read_sequence AND mm.author_id <> ALL(blocked.ids)
+                -- This range is one target's unread mentions. With target_id = target.id, the planner
+                -- can scan all mentions by sequence. With BETWEEN, it expects few rows and sorts them all.
+                WHERE mm.channel_id = c.id
+                    AND (mm.target_id, mm.sequence) > (target.id, state.read_sequence) AND mm.target_id <= target.id
+                    AND NOT ARRAY[mm.author_id] <@ blocked.ids
                 ORDER BY mm.target_id, mm.sequence
                 LIMIT @max_count::integer
             ) counted
