@@ -13,6 +13,7 @@ import (
 
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/config"
+	"fivestack/backend/internal/translation"
 )
 
 const applicationID = "com.fivestack.app"
@@ -24,6 +25,12 @@ var (
 
 	inviteCodePattern = regexp.MustCompile(`^[A-Z0-9]{1,32}$`)
 )
+
+type inviteView struct {
+	translation.Page
+	// Code is empty for a malformed link.
+	Code string
+}
 
 // Mount adds the routes to router. A platform's file exists only when its setting is given.
 func Mount(router chi.Router, settings config.AppLinks) {
@@ -52,12 +59,12 @@ func Mount(router chi.Router, settings config.AppLinks) {
 func serveInvitePage(w http.ResponseWriter, r *http.Request) {
 	w.Header().Set("Content-Type", "text/html; charset=utf-8")
 	w.Header().Set("Content-Security-Policy", "default-src 'none'; style-src 'unsafe-inline'")
-	code := strings.ToUpper(chi.URLParam(r, "code"))
-	if !inviteCodePattern.MatchString(code) {
-		code = ""
+	view := inviteView{Page: translation.NegotiatePage(w, r), Code: strings.ToUpper(chi.URLParam(r, "code"))}
+	if !inviteCodePattern.MatchString(view.Code) {
+		view.Code = ""
 		w.WriteHeader(http.StatusNotFound)
 	}
-	_ = invitePage.Execute(w, code) // Fails only when the client has disconnected.
+	_ = invitePage.Execute(w, view) // Fails only when the client has disconnected.
 }
 
 func serveJSON(document any) http.HandlerFunc {

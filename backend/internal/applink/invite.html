@@ -1,12 +1,12 @@
 <!doctype html>
-<html lang="en">
+<html lang="{{.Locale}}" dir="{{.Direction}}">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
     <meta name="theme-color" content="#0C112E" />
-    <meta property="og:title" content="You're invited to a server on Fivestack" />
-    <title>You're invited to Fivestack</title>
+    <meta property="og:title" content="{{.GetText `invitePage.description`}}" />
+    <title>{{.GetText "invitePage.title"}} · Fivestack</title>
     <style>
       * { box-sizing: border-box; margin: 0; }
       body { display: grid; place-items: center; min-height: 100dvh; padding: 16px; background: #0c112e; color: #e9ebff; font: 16px/23px Inter, system-ui, sans-serif; text-align: center; }
@@ -29,15 +29,15 @@
           stroke="url(#logo)" stroke-width="16" stroke-linecap="round"
         />
       </svg>
-      {{if .}}
-      <h1>You're invited</h1>
-      <p>Someone wants you in their server on Fivestack.</p>
-      <a href="fivestack://invite/{{.}}">Open in Fivestack</a>
-      <p>Or open the app, choose Join by invite and enter this code:</p>
-      <code>{{.}}</code>
+      {{if .Code}}
+      <h1>{{.GetText "invitePage.title"}}</h1>
+      <p>{{.GetText "invitePage.description"}}</p>
+      <a href="fivestack://invite/{{.Code}}">{{.GetText "invitePage.open"}}</a>
+      <p>{{.GetText "invitePage.codeHint"}}</p>
+      <code dir="ltr">{{.Code}}</code>
       {{else}}
-      <h1>This link is broken</h1>
-      <p>Ask the person who invited you to send it again.</p>
+      <h1>{{.GetText "invitePage.brokenTitle"}}</h1>
+      <p>{{.GetText "invitePage.brokenDescription"}}</p>
       {{end}}
     </main>
   </body>

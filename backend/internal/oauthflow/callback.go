@@ -4,6 +4,7 @@ import (
 	"context"
 	"crypto/rand"
 	_ "embed"
+	"html/template"
 	"log/slog"
 	"net/http"
 	"net/url"
@@ -11,6 +12,7 @@ import (
 	"github.com/go-chi/chi/v5"
 
 	"fivestack/backend/internal/api"
+	"fivestack/backend/internal/translation"
 )
 
 // CallbackPath is where the handler of NewCallbackHandler must be mounted.
@@ -18,8 +20,11 @@ const CallbackPath = "/oauth/callback"
 
 const maxFormBytes = 16 << 10
 
-//go:embed expired.html
-var expiredPage []byte
+var (
+	//go:embed expired.html
+	expiredPageSource string
+	expiredPage       = template.Must(template.New("expired").Parse(expiredPageSource))
+)
 
 // GetCallbackURL returns the redirect URI to register with a provider. Each provider has its own,
 // so that the response of one cannot finish a flow of another.
@@ -42,8 +47,9 @@ func (s *Store) NewCallbackHandler(logger *slog.Logger) http.Handler {
 			// Without a flow there is no return URL that can be trusted.
 			w.Header().Set("Content-Type", "text/html; charset=utf-8")
 			w.Header().Set("Content-Security-Policy", "default-src 'none'; style-src 'unsafe-inline'")
+			page := translation.NegotiatePage(w, r)
 			w.WriteHeader(api.ExposeError(ctx, logger, "OAuth callback", err).HTTPStatus())
-			_, _ = w.Write(expiredPage) // Fails only when the client has disconnected.
+			_ = expiredPage.Execute(w, page) // Fails only when the client has disconnected.
 			return
 		}
 		http.Redirect(w, r, location, http.StatusSeeOther)

@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="en">
+<html lang="{{.Locale}}" dir="{{.Direction}}">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -11,7 +11,7 @@
     </style>
   </head>
   <body>
-    <h1>This link no longer works</h1>
-    Go back to Fivestack and start again.
+    <h1>{{.GetText "expiredPage.title"}}</h1>
+    {{.GetText "expiredPage.description"}}
   </body>
 </html>

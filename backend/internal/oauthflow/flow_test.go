@@ -23,6 +23,15 @@ func requireNoRedirect(t *testing.T, response testsupport.Response) {
 	assert.Empty(t, response.Header.Get("Location"))
 }
 
+func TestUnknownStateIsExplainedInVisitorsLanguage(t *testing.T) {
+	client := testsupport.StartWithProviders(t).NewClient()
+	client.Header.Set("Accept-Language", "de")
+
+	response := client.Get("/oauth/callback/" + providers.IssuerID + "?state=unknown")
+
+	assert.Contains(t, string(response.Body), "<h1>Dieser Link funktioniert nicht mehr</h1>")
+}
+
 func TestUnlistedReturnURLIsRefused(t *testing.T) {
 	b := testsupport.StartWithProviders(t)
 

@@ -10,12 +10,8 @@ import (
 	"fivestack/backend/internal/audit"
 	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/permission"
+	"fivestack/backend/internal/translation"
 )
-
-var defaultChannels = []database.CreateChannelParams{
-	{Type: string(api.ChannelTypeText), Name: "general", Position: 0},
-	{Type: string(api.ChannelTypeVoice), Name: "General", Position: 1},
-}
 
 // Blueprint describes a new server.
 type Blueprint struct {
@@ -25,10 +21,18 @@ type Blueprint struct {
 	Populate func(ctx context.Context, tx *database.Queries, serverID uuid.UUID) error
 }
 
-// Create creates a server with the default channels.
+// Create creates a server with the default channels, named in the caller's language.
 func (s *Service) Create(ctx context.Context, caller api.Caller, creation api.ServerCreation) (api.Server, error) {
+	locale, err := s.DB.GetUserLocale(ctx, caller.UserID)
+	if err != nil {
+		return api.Server{}, fmt.Errorf("get locale: %w", err)
+	}
 	return s.Build(ctx, caller, Blueprint{
-		ServerCreation: creation, AuditAction: api.AuditActionServerCreate, Populate: insertDefaults,
+		ServerCreation: creation,
+		AuditAction:    api.AuditActionServerCreate,
+		Populate: func(ctx context.Context, tx *database.Queries, serverID uuid.UUID) error {
+			return insertDefaults(ctx, tx, serverID, locale)
+		},
 	})
 }
 
@@ -89,15 +93,18 @@ func insertServer(
 	})
 }
 
-func insertDefaults(ctx context.Context, tx *database.Queries, serverID uuid.UUID) error {
+func insertDefaults(ctx context.Context, tx *database.Queries, serverID uuid.UUID, locale string) error {
 	err := tx.CreateRole(ctx, database.CreateRoleParams{
 		ID: serverID, ServerID: serverID, Name: permission.EveryoneName, Permissions: int64(permission.Default),
 	})
 	if err != nil {
 		return fmt.Errorf("create @everyone role: %w", err)
 	}
-	for _, channel := range defaultChannels {
-		channel.ServerID = serverID
+	channels := []database.CreateChannelParams{
+		{ServerID: serverID, Type: string(api.ChannelTypeText), Name: translation.GetText(locale, "server.textChannel"), Position: 0},
+		{ServerID: serverID, Type: string(api.ChannelTypeVoice), Name: translation.GetText(locale, "server.voiceChannel"), Position: 1},
+	}
+	for _, channel := range channels {
 		if _, err := tx.CreateChannel(ctx, channel); err != nil {
 			return fmt.Errorf("create default channel: %w", err)
 		}

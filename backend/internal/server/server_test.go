@@ -37,6 +37,16 @@ func TestNewServerHasDefaultChannelsAndRole(t *testing.T) {
 	}, server.Channels)
 }
 
+func TestDefaultChannelsAreNamedInOwnersLanguage(t *testing.T) {
+	owner := testsupport.Start(t).SignUp("owner")
+	owner.Patch("/me", api.AccountUpdate{Locale: new(api.LocaleDe)}).RequireSuccess()
+
+	channels := owner.CreateServer("Nachtschicht").Channels
+
+	require.Len(t, channels, 2)
+	assert.Equal(t, []string{"allgemein", "Allgemein"}, []string{channels[0].Name, channels[1].Name})
+}
+
 func TestNameIsTrimmedAndCollapsed(t *testing.T) {
 	owner := testsupport.Start(t).SignUp("owner")
 
