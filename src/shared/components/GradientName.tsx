@@ -1,8 +1,10 @@
 import { type ReactElement, useId, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, PixelRatio, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Stop, Text as SvgText } from 'react-native-svg';
 import type { Schemas } from '@shared/api/types';
 import { nameGradients } from '@shared/cosmetics/art';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { typography } from '@shared/theme/tokens';
 import { Text } from './Text';
 
@@ -16,6 +18,8 @@ interface GradientNameProps {
 
 /** A username in its equipped gradient. Transparent text underneath sizes it and is read aloud. */
 export function GradientName({ user, variant }: GradientNameProps): ReactElement {
+  const { t } = useTranslation();
+  const name = getDisplayName(t, user);
   const gradientId = useId();
   const [layout, setLayout] = useState<LayoutRectangle>();
   const stops = nameGradients[user.appearance?.nameColor ?? ''];
@@ -33,7 +37,7 @@ export function GradientName({ user, variant }: GradientNameProps): ReactElement
         numberOfLines={1}
         style={stops && layout ? { color: INVISIBLE_COLOR } : undefined}
       >
-        {user.username}
+        {name}
       </Text>
       {stops && layout && (
         <Svg
@@ -63,7 +67,7 @@ export function GradientName({ user, variant }: GradientNameProps): ReactElement
             fontSize={scaledFontSize}
             letterSpacing={letterSpacing}
           >
-            {user.username}
+            {name}
           </SvgText>
         </Svg>
       )}

@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode, useContext, useState 
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { Touchable } from '@shared/components/Touchable';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { MemberSheet } from './MemberSheet';
 
@@ -53,7 +54,7 @@ export function MemberLink({
   }
   return (
     <Touchable
-      aria-label={t('member.view', { name: user.username })}
+      aria-label={t('member.view', { name: getDisplayName(t, user) })}
       hitSlop={4}
       onPress={() => showUser(user)}
       className="shrink"

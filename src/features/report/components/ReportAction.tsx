@@ -4,6 +4,7 @@ import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { ListRow } from '@shared/components/ListRow';
 import { MenuRow } from '@shared/components/MenuRow';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { getTargetUser, type ReportTarget } from '../reportTarget';
 import { ReportSheet } from './ReportSheet';
 
@@ -26,7 +27,7 @@ export function ReportAction({ target, onDone }: ReportActionProps): ReactElemen
       <ListRow
         isDestructive
         icon="flag-outline"
-        label={t(`report.actions.${target.type}`, { name: user?.username })}
+        label={t(`report.actions.${target.type}`, { name: user && getDisplayName(t, user) })}
         trailing={null}
         onPress={() => setIsOpen(true)}
       />

@@ -30,6 +30,17 @@ test('describes an entry in a sentence', async () => {
   ).toBeOnTheScreen();
 });
 
+test('names an erased account from the catalogue', async () => {
+  const targetUser = { ...otherUser, username: '', appearance: { isDeleted: true } };
+  await openSettings(['viewAuditLog'], [{ ...deletionEntry, targetUser }]);
+
+  await pressButton(/Audit log/);
+
+  expect(
+    await screen.findByText('kestrel deleted a message by Deleted user in #general'),
+  ).toBeOnTheScreen();
+});
+
 test('shows the date and time of an entry', async () => {
   await openSettings(['viewAuditLog'], [deletionEntry]);
 

@@ -11,6 +11,7 @@ import { MenuRow } from '@shared/components/MenuRow';
 import { QueryView } from '@shared/components/QueryView';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { describeFailure } from '@shared/i18n/describeFailure';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { BotCard } from '../../components/BotCard';
 import { useInstallations } from '../../hooks/useBots';
@@ -44,7 +45,7 @@ export function ServerBotsScreen({ navigation, route }: ScreenProps<'ServerBots'
                 <BotCard
                   key={installation.bot.id}
                   bot={installation.bot}
-                  caption={t('bots.addedBy', { name: installation.installedBy.username })}
+                  caption={t('bots.addedBy', { name: getDisplayName(t, installation.installedBy) })}
                   warning={describeWarning(t, installation)}
                   onPress={() =>
                     navigation.navigate('BotConsent', { serverId, botId: installation.bot.id })

@@ -7,6 +7,7 @@ import { Icon } from '@shared/components/Icon';
 import { UserCard } from '@shared/components/UserCard';
 import { describeInviteLimits } from '@shared/i18n/describeInviteLimits';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { actionIcons } from '../../../actionIcons';
 
 export function AuditEntryRow({ entry }: { entry: Schemas['AuditEntry'] }): ReactElement {
@@ -17,8 +18,8 @@ export function AuditEntryRow({ entry }: { entry: Schemas['AuditEntry'] }): Reac
       user={actor}
       title={t(`auditLog.actions.${action}`, {
         ...detail,
-        actor: actor.username,
-        target: targetUser?.username ?? detail.roleName,
+        actor: getDisplayName(t, actor),
+        target: targetUser ? getDisplayName(t, targetUser) : detail.roleName,
       })}
       description={describeDetail(t, entry)}
       caption={formatDayAndTime(t, entry.createdAt)}

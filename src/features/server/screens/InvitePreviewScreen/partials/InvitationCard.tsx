@@ -7,6 +7,7 @@ import { BannerArt } from '@shared/components/BannerArt';
 import { Icon } from '@shared/components/Icon';
 import { Skeleton, SkeletonLine, SkeletonTile } from '@shared/components/Skeleton';
 import { Text } from '@shared/components/Text';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 
 const CARD_CLASSES =
   'items-center gap-3 overflow-hidden rounded-cardLarge bg-surface1 px-5 pb-6 pt-28';
@@ -28,7 +29,7 @@ export function InvitationCard({
         <Text color="textSecondary" className="text-center">
           {isMember
             ? t('invitePreview.alreadyMember')
-            : t('invitePreview.invitedBy', { username: inviter.username })}
+            : t('invitePreview.invitedBy', { username: getDisplayName(t, inviter) })}
         </Text>
         <Text role="heading" variant="headline" className="text-center">
           {server.name}

@@ -7,6 +7,7 @@ import { IconButton } from '@shared/components/IconButton';
 import { UserCard } from '@shared/components/UserCard';
 import { useCopyText } from '@shared/hooks/useCopyText';
 import { describeInviteLimits } from '@shared/i18n/describeInviteLimits';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 
 interface InviteRowProps {
   invite: Schemas['Invite'];
@@ -21,7 +22,7 @@ export function InviteRow({ invite, onRevoke }: InviteRowProps): ReactElement {
     <UserCard
       user={creator}
       title={code}
-      description={t('invites.usage', { name: creator.username, count: invite.uses })}
+      description={t('invites.usage', { name: getDisplayName(t, creator), count: invite.uses })}
       caption={describeInviteLimits(t, invite)}
       trailing={
         <View className="-me-2 flex-row">
