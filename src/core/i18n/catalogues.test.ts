@@ -28,6 +28,11 @@ function coversOneCount(key: string, locale: Locale) {
   return counts.filter(count => key.endsWith(`_${rules.select(count)}`)).length === 1;
 }
 
+function countPluralFormsAboveTwo(locale: Locale) {
+  const rules = new Intl.PluralRules(locale);
+  return new Set(Array.from({ length: 200 }, (_, index) => rules.select(index + 3))).size;
+}
+
 const english = loadTexts('en');
 
 describe.each(locales)('%s', locale => {
@@ -56,6 +61,24 @@ describe.each(locales)('%s', locale => {
     expect(changedKeys).toEqual([]);
   });
 });
+
+test('English formats every count and limit as a number', () => {
+  const unformatted = [...english].filter(([, text]) => /\{\{(count|limit)\}\}/.test(text));
+
+  expect(unformatted).toEqual([]);
+});
+
+// A limit selects no plural form. In these languages, a noun after it would need one.
+test.each(locales.filter(locale => countPluralFormsAboveTwo(locale) > 1))(
+  '%s puts no word after a limit',
+  locale => {
+    const inflected = [...loadTexts(locale)].filter(([, text]) =>
+      /\{\{limit, number\}\}\s\p{L}/u.test(text),
+    );
+
+    expect(inflected).toEqual([]);
+  },
+);
 
 test.each(locales.filter(locale => locale !== 'en'))('%s is not left in English', locale => {
   const texts = loadTexts(locale);

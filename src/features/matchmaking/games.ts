@@ -32,8 +32,10 @@ export function getGameStyle(gameId: string): { icon: IconName; gradient: readon
   };
 }
 
+/** The backend's name is the key, and the text of a tier that this release has no name for. */
 export function getTierName(t: TFunction, game: Game, tierIndex: number | undefined): string {
-  return game.tiers[tierIndex ?? -1] ?? t('teamUp.unranked');
+  const name = game.tiers[tierIndex ?? -1];
+  return name === undefined ? t('teamUp.unranked') : t(`tiers.${name}`, { defaultValue: name });
 }
 
 /** Names the tiers that a player of `tierIndex` can be matched with. */
@@ -41,8 +43,10 @@ export function describeTierRange(t: TFunction, game: Game, tierIndex: number | 
   if (tierIndex === undefined) {
     return t('teamUp.unranked');
   }
-  const range = game.tiers.slice(Math.max(0, tierIndex - 1), tierIndex + 2);
-  return t('teamUp.tierRange', { lowest: range[0], highest: range.at(-1) });
+  return t('teamUp.tierRange', {
+    lowest: getTierName(t, game, Math.max(0, tierIndex - 1)),
+    highest: getTierName(t, game, Math.min(game.tiers.length - 1, tierIndex + 1)),
+  });
 }
 
 /** Matches the name ignoring case, spaces and punctuation, or its initials, such as `cs2` or `lol`. */

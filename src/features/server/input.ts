@@ -36,7 +36,7 @@ export function createServerSchema(t: TFunction): z.ZodType<{ name: string }, { 
       .min(1, t('createServer.nameRequired'))
       .refine(
         name => countCodePoints(name) <= limits.serverNameLength,
-        t('createServer.nameTooLong', { limit: limits.serverNameLength }),
+        t('form.tooLong', { limit: limits.serverNameLength }),
       ),
   });
 }

@@ -30,7 +30,7 @@ export function createUsernameSchema(t: TFunction): z.ZodObject<{ username: z.Zo
       .overwrite(normalizeUsername)
       .regex(/^[A-Za-z0-9_.]*$/, t('username.invalidCharacters'))
       .min(limits.usernameMinLength, t('username.tooShort', { limit: limits.usernameMinLength }))
-      .max(limits.usernameMaxLength, t('username.tooLong', { limit: limits.usernameMaxLength })),
+      .max(limits.usernameMaxLength, t('form.tooLong', { limit: limits.usernameMaxLength })),
   });
 }
 

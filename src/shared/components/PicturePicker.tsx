@@ -35,7 +35,7 @@ export function PicturePicker({
       ([image]) => {
         if (image && image.size > communityLimits.iconBytes) {
           showToast(
-            t('serverIcon.tooLarge', { limit: communityLimits.iconBytes / 2 ** 20 }),
+            t('serverIcon.tooLarge', { megabytes: communityLimits.iconBytes / 2 ** 20 }),
             'error',
           );
         } else if (image) {

@@ -37,7 +37,7 @@ export function useUploads(queue: UploadQueue, channelId: string): Uploads {
   function addFile(file: PickedImage): void {
     if (file.size > attachmentBytes) {
       showToast(
-        t('attachment.tooLarge', { name: file.name, limit: formatSize(t, attachmentBytes) }),
+        t('attachment.tooLarge', { name: file.name, maxSize: formatSize(t, attachmentBytes) }),
         'error',
       );
     } else if (file.width * file.height > imagePixels) {
