@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { Portal } from 'react-native-paper';
+import { BaseLayer } from '@shared/components/ModalLayer';
 import { ToastProvider } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/DeviceContext';
 import { DirectionContext } from '@shared/i18n/DirectionContext';
@@ -49,7 +50,9 @@ export function NavigationRoot({
       <ToastProvider>
         <Portal.Host>
           <BottomSheetModalProvider>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+            <BaseLayer>
+              <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+            </BaseLayer>
             {overlay}
           </BottomSheetModalProvider>
         </Portal.Host>

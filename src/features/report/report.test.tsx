@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildChannel, buildMessage, buildServer, currentUser } from '@test/factories';
 import { enterText, prepareSignedInApp, pressButton } from '@test/launchApp';
 import { CONNECTION_RESET } from '@test/StubBackend';
@@ -70,4 +71,22 @@ test('offers only Copy and Delete for a held message', async () => {
 
   expect(screen.queryByRole('button', { name: /Reply|Edit message/ })).toBeNull();
   expect(screen.getByRole('button', { name: 'Delete message' })).toBeOnTheScreen();
+});
+
+test('announces that the report was sent', async () => {
+  await fillReport('fake skins');
+
+  await pressButton('Submit report');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/^Thanks for your report/),
+    ),
+  );
+});
+
+test('hides the screen behind a sheet from screen readers', async () => {
+  await openMessageActions();
+
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
 });

@@ -28,7 +28,7 @@ export function OptionSheet<Value>({
   onClose,
 }: OptionSheetProps<Value>): ReactElement {
   return (
-    <Sheet onClose={onClose}>
+    <Sheet label={title} onClose={onClose}>
       {close => (
         <ListGroup isNested title={title}>
           {options.map(option => (

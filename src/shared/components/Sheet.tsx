@@ -12,9 +12,13 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@shared/hooks/useAnnouncement';
 import { colors, radii, sizes } from '@shared/theme/tokens';
+import { ModalLayer, useModalRelease } from './ModalLayer';
 
 interface SheetProps {
+  /** The accessible name, announced when the sheet opens. */
+  label: string;
   /** Called after the sheet has slid away. The parent then stops rendering it. */
   onClose: () => void;
   /** `close` slides the sheet away. */
@@ -24,9 +28,10 @@ interface SheetProps {
 }
 
 /** A bottom sheet that opens when it is mounted and is as tall as its content. */
-export function Sheet({ onClose, children, hasCover }: SheetProps): ReactElement {
+export function Sheet({ label, onClose, children, hasCover }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  useAnnouncement(label);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -45,6 +50,7 @@ export function Sheet({ onClose, children, hasCover }: SheetProps): ReactElement
       // A sheet that opens while another closes must not restore that one later.
       stackBehavior="push"
       handleStyle={hasCover && { position: 'absolute', left: 0, right: 0 }}
+      containerComponent={ModalLayer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -52,17 +58,21 @@ export function Sheet({ onClose, children, hasCover }: SheetProps): ReactElement
       handleIndicatorStyle={{ backgroundColor: colors.textTertiary, width: 40, opacity: 0.6 }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <SheetContent bottomInset={insets.bottom}>{children}</SheetContent>
+        <SheetContent label={label} bottomInset={insets.bottom}>
+          {children}
+        </SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
 
 function SheetContent({
+  label,
   bottomInset,
   children,
-}: Pick<SheetProps, 'children'> & { bottomInset: number }): ReactElement {
+}: Pick<SheetProps, 'label' | 'children'> & { bottomInset: number }): ReactElement {
   const { close } = useBottomSheet();
+  const releaseLayer = useModalRelease();
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -78,11 +88,14 @@ function SheetContent({
     <View
       aria-modal
       role="dialog"
+      aria-label={label}
       onAccessibilityEscape={() => close()}
       className="gap-2.5 px-4 pt-1"
       style={{ paddingBottom: bottomInset + 16 }}
     >
       {children(() => {
+        // An action can open a screen, which takes the screen reader's focus during the slide.
+        releaseLayer();
         close();
       })}
     </View>

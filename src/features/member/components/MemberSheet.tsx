@@ -40,7 +40,7 @@ export function MemberSheet({ serverId, user, onClose }: MemberSheetProps): Reac
   const nickname = query.data?.member.nickname;
 
   return (
-    <Sheet hasCover onClose={onClose}>
+    <Sheet label={nickname ?? getDisplayName(t, user)} hasCover onClose={onClose}>
       {close => (
         <>
           <View className="-mx-4 -mt-1 h-36 overflow-hidden rounded-t-sheet">

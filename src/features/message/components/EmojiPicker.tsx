@@ -88,7 +88,7 @@ export function EmojiSheet({ message, onClose }: EmojiSheetProps): ReactElement 
   const { t } = useTranslation();
   const { reactions, toggleReaction } = useReactions(message);
   return (
-    <Sheet onClose={onClose}>
+    <Sheet label={t('reaction.pick')} onClose={onClose}>
       {close =>
         GROUP_NAMES.map(name => (
           <View key={name} className="gap-1">

@@ -101,7 +101,7 @@ export function MessageActionsSheet({
   const content = row.content || formatMessagePreview(t, { ...row, call: message?.call });
 
   return (
-    <Sheet onClose={onClose}>
+    <Sheet label={t('message.actions')} onClose={onClose}>
       {close => (
         <>
           <View className="rounded-card bg-background px-4 py-3">

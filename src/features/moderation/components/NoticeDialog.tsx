@@ -5,6 +5,7 @@ import { Modal, Portal } from 'react-native-paper';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
 import type { IconName } from '@shared/components/Icon';
+import { ModalLayer } from '@shared/components/ModalLayer';
 import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
@@ -35,43 +36,45 @@ export function NoticeDialog(): ReactElement | null {
 
   return (
     <Portal>
-      <Modal visible dismissable={false} dismissableBackButton={false}>
-        <View
-          role="alertdialog"
-          aria-label={title}
-          className="mx-8 gap-3 rounded-sheet bg-surface2 p-5"
-          style={{ boxShadow: shadows.floating }}
-        >
-          <IconTile {...illustrations[kind]} size={52} />
-          <View className="gap-1">
-            <Text role="heading" variant="titleLarge">
-              {title}
-            </Text>
-            <Text variant="caption" color="textTertiary">
-              {formatDayAndTime(t, notice.createdAt)}
-            </Text>
-          </View>
-          <Text color="textSecondary">
-            {t(`notice.descriptions.${kind}`, { date: new Date(mutedUntil ?? notice.createdAt) })}
-          </Text>
-          {reason !== undefined && (
-            <View className="gap-1 rounded-input bg-background p-3.5">
-              <Text variant="overline" color="textTertiary">
-                {t('moderation.reason')}
+      <ModalLayer>
+        <Modal visible dismissable={false} dismissableBackButton={false}>
+          <View
+            role="alertdialog"
+            aria-label={title}
+            className="mx-8 gap-3 rounded-sheet bg-surface2 p-5"
+            style={{ boxShadow: shadows.floating }}
+          >
+            <IconTile {...illustrations[kind]} size={52} />
+            <View className="gap-1">
+              <Text role="heading" variant="titleLarge">
+                {title}
               </Text>
-              <ScrollView className="max-h-40">
-                <Text>{reason}</Text>
-              </ScrollView>
+              <Text variant="caption" color="textTertiary">
+                {formatDayAndTime(t, notice.createdAt)}
+              </Text>
             </View>
-          )}
-          <Button
-            isCompact
-            label={t('notice.acknowledge')}
-            onPress={() => acknowledgeNotice(notice.id)}
-            className="mt-1"
-          />
-        </View>
-      </Modal>
+            <Text color="textSecondary">
+              {t(`notice.descriptions.${kind}`, { date: new Date(mutedUntil ?? notice.createdAt) })}
+            </Text>
+            {reason !== undefined && (
+              <View className="gap-1 rounded-input bg-background p-3.5">
+                <Text variant="overline" color="textTertiary">
+                  {t('moderation.reason')}
+                </Text>
+                <ScrollView className="max-h-40">
+                  <Text>{reason}</Text>
+                </ScrollView>
+              </View>
+            )}
+            <Button
+              isCompact
+              label={t('notice.acknowledge')}
+              onPress={() => acknowledgeNotice(notice.id)}
+              className="mt-1"
+            />
+          </View>
+        </Modal>
+      </ModalLayer>
     </Portal>
   );
 }

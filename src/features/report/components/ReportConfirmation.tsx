@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BlockAction, useBlockedUserIds } from '@features/friend';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
 import { ListGroup } from '@shared/components/ListGroup';
 import { StateView } from '@shared/components/StateView';
 import { IconTile } from '@shared/components/Tile';
+import { useAnnouncement } from '@shared/hooks/useAnnouncement';
 
 interface ReportConfirmationProps {
   /** The reported person, whom the confirmation offers to block. */
@@ -17,15 +17,14 @@ interface ReportConfirmationProps {
 export function ReportConfirmation({ user, onDone }: ReportConfirmationProps): ReactElement {
   const { t } = useTranslation();
   const blockedUserIds = useBlockedUserIds();
+  useAnnouncement(`${t('report.sentTitle')}. ${t('report.sentDescription')}`);
   return (
     <>
-      <View aria-live="polite">
-        <StateView
-          illustration={<IconTile icon="shield-check" color="blue" size={64} />}
-          title={t('report.sentTitle')}
-          description={t('report.sentDescription')}
-        />
-      </View>
+      <StateView
+        illustration={<IconTile icon="shield-check" color="blue" size={64} />}
+        title={t('report.sentTitle')}
+        description={t('report.sentDescription')}
+      />
       {user && !user.appearance?.isDeleted && !blockedUserIds.includes(user.id) && (
         <ListGroup isNested>
           <BlockAction user={user} onDone={onDone} />

@@ -46,6 +46,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
   const hasUnsentNote = useWatch({ control: form.control, name: 'note' }).trim() !== '' && !isSent;
   const user = getTargetUser(target);
   const name = target.type === 'server' ? target.server.name : user && getDisplayName(t, user);
+  const title = t(`report.titles.${target.type}`, { name });
   // The sheet can call the handler of an earlier render.
   const handleDismissal = useStableCallback(() =>
     hasUnsentNote ? setIsAskingToDiscard(true) : onClose(isSent),
@@ -64,7 +65,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
     );
   }
   return (
-    <Sheet onClose={handleDismissal}>
+    <Sheet label={title} onClose={handleDismissal}>
       {close => {
         if (isSent) {
           return <ReportConfirmation user={user} onDone={close} />;
@@ -72,10 +73,7 @@ export function ReportSheet({ target, onClose }: ReportSheetProps): ReactElement
         return reason ? (
           <ReportNoteStep form={form} reason={reason} onBack={() => setReason(undefined)} />
         ) : (
-          <ReportReasonStep
-            title={t(`report.titles.${target.type}`, { name })}
-            onSelect={setReason}
-          />
+          <ReportReasonStep title={title} onSelect={setReason} />
         );
       }}
     </Sheet>

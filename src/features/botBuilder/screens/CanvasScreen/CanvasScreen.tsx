@@ -87,7 +87,7 @@ export function CanvasScreen({ navigation }: BuilderScreenProps<'Canvas'>): Reac
         onOpenMenu={() => setIsMenuOpen(true)}
       />
       {isMenuOpen && (
-        <Sheet onClose={() => setIsMenuOpen(false)}>
+        <Sheet label={botName} onClose={() => setIsMenuOpen(false)}>
           {close => (
             <ListGroup isNested title={botName}>
               {menuLinks.map(({ icon, label, open }) => (

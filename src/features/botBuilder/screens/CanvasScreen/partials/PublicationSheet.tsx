@@ -28,7 +28,7 @@ export function PublicationSheet({
   const { t } = useTranslation();
   const { botId, serverId } = useFlowEditor();
   return (
-    <Sheet onClose={onClose}>
+    <Sheet label={t('builder.publishedTitle', { name: botName })} onClose={onClose}>
       {close => {
         function openConsent(id: string): void {
           close();

@@ -44,7 +44,7 @@ export function CosmeticSheet({ cosmetic, balance, onClose }: CosmeticSheetProps
   }
 
   return (
-    <Sheet onClose={onClose}>
+    <Sheet label={name} onClose={onClose}>
       {close => (
         <>
           <Text role="heading" variant="titleLarge" className="px-1">
