@@ -3,6 +3,7 @@ import { ApiUser } from './support/ApiUser';
 import { createBot, dragBlock, editBlock, liftBlock, openBuilder } from './support/bots';
 import { createCommunity } from './support/createCommunity';
 import { expect, test } from './support/fixtures';
+import type { Phone } from './support/Phone';
 
 test('a bot built by dragging gives a role to the member who presses its button', async ({
   openPhone,
@@ -63,15 +64,20 @@ test('the ready-made welcome bot greets a new member', async ({ openPhone }) => 
   await expect(phone.getText('BOT')).toBeVisible();
 });
 
-test('holding a block at the edge scrolls the canvas to a distant slot', async ({ openPhone }) => {
+async function openLineBot(openPhone) {
   const { owner } = await createCommunity(0);
   const texts = Array.from({ length: 10 }, (_, index) => `Line ${index}`);
   const blocks = texts.map((text, index) => ({ id: `block${index}`, type: 'sendMessage', text }));
   const trigger = { id: 'trigger', type: 'command', command: 'lines' };
   const bot = await createBot(owner, { name: 'Line Bot' }, { scripts: [{ trigger, blocks }] });
-  const phone = await openPhone({ user: owner });
+  const phone: Phone = await openPhone({ user: owner });
   await openSettings(phone, /^Bots/);
   await openBuilder(phone, 'Line Bot');
+  return { phone, owner, bot, texts };
+}
+
+test('holding a block at the edge scrolls the canvas to a distant slot', async ({ openPhone }) => {
+  const { phone, owner, bot, texts } = await openLineBot(openPhone);
 
   await liftBlock(phone, phone.getButton('Send text (Line 0)'));
   const canvas = await phone.page.getByTestId('flow-canvas').boundingBox();
@@ -85,4 +91,17 @@ test('holding a block at the edge scrolls the canvas to a distant slot', async (
       return flow.scripts[0].blocks.map(({ text }) => text);
     })
     .toEqual([...texts.slice(1), texts[0]]);
+});
+
+test('a tap on the reduced canvas zooms in on that block', async ({ openPhone }) => {
+  const { phone } = await openLineBot(openPhone);
+  const block = phone.getButton('Send text (Line 8)');
+  await phone.getButton('Fit to screen').click();
+  await expect(block).toBeInViewport();
+  const box = await block.boundingBox();
+
+  await phone.page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
+
+  await expect(phone.getButton('Fit to screen')).toBeVisible();
+  await expect(block).toBeInViewport({ ratio: 1 });
 });

@@ -81,6 +81,12 @@ export class CanvasViewport {
     this.scrollTo({ ...this.offset, x: (canvas.width * scale - viewport.width) / 2 });
   }
 
+  /** Scrolls `point` of the layout to the middle of the viewport. */
+  centerPoint({ x, y }: Point): void {
+    const { viewport, scale } = this.geometry;
+    this.scrollTo({ x: x * scale - viewport.width / 2, y: y * scale - viewport.height / 2 });
+  }
+
   /** Scrolls by the smallest distance that shows `rect` of the layout. */
   revealRect(rect: Rect): void {
     const { viewport, scale } = this.geometry;

@@ -7,12 +7,19 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Svg, { Circle, Pattern, Rect } from 'react-native-svg';
 import { StateView } from '@shared/components/StateView';
 import { colors } from '@shared/theme/tokens';
 import { NodeIcon } from '../../../components/NodeIcon';
-import type { FlowLayout } from '../../../flow/layout';
+import type { FlowLayout, Point } from '../../../flow/layout';
 import { useFlowEditor } from '../../../hooks/useFlowEditor';
 import type { CanvasViewport, Size } from '../../../services/CanvasViewport';
 import { Toolbar } from './Toolbar';
@@ -43,6 +50,7 @@ export function Canvas({ viewport, layout, onOpenMenu, children }: CanvasProps):
   const { selection } = useFlowEditor();
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const [isFitted, setIsFitted] = useState(false);
+  const [zoomTarget, setZoomTarget] = useState<Point>();
   const { attachContainer, attachHorizontalView, attachVerticalView } = viewport;
   const { width } = layout;
   const height = layout.height + BOTTOM_PADDING;
@@ -61,6 +69,10 @@ export function Canvas({ viewport, layout, onOpenMenu, children }: CanvasProps):
     () => scheduleFrame(() => viewport.centerHorizontally()),
     [viewport, contentWidth, size.width],
   );
+  useEffect(
+    () => zoomTarget && scheduleFrame(() => viewport.centerPoint(zoomTarget)),
+    [viewport, zoomTarget],
+  );
   const revealSelection = useEffectEvent(() => {
     const selected = layout.nodes.find(({ node }) => node.id === selection?.nodeId);
     if (selected) {
@@ -68,6 +80,11 @@ export function Canvas({ viewport, layout, onOpenMenu, children }: CanvasProps):
     }
   });
   useEffect(() => scheduleFrame(() => revealSelection()), [selection]);
+
+  function zoomInAt({ nativeEvent: { pageX: x, pageY: y } }: GestureResponderEvent): void {
+    setZoomTarget(viewport.convertViewportPoint(viewport.convertWindowPoint({ x, y })));
+    setIsFitted(false);
+  }
 
   return (
     <View
@@ -123,6 +140,16 @@ export function Canvas({ viewport, layout, onOpenMenu, children }: CanvasProps):
             >
               {children}
             </View>
+            {/* Reduced controls are under 44 points, so the canvas is one target that zooms in. */}
+            {scale < 1 && (
+              <Pressable
+                aria-hidden
+                accessible={false}
+                tabIndex={-1}
+                onPress={zoomInAt}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
           </View>
         </ScrollView>
       </ScrollView>
