@@ -17,11 +17,18 @@ function setLanguage(page: Page, languageTag: string) {
   }, languageTag);
 }
 
-/** Imitates the system's text size. It also scales the texts that limit their size on a phone. */
+/** Imitates the system's text size. The limits of a text are React props, which the DOM lacks. */
 function setTextScale(page: Page, scale: number) {
-  return page.evaluate(factor => {
-    for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
+  return page.evaluate(systemFactor => {
+    const findMaxFactor = fiber => {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      const maxFactor = allowFontScaling === false ? 1 : maxFontSizeMultiplier;
+      return maxFactor ?? (fiber.return ? findMaxFactor(fiber.return) : Infinity);
+    };
+    for (const element of document.querySelectorAll<HTMLElement>('#root [style*="font-size"]')) {
       if (!element.style.fontFamily.includes('Material')) {
+        const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber'));
+        const factor = Math.min(systemFactor, findMaxFactor(element[fiberKey]));
         element.dataset.baseFont ??= `${element.style.fontSize} ${element.style.lineHeight}`;
         const [size, lineHeight] = element.dataset.baseFont.split(' ').map(parseFloat);
         element.style.fontSize = `${size * factor}px`;
