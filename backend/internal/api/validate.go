@@ -2,6 +2,8 @@ package api
 
 import (
 	"encoding/json"
+	"errors"
+	"fmt"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -18,9 +20,20 @@ func ValidateJSON(schema *openapi3.Schema, encoded []byte) error {
 		return NewError(ErrorCodeInvalidRequest, "payload is not JSON: %v", err)
 	}
 	if err := schema.VisitJSON(document); err != nil {
-		return NewValidationError(err)
+		return newSchemaError(err, document)
 	}
 	return checkPropertyCase(schema, document)
+}
+
+// newSchemaError is NewValidationError that also names the flow block or trigger around the value.
+func newSchemaError(err error, document any) *Error {
+	failure := NewValidationError(err)
+	if schemaErr, ok := errors.AsType[*openapi3.SchemaError](err); ok {
+		if blockID := findFlowBlockID(document, schemaErr.JSONPointer()); blockID != "" {
+			failure.Message = fmt.Sprintf("block %.64q: %s", blockID, failure.Message)
+		}
+	}
+	return failure
 }
 
 // checkPropertyCase rejects a property that differs from a declared one only in case. The schema

@@ -32,12 +32,29 @@ func TestPublicationNamesMalformedBlock(t *testing.T) {
 	assert.Equal(t, blankProblems, failure.Problems)
 }
 
-func TestUnknownBlockTypeIsNamedByPath(t *testing.T) {
+func TestUnknownBlockTypeNamesBlockAndPath(t *testing.T) {
 	c := testsupport.StartCommunity(t)
 
 	response := c.Owner.PublishFlow(c.Owner.CreateFlowBot(), newCommandScript(api.FlowBlock{ID: "block", Type: "launch"}))
 
-	assert.Contains(t, response.RequireError(api.ErrorCodeInvalidRequest).Message, "/scripts/0/blocks/0/type")
+	assert.Contains(t, response.RequireError(api.ErrorCodeInvalidRequest).Message, `block "block": /scripts/0/blocks/0/type`)
+}
+
+func TestSchemaViolationNamesInnermostBlock(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	path, malformed := testsupport.GetBotPath(c.Owner.CreateFlowBot())+"/flow", api.FlowBlock{ID: "inner", Type: "launch"}
+	misnamedButton := api.FlowBlock{ID: "owner", Type: api.FlowBlockTypeSendButtons, Buttons: []api.FlowChoice{{ID: "two words"}}}
+	scriptsByBlockID := map[string]api.FlowScript{
+		"inner": newCommandScript(newButtonBlock(malformed)),
+		"owner": newCommandScript(misnamedButton),
+		"start": {Trigger: api.FlowTrigger{ID: "start", Type: "sunrise"}, Blocks: []api.FlowBlock{}},
+	}
+
+	for blockID, script := range scriptsByBlockID {
+		failure := c.Owner.Put(path, api.Flow{Scripts: []api.FlowScript{script}}).RequireError(api.ErrorCodeInvalidRequest)
+
+		assert.Contains(t, failure.Message, `block "`+blockID+`"`)
+	}
 }
 
 func TestDeeplyNestedFlowIsOversized(t *testing.T) {

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/attachment"
@@ -92,6 +93,23 @@ func TestDismissalReleasesHeldMessageAsUnread(t *testing.T) {
 	assert.False(t, testsupport.ReadEvent[api.Message](socket, event.MessageNew).Filtered)
 	assert.Equal(t, []string{heldContent, "later"}, f.Owner.ListContents(f.ChannelID))
 	assert.Equal(t, 1, f.Owner.GetReadState(f.ChannelID).MentionCount)
+}
+
+func TestKeywordFlowRunsWhenHeldMessageIsReleased(t *testing.T) {
+	f := startFixture(t)
+	f.InstallFlow(api.FlowScript{
+		Trigger: api.FlowTrigger{ID: "keyword", Type: api.FlowTriggerTypeKeyword, Keywords: []string{"scrim"}},
+		Blocks:  []api.FlowBlock{{ID: "answer", Type: api.FlowBlockTypeSendMessage, Text: "Friday at eight"}},
+	})
+	heldContent := "scrim? " + testsupport.HeldText
+	f.Member.SendMessage(f.ChannelID, heldContent)
+	f.WaitForIdleQueue()
+	require.Empty(t, f.Owner.ListContents(f.ChannelID))
+
+	f.console.decide(f.getAutomaticReportID(), "dismiss")
+	f.WaitForIdleQueue()
+
+	assert.Equal(t, []string{"Friday at eight", heldContent}, f.Owner.ListContents(f.ChannelID))
 }
 
 func TestDismissalReleasesHeldEditInPlace(t *testing.T) {
