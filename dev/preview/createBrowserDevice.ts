@@ -1,6 +1,7 @@
 import type { Device } from '@shared/device/Device';
 import { FakeAudioRouter } from '@test/fakes/FakeAudioRouter';
 import { FakeCallService } from '@test/fakes/FakeCallService';
+import { DevBilling } from '../DevBilling';
 import { DevPushGateway } from '../DevPushGateway';
 import { browser } from './standIns/browser';
 import { BrowserNotifier } from './standIns/BrowserNotifier';
@@ -33,6 +34,7 @@ export function createBrowserDevice(apiUrl: string): Device {
     ringer: { start: () => {}, stop: () => {} },
     notifier,
     pushGateway: new DevPushGateway(apiUrl, notifier),
+    billing: new DevBilling(storage),
     // Desktop browsers do not all have a share sheet, so sharing copies the text.
     shareText: text => clipboard.writeText(text),
     triggerHaptic: () => {},

@@ -2,6 +2,7 @@ import type { DateTimePickerProps, PickedImage } from '@shared/device/Pickers';
 import { Listeners } from '@shared/utils/Listeners';
 import { createFakeWebRtc } from './createFakeWebRtc';
 import { FakeAudioRouter } from './FakeAudioRouter';
+import { FakeBilling } from './FakeBilling';
 import { FakeCallService } from './FakeCallService';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePushGateway } from './FakePushGateway';
@@ -64,6 +65,7 @@ export function createFakeDevice() {
     ringer: { start: jest.fn(), stop: jest.fn() },
     notifier: new FakeNotifier(),
     pushGateway: new FakePushGateway(),
+    billing: new FakeBilling(),
     shareText: jest.fn(async () => {}),
     triggerHaptic: jest.fn(),
     getDeviceName: async () => 'Test phone',

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { LayoutDirection } from '@shared/i18n/DirectionContext';
+import type { Billing } from './Billing';
 import type { Notifier } from './Notifier';
 import type { DateTimePickerProps, PickImages } from './Pickers';
 import type { PushGateway } from './PushGateway';
@@ -90,6 +91,8 @@ export interface Device {
   notifier: Notifier;
   /** Absent when no push vendor is connected. */
   pushGateway?: PushGateway;
+  /** Absent in a release, which sells nothing. */
+  billing?: Billing;
   /** Opens the share sheet. Resolves when it closes, also when the user cancels. */
   shareText(text: string): Promise<void>;
   triggerHaptic(feedback: HapticFeedback): void;
