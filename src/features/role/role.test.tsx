@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { buildRole } from '@test/factories';
 import { pressButton } from '@test/launchApp';
 import { buildOwnedServer, launchSettings } from '@test/launchSettings';
@@ -30,7 +31,7 @@ test('disables a permission that the user lacks', async () => {
   expect(await screen.findByRole('switch', { name: 'Ban members' })).toBeDisabled();
 });
 
-test('saves a changed override', async () => {
+async function openOverrides() {
   const server = buildOwnedServer();
   const everyone = { targetType: 'role', targetId: server.id, allow: [], deny: [] };
   const app = await launchSettings(server, {
@@ -40,6 +41,22 @@ test('saves a changed override', async () => {
   });
   await pressButton('Channel permissions');
   await pressButton('general');
+  return { app, everyone };
+}
+
+test("returns from the target picker on Android's Back", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openOverrides();
+  await pressButton('Add a role or member');
+  await screen.findByRole('button', { name: 'Cancel' });
+
+  act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(await screen.findByRole('radio', { name: 'Send messages: Deny' })).toBeOnTheScreen();
+});
+
+test('saves a changed override', async () => {
+  const { app, everyone } = await openOverrides();
 
   await pressButton('Send messages: Deny', 'radio');
   await pressButton('Save');

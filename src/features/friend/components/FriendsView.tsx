@@ -83,6 +83,7 @@ export function FriendsView({ renderContactActions }: FriendsViewProps): ReactEl
               data={shown}
               keyExtractor={({ user }) => user.id}
               CellRendererComponent={ListCell}
+              keyboardDismissMode="on-drag"
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{ paddingBottom: bottom }}
               renderItem={({ item }) => (

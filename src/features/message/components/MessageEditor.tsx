@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DiscardGuard } from '@shared/components/DiscardGuard';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { TextButton } from '@shared/components/TextButton';
@@ -23,10 +24,11 @@ export function MessageEditor({
   onCancel,
 }: MessageEditorProps): ReactElement {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState((): Draft => {
+  const [initialDraft] = useState((): Draft => {
     const mentions = row.mentions ?? NO_MENTIONS;
     return { text: decodeMentions(row.content, mentions, t('mention.unknown')), mentions };
   });
+  const [draft, setDraft] = useState(initialDraft);
   return (
     <>
       <View className="flex-row items-center gap-2 px-2">
@@ -47,6 +49,7 @@ export function MessageEditor({
         submitLabel={t('common.save')}
         onSubmit={onSave}
       />
+      <DiscardGuard isDirty={draft.text !== initialDraft.text} />
     </>
   );
 }

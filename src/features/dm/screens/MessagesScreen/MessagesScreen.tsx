@@ -76,6 +76,7 @@ export function MessagesScreen(): ReactElement {
               keyExtractor={({ id }) => id}
               CellRendererComponent={ListCell}
               maintainVisibleContentPosition={{ disabled: true }}
+              keyboardDismissMode="on-drag"
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{ paddingBottom }}
               renderItem={({ item }) => <ThreadRow thread={item} />}

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PresenceAvatar, useFriends } from '@features/friend';
 import { useThread, useThreadActions } from '@features/thread';
 import { limits } from '@shared/api/limits';
@@ -26,6 +27,7 @@ import { matchesSearch } from '../../matchesSearch';
 export function PickFriendsScreen({ navigation, route }: ScreenProps<'PickFriends'>): ReactElement {
   const { t } = useTranslation();
   const { groupId } = route.params;
+  const { bottom } = useSafeAreaInsets();
   const showToast = useToast();
   const query = useFriends();
   const members = useThread(groupId ?? '').data?.members ?? [];
@@ -86,7 +88,9 @@ export function PickFriendsScreen({ navigation, route }: ScreenProps<'PickFriend
               data={candidates}
               keyExtractor={({ id }) => id}
               CellRendererComponent={ListCell}
+              keyboardDismissMode="on-drag"
               keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ paddingBottom: bottom }}
               renderItem={({ item: user }) => {
                 const isSelected = selectedIds.includes(user.id);
                 return (

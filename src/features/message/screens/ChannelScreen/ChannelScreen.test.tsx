@@ -156,6 +156,17 @@ test('offers a moderator Delete for the message of another member', async () => 
   expect(screen.getByRole('button', { name: 'Delete message' })).toBeOnTheScreen();
 });
 
+test('asks before leaving an unsaved edit', async () => {
+  await openChannel([ownMessage]);
+  await openActions('mine');
+  await pressButton('Edit message');
+  await enterText('Edit message', 'fixed');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
 test('delivers an edit that was made offline', async () => {
   const route = 'PATCH /channels/channel-1/messages/message-1';
   const app = await openChannel([ownMessage]);

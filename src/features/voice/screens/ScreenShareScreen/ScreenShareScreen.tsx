@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { useDevice } from '@shared/device/DeviceContext';
@@ -9,6 +10,7 @@ import { getSharedScreen } from '../../services/voiceState';
 
 export function ScreenShareScreen({ navigation, route }: ScreenProps<'ScreenShare'>): ReactElement {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
   const { VideoView } = useDevice().webRtc;
   const { participantId } = route.params;
   const track = useVoiceState(state => getSharedScreen(state, participantId));
@@ -25,7 +27,7 @@ export function ScreenShareScreen({ navigation, route }: ScreenProps<'ScreenShar
   return (
     <Screen surface="surface0">
       <ScreenHeader title={username && t('voice.sharedScreen', { username })} />
-      {track && <VideoView track={track} style={{ flex: 1 }} />}
+      {track && <VideoView track={track} style={{ flex: 1, marginBottom: bottom }} />}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { ListGroup } from '@shared/components/ListGroup';
 import { MenuRow } from '@shared/components/MenuRow';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { TextButton } from '@shared/components/TextButton';
+import { useHardwareBack } from '@shared/navigation/useHardwareBack';
 import { listInheritedPermissions } from '../../../overrideDrafts';
 
 interface TargetPickerProps {
@@ -27,6 +28,7 @@ export function TargetPicker({
 }: TargetPickerProps): ReactElement {
   const { t } = useTranslation();
   const [targetType, setTargetType] = useState<Schemas['OverrideTargetType']>('role');
+  useHardwareBack(onCancel);
   const isNewTarget = (id: string): boolean => !overrides.some(({ targetId }) => targetId === id);
   // The flags describe rank only to a user who manages roles in the whole server.
   const isRankUnknown = !server.permissions.includes('manageRoles');
