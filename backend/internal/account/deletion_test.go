@@ -112,6 +112,29 @@ func TestSignInOnDay29OffersRestoration(t *testing.T) {
 	friend.Get(avatarURL).RequireStatus(http.StatusOK)
 }
 
+func TestSuspendedAccountIsOfferedRestoration(t *testing.T) {
+	b := testsupport.Start(t)
+	b.SignUp("player").DeleteAccount()
+	b.Execute("UPDATE users SET suspended_until = $1", b.Clock.Now().Add(365*day))
+	email := b.RequestCode("player@example.com")
+
+	b.VerifyCode(email.To, email.Code).RequireError(api.ErrorCodeAccountDeleted)
+}
+
+func TestRestoredAccountStaysSuspendedAndIsNotErased(t *testing.T) {
+	b := testsupport.Start(t)
+	b.SignUp("player").DeleteAccount()
+	b.Execute("UPDATE users SET suspended_until = $1", b.Clock.Now().Add(365*day))
+	email := b.RequestCode("player@example.com")
+
+	response := b.NewClient().Post("/auth/verify", api.SignInVerification{Email: email.To, Code: email.Code, ShouldRestore: true})
+	sweepAfter(b, 30*day)
+
+	response.RequireError(api.ErrorCodeAccountSuspended)
+	assert.Equal(t, 1, b.CountRows("users WHERE username = 'player' AND erases_at IS NULL AND suspended_until IS NOT NULL"))
+	assert.Zero(t, b.CountRows("sessions WHERE expires_at > 'epoch'"))
+}
+
 func TestRestorationWorksOnLastCodeAttempt(t *testing.T) {
 	b := testsupport.Start(t)
 	player := b.SignUp("player")

@@ -1,6 +1,7 @@
 package auth
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -53,7 +54,7 @@ func (s *Service) SignInWithIdentity(
 }
 
 // IsAccountRefusal reports whether a sign-in had valid credentials and failed on the state of the
-// account. Such a sign-in leaves its credentials usable.
+// account. Such a sign-in leaves its credentials usable, unless it restored the account.
 func IsAccountRefusal(err error) bool {
 	apiErr, ok := errors.AsType[*api.Error](err)
 	return ok && (apiErr.Code == api.ErrorCodeAccountSuspended || apiErr.Code == api.ErrorCodeAccountDeleted)
@@ -66,12 +67,19 @@ func (s *Service) signIn(
 ) (api.SignInResult, error) {
 	var user database.User
 	var tokens api.TokenPair
+	var suspensionErr error
 	err := s.DB.Transact(ctx, func(tx *database.Queries) (err error) {
 		if user, err = lockUser(tx); err != nil {
 			return err
 		}
-		if err := s.admitUser(ctx, tx, user, options.ShouldRestore); err != nil {
+		if err := restoreIfDeleted(ctx, tx, user, options.ShouldRestore); err != nil {
 			return err
+		}
+		if suspensionErr = s.checkSuspension(user); suspensionErr != nil {
+			if user.ErasesAt != nil {
+				return nil // The restoration commits, because the suspension can outlast the grace period.
+			}
+			return suspensionErr
 		}
 		tokens, err = s.createSession(ctx, tx, user.ID, options.DeviceName)
 		return err
@@ -82,13 +90,21 @@ func (s *Service) signIn(
 	if user.ErasesAt != nil {
 		err = s.PublishRelationshipUpdate(ctx, user.ID)
 	}
+	if suspensionErr != nil {
+		return api.SignInResult{}, cmp.Or(err, suspensionErr)
+	}
 	return api.SignInResult{Account: s.ConvertAccount(user), Tokens: tokens}, err
 }
 
-func (s *Service) admitUser(ctx context.Context, tx *database.Queries, user database.User, shouldRestore bool) error {
-	switch {
-	case user.SuspendedUntil != nil && user.SuspendedUntil.After(s.Clock.Now()):
+func (s *Service) checkSuspension(user database.User) error {
+	if user.SuspendedUntil != nil && user.SuspendedUntil.After(s.Clock.Now()) {
 		return &api.Error{Code: api.ErrorCodeAccountSuspended, Message: "account is suspended", EndsAt: user.SuspendedUntil}
+	}
+	return nil
+}
+
+func restoreIfDeleted(ctx context.Context, tx *database.Queries, user database.User, shouldRestore bool) error {
+	switch {
 	case user.ErasesAt == nil:
 		return nil
 	case shouldRestore:

@@ -45,3 +45,13 @@ test('explains a code that expired during the offer', async () => {
 
   expect(await screen.findByRole('alert', { name: /expired/ })).toBeOnTheScreen();
 });
+
+test('says that a restored account is still suspended', async () => {
+  const endsAt = '2027-06-01T12:00:00Z';
+  await signInToDeletedAccount(buildFailure(403, 'account_suspended', { endsAt }));
+
+  await pressButton('Restore my account');
+
+  expect(await screen.findByText('Your account is restored')).toBeOnTheScreen();
+  expect(screen.getByText(/suspended until June 1, 2027/)).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { hasFailureCode } from '@shared/api/RequestError';
 import { Button } from '@shared/components/Button';
 import { ErrorText } from '@shared/components/ErrorText';
 import { Introduction } from '@shared/components/Introduction';
@@ -20,15 +21,28 @@ export function RestoreAccountScreen({
   const { t } = useTranslation();
   const { proof, erasesAt } = route.params;
   const restoration = useMutation({ mutationFn: useSignIn().restoreAccount });
+  const illustration = <IconTile icon="account-reactivate" color="amber" size={60} />;
+
+  // The backend restores a suspended account, but starts no session for it.
+  if (hasFailureCode(restoration.error, 'account_suspended')) {
+    return (
+      <Screen surface="backdrop">
+        <ScreenHeader />
+        <ScrollContent>
+          <Introduction illustration={illustration} title={t('restoreAccount.restoredTitle')}>
+            {describeError(t, restoration.error)}
+          </Introduction>
+          <Button label={t('common.done')} onPress={() => navigation.popToTop()} className="mx-1" />
+        </ScrollContent>
+      </Screen>
+    );
+  }
 
   return (
     <Screen surface="backdrop">
       <ScreenHeader />
       <ScrollContent>
-        <Introduction
-          illustration={<IconTile icon="account-reactivate" color="amber" size={60} />}
-          title={t('restoreAccount.title')}
-        >
+        <Introduction illustration={illustration} title={t('restoreAccount.title')}>
           {t('restoreAccount.description', { date: new Date(erasesAt) })}
         </Introduction>
         <View className="gap-2.5 px-1">
