@@ -45,7 +45,8 @@ paths:
       description: |
         After a correct code, a suspended account gives `account_suspended` and an account in its grace
         period gives `account_deleted`, both with `endsAt`. Neither uses up the code: repeat the request
-        with `shouldRestore` to restore a deleted account.
+        with `shouldRestore` to restore a deleted account. A deleted account that is also suspended gives
+        `account_deleted`; `shouldRestore` then restores it, uses up the code and gives `account_suspended`.
   /auth/refresh:
     post:
       operationId: refreshSession
@@ -2595,6 +2596,7 @@ components:
           description: 'While the caller is muted. Their channels lack `sendMessages`, `addReactions` and `speak` until then; no event marks the end, so refetch.'
         ticketConfig: { $ref: '#/components/schemas/TicketConfig' }
         activeInviteCount: { type: integer, description: Present with `manageServer`. }
+        inviteChannelId: { type: string, format: uuid, description: 'Only from `redeemInvite`: the channel of the invite, if the caller can view it.' }
         filterLevel: { $ref: '#/components/schemas/FilterLevel' }
     Category:
       type: object
@@ -2651,6 +2653,7 @@ components:
       properties:
         expiresInSeconds: { type: integer, minimum: 60, maximum: 2592000, description: Absent means no expiry. }
         maxUses: { type: integer, minimum: 1, maximum: 1000, description: Absent means no limit. }
+        channelId: { type: string, format: uuid, description: The text channel that the invite opens. It grants no access. }
     Invite:
       type: object
       required: [code, url, serverId, uses, creator]

@@ -4,6 +4,7 @@ import (
 	"context"
 	"crypto/rand"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -33,6 +34,9 @@ func (s *Service) CreateInvite(
 	if err := s.Permissions.RequireInServer(ctx, caller.UserID, serverID, api.PermissionCreateInvite); err != nil {
 		return api.Invite{}, err
 	}
+	if err := s.checkInviteChannel(ctx, caller, serverID, creation.ChannelID); err != nil {
+		return api.Invite{}, err
+	}
 	if err := s.InviteCreateLimiter.Admit(ctx, caller.UserID.String()); err != nil {
 		return api.Invite{}, err
 	}
@@ -44,7 +48,8 @@ func (s *Service) CreateInvite(
 	}
 	err := s.DB.Transact(ctx, func(tx *database.Queries) (err error) {
 		invite.Code, err = insertInvite(ctx, tx, database.CreateInviteParams{
-			ServerID: serverID, CreatorID: caller.UserID, MaxUses: invite.MaxUses, ExpiresAt: invite.ExpiresAt,
+			ServerID: serverID, ChannelID: creation.ChannelID, CreatorID: caller.UserID,
+			MaxUses: invite.MaxUses, ExpiresAt: invite.ExpiresAt,
 		})
 		if err != nil {
 			return err
@@ -63,6 +68,20 @@ func (s *Service) CreateInvite(
 	}
 	invite.URL = s.getInviteURL(invite.Code)
 	return invite, nil
+}
+
+func (s *Service) checkInviteChannel(ctx context.Context, caller api.Caller, serverID uuid.UUID, channelID *uuid.UUID) error {
+	if channelID == nil {
+		return nil
+	}
+	channel, err := s.Permissions.GetChannel(ctx, caller.UserID, *channelID)
+	if err != nil {
+		return err
+	}
+	if channel.ServerID != serverID || api.ChannelType(channel.Type) != api.ChannelTypeText {
+		return api.NewError(api.ErrorCodeInvalidRequest, "channelId must name a text channel of server %s", serverID)
+	}
+	return nil
 }
 
 // PreviewInvite describes the server of an invite.
@@ -117,6 +136,10 @@ func (s *Service) RedeemInvite(ctx context.Context, caller api.Caller, code stri
 	server, err := s.CompleteJoin(ctx, caller, row.Invite.ServerID)
 	if err != nil {
 		return api.Server{}, err
+	}
+	if channelID := row.Invite.ChannelID; channelID != nil &&
+		slices.ContainsFunc(server.Channels, func(channel api.Channel) bool { return channel.ID == *channelID }) {
+		server.InviteChannelID = channelID
 	}
 	if !row.IsMember {
 		s.Events.Publish(ctx, event.ServerTopic(server.ID), event.MemberJoin, api.MemberJoin{

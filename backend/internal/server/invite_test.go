@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"fivestack/backend/internal/api"
@@ -131,4 +132,43 @@ func TestJoinIsAnnouncedToJoinerAndMembers(t *testing.T) {
 	assert.Equal(t, expected, testsupport.ReadEvent[api.MemberJoin](memberSocket, event.MemberJoin))
 	assert.Equal(t, community.Server.ID, testsupport.ReadEvent[api.ServerSummary](joinerSocket, event.ServerJoin).ID)
 	assert.Equal(t, expected, testsupport.ReadEvent[api.MemberJoin](joinerSocket, event.MemberJoin))
+}
+
+func redeemForChannel(community testsupport.Community, code string) *uuid.UUID {
+	return testsupport.Decode[api.Server](community.Outsider.RedeemInvite(code), http.StatusOK).InviteChannelID
+}
+
+func TestRedemptionNamesChannelOfInvite(t *testing.T) {
+	community := testsupport.StartCommunity(t)
+
+	invite := community.Member.CreateInvite(community.Server.ID, api.InviteCreation{ChannelID: &community.ChannelID})
+
+	assert.Equal(t, &community.ChannelID, redeemForChannel(community, invite.Code))
+}
+
+func TestRedemptionOmitsHiddenChannel(t *testing.T) {
+	community := testsupport.StartCommunity(t)
+	staff := community.CreateChannel("staff", true)
+
+	invite := community.Owner.CreateInvite(community.Server.ID, api.InviteCreation{ChannelID: &staff.ID})
+
+	assert.Nil(t, redeemForChannel(community, invite.Code))
+}
+
+func TestInviteOutlivesItsChannel(t *testing.T) {
+	community := testsupport.StartCommunity(t)
+	invite := community.Owner.CreateInvite(community.Server.ID, api.InviteCreation{ChannelID: &community.ChannelID})
+
+	community.Owner.Delete(testsupport.GetChannelPath(community.ChannelID)).RequireSuccess()
+
+	assert.Nil(t, redeemForChannel(community, invite.Code))
+}
+
+func TestInviteRefusesChannelOfAnotherServer(t *testing.T) {
+	community := testsupport.StartCommunity(t)
+	path := testsupport.GetServerPath(community.Owner.CreateServer("Solo").ID) + "/invites"
+
+	response := community.Owner.Post(path, api.InviteCreation{ChannelID: &community.ChannelID})
+
+	response.RequireError(api.ErrorCodeInvalidRequest)
 }

@@ -49,8 +49,8 @@ SELECT id, @user_id, @now FROM server;
 
 -- name: CreateInvite :execrows
 -- Inserts no row when the code is taken.
-INSERT INTO invites (code, server_id, creator_id, max_uses, expires_at)
-VALUES (@code, @server_id, @creator_id, @max_uses, @expires_at)
+INSERT INTO invites (code, server_id, channel_id, creator_id, max_uses, expires_at)
+VALUES (@code, @server_id, @channel_id, @creator_id, @max_uses, @expires_at)
 ON CONFLICT (code) DO NOTHING;
 
 -- name: GetInvite :one

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
+import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { serverQueryKeys } from '../services/serverQueries';
 import { useOpenServer } from './useOpenServer';
 
@@ -29,8 +30,15 @@ export function useInvitePreview(code: string): UseQueryResult<Schemas['InvitePr
 
 export function useRedeemInvite(code: string): UseMutationResult<Schemas['Server'], Error, void> {
   const { http } = useAccountScope();
+  const navigation = useStackNavigation();
+  const openServer = useOpenServer();
   return useMutation({
     mutationFn: () => http('post', '/invites/{code}/redeem', { path: { code } }),
-    onSuccess: useOpenServer(),
+    onSuccess: ({ inviteChannelId, ...server }) => {
+      openServer(server);
+      if (inviteChannelId !== undefined) {
+        navigation.navigate('Channel', { serverId: server.id, channelId: inviteChannelId });
+      }
+    },
   });
 }

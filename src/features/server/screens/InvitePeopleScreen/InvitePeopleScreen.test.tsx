@@ -25,6 +25,17 @@ test('creates an invite with the chosen limits', async () => {
   expect(backend.listRequests(route)[0]?.body).toEqual({ expiresInSeconds: 3600, maxUses: 5 });
 });
 
+test('creates an invite that opens the chosen channel', async () => {
+  const { backend } = await openInviteScreen();
+
+  await pressButton(/^Opens in/);
+  await pressButton('#general', 'radio');
+  await pressButton('Create link');
+  await screen.findByText(url);
+
+  expect(backend.listRequests(route)[0]?.body).toMatchObject({ channelId: server.channels[0]?.id });
+});
+
 test('shares the link', async () => {
   const { device } = await openInviteScreen();
 

@@ -36,7 +36,7 @@ export function InvitePeopleScreen({ route }: ScreenProps<'InvitePeople'>): Reac
         {server => (
           <ScrollContent>
             <ServerCard server={server} />
-            <InviteOptions options={options} onChange={changeOptions} />
+            <InviteOptions channels={server.channels} options={options} onChange={changeOptions} />
             <View className="mt-2 gap-2.5">
               {creation.error && <ErrorText>{describeError(t, creation.error)}</ErrorText>}
               {creation.data ? (

@@ -34,6 +34,15 @@ test('joins the server of an opened link', async () => {
   expect(await screen.findByText('general')).toBeOnTheScreen();
 });
 
+test('opens the channel of the invite', async () => {
+  const { device } = await launchWithInvite({ ...server, inviteChannelId: server.channels[0]?.id });
+
+  act(() => device.links.open('fivestack://invite/AB3DK9XQ'));
+  await pressButton('Join server');
+
+  expect(await screen.findByLabelText('Message #general')).toBeOnTheScreen();
+});
+
 test('explains an invite that ran out after its preview', async () => {
   const { device } = await launchWithInvite(buildFailure(410, 'invite_expired'));
 

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { ChipGroup } from '@shared/components/ChipGroup';
+import { ListGroup } from '@shared/components/ListGroup';
+import { SelectRow } from '@shared/components/SelectRow';
 import { DAY_SECONDS, HOUR_SECONDS } from '@shared/i18n/formatDuration';
 
 const MAX_USES_OPTIONS = [1, 5, 25, 100];
@@ -11,12 +13,14 @@ export const DEFAULT_INVITE_OPTIONS: Schemas['InviteCreation'] = {
 };
 
 interface InviteOptionsProps {
+  channels: readonly Schemas['Channel'][];
   options: Schemas['InviteCreation'];
   onChange: (options: Schemas['InviteCreation']) => void;
 }
 
-export function InviteOptions({ options, onChange }: InviteOptionsProps): ReactElement {
+export function InviteOptions({ channels, options, onChange }: InviteOptionsProps): ReactElement {
   const { t } = useTranslation();
+  const publicChannels = channels.filter(({ type, isPrivate }) => type === 'text' && !isPrivate);
   return (
     <>
       <ChipGroup
@@ -39,6 +43,18 @@ export function InviteOptions({ options, onChange }: InviteOptionsProps): ReactE
         value={options.maxUses}
         onChange={maxUses => onChange({ ...options, maxUses })}
       />
+      <ListGroup>
+        <SelectRow
+          icon="pound"
+          label={t('invitePeople.destination')}
+          options={[
+            { label: t('tabs.Home'), value: undefined },
+            ...publicChannels.map(({ id, name }) => ({ label: `#${name}`, value: id })),
+          ]}
+          value={options.channelId}
+          onChange={channelId => onChange({ ...options, channelId })}
+        />
+      </ListGroup>
     </>
   );
 }
