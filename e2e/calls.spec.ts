@@ -40,6 +40,18 @@ test('an accepted voice call carries audio in both directions', async ({ openPho
   await expectAudible(callee, TONES_HZ[0]);
 });
 
+test('an incoming call closes the sheet that would cover it', async ({ openPhone }) => {
+  const { caller, callee } = await openFriendPhones(openPhone);
+  await callee.openTab('Profile');
+  await callee.getButton(/^Language/).click();
+  await expect(callee.page.getByRole('dialog')).toBeVisible();
+
+  await caller.getButton('Voice call').click();
+
+  await expect(callee.page.getByRole('dialog')).toBeHidden();
+  await expect(callee.getButton(/Accept$/)).toBeVisible();
+});
+
 test('a video call decodes frames in both directions', async ({ openPhone }) => {
   const { caller, callee } = await openFriendPhones(openPhone);
 

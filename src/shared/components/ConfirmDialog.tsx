@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useAnnouncement } from '@shared/hooks/useAnnouncement';
+import { useScreenBlur } from '@shared/navigation/useScreenBlur';
 import { shadows } from '@shared/theme/tokens';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -30,6 +31,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   useEffect(() => Keyboard.dismiss(), []); // It would cover the buttons.
+  useScreenBlur(onCancel);
   useAnnouncement(title);
   return (
     <Portal>

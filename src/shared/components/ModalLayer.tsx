@@ -11,6 +11,10 @@ const [ReleaseContext, useModalRelease] = createRequiredContext<() => void>('Rel
 /** Returns the function that exposes the layers below the enclosing one before it unmounts. */
 export { useModalRelease };
 
+export function countModalLayers(): number {
+  return useModalIds.getState().length;
+}
+
 interface LayerProps {
   children?: ReactNode;
 }

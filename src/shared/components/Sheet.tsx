@@ -10,11 +10,13 @@ import {
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@shared/hooks/useAnnouncement';
+import { useHardwareBack } from '@shared/navigation/useHardwareBack';
+import { useScreenBlur } from '@shared/navigation/useScreenBlur';
 import { colors, radii, sizes } from '@shared/theme/tokens';
-import { ModalLayer, useModalRelease } from './ModalLayer';
+import { countModalLayers, ModalLayer, useModalRelease } from './ModalLayer';
 
 interface SheetProps {
   /** The accessible name, announced when the sheet opens. */
@@ -37,6 +39,13 @@ export function Sheet({ label, onClose, children, hasCover }: SheetProps): React
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+
+  useScreenBlur(() => {
+    // A sheet that was opened from this one would close with it, and lose its typed text.
+    if (countModalLayers() === 1) {
+      modalRef.current?.close();
+    }
+  });
 
   return (
     <BottomSheetModal
@@ -73,16 +82,7 @@ function SheetContent({
 }: Pick<SheetProps, 'label' | 'children'> & { bottomInset: number }): ReactElement {
   const { close } = useBottomSheet();
   const releaseLayer = useModalRelease();
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => {
-      subscription.remove();
-    };
-  }, [close]);
+  useHardwareBack(() => close());
 
   return (
     <View

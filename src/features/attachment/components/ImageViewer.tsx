@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '@shared/api/types';
 import { IconButton } from '@shared/components/IconButton';
 import { Text } from '@shared/components/Text';
+import { useScreenBlur } from '@shared/navigation/useScreenBlur';
 import { colors } from '@shared/theme/tokens';
 import { formatSize } from '../formatSize';
 import { AttachmentImage } from './AttachmentImage';
@@ -30,6 +31,7 @@ export function ImageViewer({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
+  useScreenBlur(onClose);
   const image = images[index];
   if (!image) {
     return null;

@@ -16,11 +16,12 @@ function buildThreadList(call = {}) {
   return { items: [thread] };
 }
 
-async function receiveCall(account = {}) {
+async function receiveCall(account = {}, beforeCall = async () => {}) {
   const app = await prepareSignedInApp();
   app.backend.setRoute('GET /me', buildCredentials(account).account);
   app.launch();
   await app.waitUntilSynchronized();
+  await beforeCall();
   const requestCount = app.backend.listRequests('GET /dms').length;
   app.backend.setRoute('GET /dms', buildThreadList());
   app.emit('dm:update', { channelId: 'thread-1' });
@@ -36,6 +37,18 @@ test('rings for an incoming call', async () => {
   await screen.findByText('Incoming voice call');
 
   expect(device.ringer.start).toHaveBeenCalledTimes(1);
+});
+
+test('closes a dialog that would cover an incoming call', async () => {
+  await receiveCall({}, async () => {
+    await pressButton('Profile', 'tab');
+    await pressButton('Sign out');
+    await screen.findByRole('button', { name: 'Cancel' });
+  });
+
+  await screen.findByText('Incoming voice call');
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull());
 });
 
 test('stops ringing when the call is declined', async () => {
