@@ -11,6 +11,7 @@ import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { UserBanner } from '@shared/components/UserBanner';
+import { useDevice } from '@shared/device/DeviceContext';
 import { describeError } from '@shared/i18n/describeFailure';
 import { applyCosmetic, getCosmeticName, isEquipped } from '../../../cosmetics';
 import { useBuyCosmetic, useSetEquipped } from '../../../hooks/useShop';
@@ -25,6 +26,7 @@ interface CosmeticSheetProps {
 export function CosmeticSheet({ cosmetic, balance, onClose }: CosmeticSheetProps): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const device = useDevice();
   const showToast = useToast();
   const purchase = useBuyCosmetic(cosmetic.id);
   const equipping = useSetEquipped(cosmetic.id);
@@ -75,7 +77,9 @@ export function CosmeticSheet({ cosmetic, balance, onClose }: CosmeticSheetProps
               }
               isDisabled={missingAmount > 0}
               isLoading={purchase.isPending}
-              onPress={() => purchase.mutate()}
+              onPress={() =>
+                purchase.mutate(undefined, { onSuccess: () => device.triggerHaptic('success') })
+              }
             />
           )}
         </>
