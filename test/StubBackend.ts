@@ -25,7 +25,7 @@ export function buildFailure(status: number, code: string, details = {}) {
 export const CONNECTION_RESET = Symbol('connection reset');
 
 /** HTTP routes with fixed results, beside the echo server. */
-export class StubBackend {
+class StubBackend {
   readonly sockets = new EchoServer((request, response) => this.handleRequest(request, response));
   readonly requests: StubRequest[] = [];
   private readonly results = new Map<string, unknown>();

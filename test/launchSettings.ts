@@ -2,7 +2,7 @@ import type { Schemas } from '@shared/api/types';
 import { buildChannel, buildServer, currentUser } from './factories';
 import { prepareSignedInApp, pressButton } from './launchApp';
 
-export const allPermissions: Schemas['Permission'][] = [
+const allPermissions: Schemas['Permission'][] = [
   'administrator',
   'manageServer',
   'manageChannels',

@@ -2,7 +2,7 @@ import { currentUser, otherUser } from './factories';
 
 const FLAGS = { isMuted: false, isDeafened: false, isSharingScreen: false };
 
-export const ICE_SERVER = { urls: ['turn:127.0.0.1'], username: 'user', credential: 'secret' };
+const ICE_SERVER = { urls: ['turn:127.0.0.1'], username: 'user', credential: 'secret' };
 
 export function buildParticipant(id: string, overrides = {}) {
   return {

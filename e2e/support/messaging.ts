@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ApiUser } from './ApiUser';
 import type { Phone } from './Phone';
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   mimeType: string;
   buffer: Buffer;

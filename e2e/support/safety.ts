@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { API_URL, receiveCode } from './ApiUser';
 
 /** The sample account that the dev backend makes a reviewer. */
-export const REVIEWER_EMAIL = 'kestrel@example.com';
+const REVIEWER_EMAIL = 'kestrel@example.com';
 
 export const HELD_TEXT = 'you should kill yourself';
 

@@ -3,7 +3,7 @@ import { normalizeIdentifier } from '@shared/utils/text';
 
 type Command = Schemas['ChannelCommand'];
 
-export interface CommandInput {
+interface CommandInput {
   name: string;
   /** What follows the name. It is undefined while the name is being typed. */
   text?: string;

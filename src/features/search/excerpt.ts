@@ -1,7 +1,7 @@
 /** The number of code points kept before the first match of a long text. */
 const LEADING_CONTEXT_LENGTH = 24;
 
-export interface ExcerptSegment {
+interface ExcerptSegment {
   text: string;
   isMatch: boolean;
 }

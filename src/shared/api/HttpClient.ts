@@ -3,7 +3,7 @@ import type { LocalFile } from '@shared/device/Pickers';
 import { isErrorBody, RequestError } from './RequestError';
 import type { paths } from './schema';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 300_000;
 
 /** The input of a route whose request body is the bytes of a file. */

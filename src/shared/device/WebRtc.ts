@@ -24,7 +24,7 @@ export interface ConnectionConfiguration {
   bundlePolicy: 'max-bundle';
 }
 
-export interface StatsEntry {
+interface StatsEntry {
   type: string;
   kind?: string;
   audioLevel?: number;

@@ -7,7 +7,7 @@ const FRAME_MS = 16;
 /** A long press that has moved less than this does not scroll, also near an edge. */
 const SCROLL_START_DISTANCE = 8;
 
-export interface Drag {
+interface Drag {
   index: number;
   gapIndex: number;
 }

@@ -7,7 +7,7 @@ import { useDevice } from '@shared/device/DeviceContext';
 import { useAction } from '@shared/hooks/useAction';
 import { useUpdateAccount } from './useUpdateAccount';
 
-export type NotificationType = NonNullable<Schemas['Account']['disabledNotifications']>[number];
+type NotificationType = NonNullable<Schemas['Account']['disabledNotifications']>[number];
 
 export const NOTIFICATION_TYPES: readonly NotificationType[] = ['message', 'call', 'match'];
 

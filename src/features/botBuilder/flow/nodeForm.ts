@@ -27,7 +27,7 @@ export interface NodeValues extends Record<
   durationSec: number;
 }
 
-export function splitKeywords(text: string): string[] {
+function splitKeywords(text: string): string[] {
   const keywords = text.split(/[,，、،\n]/).map(keyword => keyword.trim());
   return [...new Set(keywords.filter(keyword => keyword !== ''))];
 }

@@ -5,7 +5,7 @@ import { CardView } from './CardView';
 import { ComponentButton } from './ComponentButton';
 import { ComponentMenu } from './ComponentMenu';
 
-export interface ComponentSelection {
+interface ComponentSelection {
   type: Schemas['InteractionType'];
   componentId?: string;
   optionId?: string;

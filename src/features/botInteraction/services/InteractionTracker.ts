@@ -6,7 +6,7 @@ import type { Schemas } from '@shared/api/types';
 
 const MAX_REPLY_COUNT = 20;
 
-export type InteractionInput = Omit<Schemas['InteractionRequest'], 'id'>;
+type InteractionInput = Omit<Schemas['InteractionRequest'], 'id'>;
 
 /** An interaction that has not succeeded. A message has at most one, as have a channel's commands. */
 export interface Interaction {

@@ -13,7 +13,7 @@ export interface MessageText {
   mentions?: Schemas['Mentions'];
 }
 
-export interface SendOperation extends MessageText {
+interface SendOperation extends MessageText {
   type: 'send';
   replyTo?: Schemas['ReplyPreview'];
   attachments?: Schemas['Attachment'][];
@@ -43,7 +43,7 @@ export interface OutboxEntry {
   failure?: Failure;
 }
 
-export interface OutboxDependencies {
+interface OutboxDependencies {
   isConnected: () => boolean;
   /** Performs the entry's operation. It must be idempotent. */
   deliver: (entry: OutboxEntry) => Promise<void>;

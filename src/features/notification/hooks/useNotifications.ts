@@ -7,7 +7,7 @@ import { useDevice } from '@shared/device/DeviceContext';
 import type { PushMessage } from '@shared/device/PushGateway';
 import { usePushRegistration } from './usePushRegistration';
 
-export interface NotificationHandlers {
+interface NotificationHandlers {
   /** Reports whether the open app already shows what `message` announces. */
   isRedundant: (message: PushMessage) => boolean;
   onOpen: (message: PushMessage) => void;

@@ -11,7 +11,7 @@ import { countChanges } from '../overrideDrafts';
 
 type Override = Schemas['Override'];
 
-export interface OverrideEditor {
+interface OverrideEditor {
   query: UseQueryResult<Schemas['OverrideList']>;
   /** The saved overrides with the drafts applied, then the added targets. */
   overrides: Override[];

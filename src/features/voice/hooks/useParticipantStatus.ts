@@ -5,7 +5,7 @@ import type { IconName } from '@shared/components/Icon';
 import { getFlags, getVolume, type Participant, type VoiceState } from '../services/voiceState';
 import { useVoiceState } from './useVoice';
 
-export interface ParticipantStatus {
+interface ParticipantStatus {
   text: string;
   icon?: IconName;
   isSpeaking: boolean;

@@ -1,6 +1,6 @@
 import { useVoiceState } from './useVoice';
 
-export type RoomPresence = 'speaking' | 'listening' | 'muted' | 'absent' | 'unknown';
+type RoomPresence = 'speaking' | 'listening' | 'muted' | 'absent' | 'unknown';
 
 /** What `userId` is doing in the room of `channelId`. It is unknown unless the user is in that room. */
 export function useRoomMember(channelId: string, userId: string): RoomPresence {

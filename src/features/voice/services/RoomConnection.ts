@@ -10,7 +10,7 @@ const RECONNECT_TIMEOUT_MS = 120_000;
 
 export type VoiceTransport = Pick<RealtimeClient, 'status' | 'on' | 'emit' | 'request'>;
 
-export interface RoomConnectionOptions extends Omit<MeshOptions, 'getIceServer' | 'sendSignal'> {
+interface RoomConnectionOptions extends Omit<MeshOptions, 'getIceServer' | 'sendSignal'> {
   transport: VoiceTransport;
   onFailure: (failure: Failure) => void;
 }

@@ -13,7 +13,7 @@ import {
   type VoiceTarget,
 } from './voiceState';
 
-export interface VoiceSessionOptions {
+interface VoiceSessionOptions {
   device: Pick<Device, 'webRtc' | 'permissions' | 'crashReporter'>;
   transport: VoiceTransport;
   getTimeMs: () => number;

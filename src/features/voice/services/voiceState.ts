@@ -17,13 +17,13 @@ export interface VoiceTarget {
   canInvite?: boolean;
 }
 
-export interface PeerState {
+interface PeerState {
   status: LinkStatus;
   videoTrack?: MediaTrack;
 }
 
 /** The part of the state that lasts for one visit to a room. */
-export interface RoomState {
+interface RoomState {
   /** Null when the user is in no room. */
   target: VoiceTarget | null;
   status: 'connecting' | 'connected' | 'reconnecting' | 'failed';
