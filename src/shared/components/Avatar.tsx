@@ -3,7 +3,7 @@ import { getIdentityColor } from '@shared/theme/identity';
 import { avatarRadiusRatio, type IdentityColor } from '@shared/theme/tokens';
 import { getInitials } from '@shared/utils/text';
 import { BackendImage } from './BackendImage';
-import { Gradient } from './Gradient';
+import { GradientFill } from './Gradient';
 import { Text } from './Text';
 import { Tile } from './Tile';
 
@@ -37,12 +37,7 @@ export function Avatar({
   const fontSize = size * (hasTwoInitials ? 0.36 : 0.45);
   return (
     <Tile color={color} size={size}>
-      <Gradient
-        colors={HIGHLIGHT_COLORS}
-        locations={HIGHLIGHT_LOCATIONS}
-        angle={135}
-        radius={size * avatarRadiusRatio}
-      />
+      <GradientFill colors={HIGHLIGHT_COLORS} locations={HIGHLIGHT_LOCATIONS} angle={135} />
       {!isImageLoaded && (
         <Text
           variant="title"

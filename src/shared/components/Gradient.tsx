@@ -9,19 +9,26 @@ interface GradientProps extends Omit<LinearGradientProps, 'style'> {
 }
 
 /** Fills its parent, behind the siblings that follow it. A right-to-left layout mirrors it. */
-export function Gradient({ radius = 0, angle, ...props }: GradientProps): ReactElement {
-  const { LinearGradient } = useDevice();
-  const isMirrored = useContext(DirectionContext) === 'rtl';
+export function Gradient({ radius = 0, ...props }: GradientProps): ReactElement {
   return (
     <View
       className="pointer-events-none absolute inset-0 overflow-hidden"
       style={{ borderRadius: radius }}
     >
-      <LinearGradient
-        {...props}
-        angle={isMirrored ? 360 - angle : angle}
-        style={StyleSheet.absoluteFill}
-      />
+      <GradientFill {...props} />
     </View>
+  );
+}
+
+/** A `Gradient` without its clipping view, for a parent that clips its own corners. */
+export function GradientFill({ angle, ...props }: Omit<GradientProps, 'radius'>): ReactElement {
+  const { LinearGradient } = useDevice();
+  const isMirrored = useContext(DirectionContext) === 'rtl';
+  return (
+    <LinearGradient
+      {...props}
+      angle={isMirrored ? 360 - angle : angle}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }

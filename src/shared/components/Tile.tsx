@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { avatarRadiusRatio, type IdentityColor, identityColors } from '@shared/theme/tokens';
-import { Gradient } from './Gradient';
+import { GradientFill } from './Gradient';
 import { Icon, type IconName } from './Icon';
 
 interface TileProps {
@@ -13,12 +13,12 @@ interface TileProps {
 /** The rounded gradient square behind initials and feature icons. */
 export function Tile({ color, size, children }: TileProps): ReactElement {
   return (
-    <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
-      <Gradient
-        colors={identityColors[color].gradient}
-        angle={140}
-        radius={size * avatarRadiusRatio}
-      />
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden"
+      style={{ width: size, height: size, borderRadius: size * avatarRadiusRatio }}
+    >
+      <GradientFill colors={identityColors[color].gradient} angle={140} />
       {children}
     </View>
   );

@@ -23,14 +23,16 @@ export function UserAvatar({ user, size, hasFrame = true }: UserAvatarProps): Re
   if (isBot && avatarUrl === undefined) {
     return <IconTile icon="robot" color={getIdentityColor(user.id)} size={size} />;
   }
+  const avatar = <Avatar id={user.id} name={user.username} size={size} imageUrl={avatarUrl} />;
+  if (!Frame) {
+    return avatar;
+  }
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>
-      <Avatar id={user.id} name={user.username} size={size} imageUrl={avatarUrl} />
-      {Frame && (
-        <View aria-hidden testID={`frame-${frameId}`} className="pointer-events-none absolute">
-          <Frame width={size * FRAME_SCALE} height={size * FRAME_SCALE} />
-        </View>
-      )}
+      {avatar}
+      <View aria-hidden testID={`frame-${frameId}`} className="pointer-events-none absolute">
+        <Frame width={size * FRAME_SCALE} height={size * FRAME_SCALE} />
+      </View>
     </View>
   );
 }

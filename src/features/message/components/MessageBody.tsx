@@ -12,6 +12,9 @@ import type { MessageRowModel } from '../messageRows';
 import { MessageText } from './MessageText';
 
 const AVATAR_SIZE = 40;
+const AVATAR_TOP = 2;
+const AVATAR_BOTTOM = AVATAR_TOP + AVATAR_SIZE;
+const TEXT_INDENT = AVATAR_SIZE + 12;
 
 interface MessageBodyProps {
   row: MessageRowModel;
@@ -24,19 +27,17 @@ interface MessageBodyProps {
 export function MessageBody({ row, numberOfLines, children }: MessageBodyProps): ReactElement {
   const { author, isGroupStart } = row;
   return (
-    <View className="flex-row gap-3">
-      <View className={isGroupStart ? 'pt-0.5' : undefined} style={{ width: AVATAR_SIZE }}>
-        {isGroupStart && (
+    <View style={{ paddingStart: TEXT_INDENT, minHeight: isGroupStart ? AVATAR_BOTTOM : 0 }}>
+      {isGroupStart && (
+        <View className="absolute start-0" style={{ top: AVATAR_TOP }}>
           <MemberLink user={author}>
             <UserAvatar user={author} size={AVATAR_SIZE} />
           </MemberLink>
-        )}
-      </View>
-      <View className="flex-1">
-        {isGroupStart && <AuthorLine row={row} />}
-        <MessageText row={row} numberOfLines={numberOfLines} />
-        {children}
-      </View>
+        </View>
+      )}
+      {isGroupStart && <AuthorLine row={row} />}
+      <MessageText row={row} numberOfLines={numberOfLines} />
+      {children}
     </View>
   );
 }

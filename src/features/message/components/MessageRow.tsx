@@ -38,7 +38,7 @@ function MessageRowView({ row, channelId, isFirstUnread }: MessageRowProps): Rea
   const [revealedKey, setRevealedKey] = useState<string>();
   const isCollapsed = blockedUserIds.includes(row.author.id) && revealedKey !== row.key;
   return (
-    <View>
+    <>
       {row.isDayStart && <DayMarker date={new Date(row.createdAt)} />}
       {isFirstUnread && <UnreadMarker timestamp={row.createdAt} />}
       {isCollapsed ? (
@@ -49,7 +49,7 @@ function MessageRowView({ row, channelId, isFirstUnread }: MessageRowProps): Rea
           channelId={channelId}
         />
       )}
-    </View>
+    </>
   );
 }
 
