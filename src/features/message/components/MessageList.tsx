@@ -33,6 +33,8 @@ import { MessageRow } from './MessageRow';
 
 const KEEP_POSITION = { startRenderingFromBottom: true };
 const ANCHOR_SCROLL_PARAMS = { viewOffset: -160 };
+/** FlashList repeats its first scroll with an estimated offset. One beyond the end is clamped to it. */
+const END_SCROLL_PARAMS = { viewOffset: 100_000 };
 /** A list that is at its end releases its older messages beyond this count. */
 const MAX_FOLLOWED_ROW_COUNT = 300;
 
@@ -166,11 +168,12 @@ export function MessageList({
           data={rows}
           drawDistance={drawDistance}
           CellRendererComponent={ListCell}
+          // No `getItemType`: FlashList assumes 200 points for a type that it has not measured, and
+          // then needs several layout passes to fill the first viewport.
           keyExtractor={row => row.key}
-          getItemType={row => (row.isGroupStart ? 'groupStart' : 'continuation')}
           renderItem={renderRow}
           initialScrollIndex={initialIndex}
-          initialScrollIndexParams={anchorId ? ANCHOR_SCROLL_PARAMS : undefined}
+          initialScrollIndexParams={anchorId ? ANCHOR_SCROLL_PARAMS : END_SCROLL_PARAMS}
           maintainVisibleContentPosition={KEEP_POSITION}
           onStartReached={() => fetchNextPage(query)}
           onStartReachedThreshold={anchorId ? 0.2 : 1}

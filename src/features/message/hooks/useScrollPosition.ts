@@ -37,6 +37,15 @@ export function useScrollPosition<Item>(
     }
   }
 
+  /**
+   * FlashList's first layout holds only the last row, and the rows above it would follow over
+   * several frames. `scrollToIndex` renders them before the first frame.
+   */
+  function renderLastViewport(): void {
+    const rowCount = listRef.current?.props.data?.length ?? 0;
+    void listRef.current?.scrollToIndex({ index: rowCount - 1, animated: false });
+  }
+
   function updateMetrics(change: Partial<typeof metrics.current>): void {
     const { offset, contentHeight, viewportHeight } = Object.assign(metrics.current, change);
     const distanceToEnd = contentHeight - offset - viewportHeight;
@@ -56,6 +65,9 @@ export function useScrollPosition<Item>(
     listProps: {
       // This runs before the frame is drawn, and `onContentSizeChange` after it.
       onCommitLayoutEffect: () => {
+        if (startsAtEnd && rowsHeight.current === 0) {
+          renderLastViewport();
+        }
         const height = listRef.current?.getChildContainerDimensions().height ?? 0;
         if (height !== rowsHeight.current) {
           rowsHeight.current = height;

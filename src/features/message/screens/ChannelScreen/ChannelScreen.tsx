@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MemberSheetProvider, useMember } from '@features/member';
+import { MemberSheetProvider, useOwnRoleIds } from '@features/member';
 import { useServer } from '@features/server';
-import { useCurrentUser } from '@shared/account/AccountContext';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
@@ -18,7 +17,7 @@ export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
   const { t } = useTranslation();
   const { serverId, channelId, focusedMessageId } = route.params;
   const server = useServer(serverId);
-  const ownMember = useMember(serverId, useCurrentUser().id);
+  const ownRoleIds = useOwnRoleIds(serverId);
   const channel = server.data?.channels.find(({ id }) => id === channelId);
 
   return (
@@ -41,8 +40,7 @@ export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
                   channel={channel}
                   mutedUntil={loadedServer.mutedUntil}
                   focusedMessageId={focusedMessageId}
-
-                  ownRoleIds={ownMember.data?.member.roleIds}
+                  ownRoleIds={ownRoleIds}
                 />
               </MemberSheetProvider>
             ) : (
