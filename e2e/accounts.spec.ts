@@ -90,7 +90,7 @@ test('signing in restores a deleted account with its server', async ({ openPhone
   await phone.getField('Six-digit code').fill(code);
   await phone.getButton('Restore my account').click();
 
-  await expect(phone.getButton('general, text channel')).toBeVisible();
+  await expect(phone.getChannelRow()).toBeVisible();
 });
 
 test('Download my data saves an archive', async ({ openPhone }) => {

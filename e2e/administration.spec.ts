@@ -38,7 +38,7 @@ test('a new server shows its icon', async ({ openPhone }) => {
   await phone.getField('Server name').fill('Squad');
   await phone.getButton('Create').click();
 
-  await expect(phone.getButton('Squad').locator('img')).toHaveJSProperty('naturalWidth', 256);
+  await expect(phone.getServerIcon('Squad').locator('img')).toHaveJSProperty('naturalWidth', 256);
 });
 
 test('a new channel reaches a connected member', async ({ openPhone }) => {
@@ -138,7 +138,7 @@ test('an override hides a channel from one member', async ({ openPhone }) => {
   await phone.getButton('general').click();
 
   await phone.getButton('Add a role or member').click();
-  await phone.getButton('Members').click();
+  await chooseOption(phone, 'Members');
   await phone.getButton(new RegExp(`^${member.username},`)).click();
   await chooseOption(phone, 'View channel: Deny');
   await phone.getButton('Save').click();

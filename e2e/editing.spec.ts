@@ -12,7 +12,7 @@ test('a new server name reaches a connected member', async ({ openPhone }) => {
   await phone.getButton('Save').click();
 
   await expect(memberPhone.getButton('Day Shift, server settings')).toBeVisible();
-  await expect(memberPhone.getButton('Day Shift')).toBeVisible();
+  await expect(memberPhone.getServerIcon('Day Shift')).toBeVisible();
 });
 
 test('a voice channel is renamed', async ({ openPhone }) => {

@@ -95,7 +95,7 @@ test('an app launched later offers the match, with in-game names and chat', asyn
 
   await phone.getButton('Open').click();
   await phone.getButton('Copy Shelly#77').click();
-  await phone.getButton('Team chat').click();
+  await phone.getButton(/^Team chat/).click();
   await phone.sendMessage('added you');
 
   expect(await phone.page.evaluate(() => navigator.clipboard.readText())).toBe('Shelly#77');

@@ -26,7 +26,7 @@ test('acceptance 08: a ticket is private, and closing it removes its channel', a
   await expect(staff.getButton(TICKET_ROW)).toBeVisible();
   await expect(staff.page.getByRole('button', { name: /, ticket$/ })).toHaveCount(1);
   await bystander.page.reload();
-  await expect(bystander.getButton('general, text channel')).toBeVisible();
+  await expect(bystander.getChannelRow()).toBeVisible();
   await expect(bystander.getButton(TICKET_ROW)).toBeHidden();
 
   await opener.getButton('Close ticket').click();

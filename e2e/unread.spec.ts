@@ -5,17 +5,11 @@ import { createThread } from './support/friends';
 import { queueThroughApi } from './support/matchmaking';
 import type { Phone } from './support/Phone';
 
-const STATUS = 'aria-valuetext';
-
-function getChannelRow(phone: Phone) {
-  return phone.getButton('general, text channel');
-}
-
 async function openWithUnreadMessage(openPhone) {
   const community = await createCommunity();
   await community.owner.sendMessage(community.channelId, 'gg');
   const phone: Phone = await openPhone({ user: community.member });
-  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, 'Unread');
+  await expect(phone.getChannelRow()).toHaveAccessibleName('general, text channel, Unread');
   return { ...community, phone };
 }
 
@@ -30,9 +24,11 @@ test('a mention is counted on the channel, the server and the tab', async ({ ope
 
   await owner.sendMessage(channelId, `<@${member.id}> ready?`);
 
-  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, '1 mention');
-  await expect(phone.getButton('Squad')).toHaveAttribute(STATUS, '1 mention');
-  await expect(phone.page.getByRole('tab', { name: 'Home' })).toHaveAttribute(STATUS, '1 mention');
+  await expect(phone.getChannelRow()).toHaveAccessibleName('general, text channel, 1 mention');
+  await expect(phone.getServerIcon('Squad')).toHaveAccessibleName('Squad, 1 mention');
+  await expect(phone.page.getByRole('tab', { name: 'Home' })).toHaveAccessibleName(
+    'Home, 1 mention',
+  );
 });
 
 test('reading a channel clears its badge on both devices', async ({ openPhone }) => {
@@ -40,19 +36,19 @@ test('reading a channel clears its badge on both devices', async ({ openPhone })
   const secondPhone = await openPhone({
     user: await ApiUser.signIn(`${member.username}@example.com`),
   });
-  await expect(getChannelRow(secondPhone)).toHaveAttribute(STATUS, 'Unread');
+  await expect(secondPhone.getChannelRow()).toHaveAccessibleName('general, text channel, Unread');
 
   await readChannel(phone);
 
-  await expect(getChannelRow(phone)).not.toHaveAttribute(STATUS);
-  await expect(getChannelRow(secondPhone)).not.toHaveAttribute(STATUS);
+  await expect(phone.getChannelRow()).toHaveAccessibleName('general, text channel');
+  await expect(secondPhone.getChannelRow()).toHaveAccessibleName('general, text channel');
 });
 
 test('the New marker stays until the channel is opened again', async ({ openPhone }) => {
   const { phone, owner, member, channelId } = await openWithUnreadMessage(openPhone);
   await readChannel(phone);
   const { sequence } = await owner.sendMessage(channelId, 'one more?');
-  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, 'Unread');
+  await expect(phone.getChannelRow()).toHaveAccessibleName('general, text channel, Unread');
 
   await phone.openChannel();
   await expect
@@ -73,18 +69,18 @@ test('a badge survives a launch without a connection', async ({ openPhone }) => 
   await phone.faults.cutConnection();
   await phone.page.reload();
 
-  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, 'Unread');
+  await expect(phone.getChannelRow()).toHaveAccessibleName('general, text channel, Unread');
 });
 
 test('a read without a connection is sent after reconnecting', async ({ openPhone }) => {
   const { phone, owner, member, channelId } = await openWithUnreadMessage(openPhone);
   await readChannel(phone);
   const { sequence } = await owner.sendMessage(channelId, 'one more?');
-  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, 'Unread');
+  await expect(phone.getChannelRow()).toHaveAccessibleName('general, text channel, Unread');
 
   await phone.faults.cutConnection();
   await readChannel(phone);
-  await expect(getChannelRow(phone)).not.toHaveAttribute(STATUS);
+  await expect(phone.getChannelRow()).toHaveAccessibleName('general, text channel');
   phone.faults.restoreConnection();
 
   await expect
@@ -98,7 +94,7 @@ test('deleting the only unread message clears the badge', async ({ openPhone }) 
 
   await owner.call('DELETE', `/channels/${channelId}/messages/${items[0].id}`);
 
-  await expect(getChannelRow(phone)).not.toHaveAttribute(STATUS);
+  await expect(phone.getChannelRow()).toHaveAccessibleName('general, text channel');
 });
 
 test('a DM counts its messages until it is read', async ({ openPhone }) => {
@@ -107,20 +103,22 @@ test('a DM counts its messages until it is read', async ({ openPhone }) => {
 
   const thread = await createThread(owner, [member], 'hey');
   await owner.sendMessage(thread.id, 'duo?');
-  await expect(tab).toHaveAttribute(STATUS, '2 unread messages');
+  await expect(tab).toHaveAccessibleName('Messages, 2 unread messages');
 
   await tab.click();
   await phone.getButton(/duo\?/).click();
   await expect(phone.getText('hey')).toBeVisible();
   await phone.getButton('Back').click();
-  await expect(tab).not.toHaveAttribute(STATUS);
+  await expect(tab).toHaveAccessibleName('Messages');
 });
 
 test('a server at level none neither notifies nor shows a badge', async ({ openPhone }) => {
   const { phone, owner, member, channelId } = await openWithUnreadMessage(openPhone);
   await phone.getButton('Server notifications').click();
   await phone.page.getByRole('radio', { name: 'Nothing' }).click();
-  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, 'Notifications off');
+  await expect(phone.getChannelRow()).toHaveAccessibleName(
+    'general, text channel, Notifications off',
+  );
 
   await owner.sendMessage(channelId, `<@${member.id}> silenced mention`);
   // The later notification of a DM shows that the mention has been processed.
@@ -129,7 +127,7 @@ test('a server at level none neither notifies nor shows a badge', async ({ openP
     phone.faults.receivedFrames.filter(frame => frame.includes('["notification",'));
 
   await expect.poll(listNotifications).toEqual([expect.stringContaining('later DM')]);
-  await expect(phone.getButton('Squad')).not.toHaveAttribute(STATUS);
+  await expect(phone.getServerIcon('Squad')).toHaveAccessibleName('Squad');
 });
 
 test('a channel at level all announces a message without a mention', async ({ openPhone }) => {
@@ -150,9 +148,9 @@ test('a channel at level all announces a message without a mention', async ({ op
 test('the New marker needs no connection', async ({ openPhone }) => {
   const { phone, owner, channelId } = await openWithUnreadMessage(openPhone);
   await readChannel(phone);
-  await expect(getChannelRow(phone)).not.toHaveAttribute(STATUS);
+  await expect(phone.getChannelRow()).toHaveAccessibleName('general, text channel');
   await owner.sendMessage(channelId, 'one more?');
-  await expect(getChannelRow(phone)).toHaveAttribute(STATUS, 'Unread');
+  await expect(phone.getChannelRow()).toHaveAccessibleName('general, text channel, Unread');
   await phone.faults.cutConnection();
 
   await phone.openChannel();
@@ -171,14 +169,15 @@ test('the match room counts the unread messages of its chat', async ({ openPhone
   const { user, teammate, match } = await createMatch();
   const phone = await openPhone({ user });
   await phone.getButton(/Open$/).click();
+  const chatRow = phone.getButton(/^Team chat/);
 
   await teammate.sendMessage(match.id, 'add me');
 
-  await expect(phone.getButton('Team chat')).toHaveAttribute(STATUS, '1 unread message');
-  await phone.getButton('Team chat').click();
+  await expect(chatRow).toHaveAccessibleName('Team chat, 1 unread message');
+  await chatRow.click();
   await expect(phone.getText('add me')).toBeVisible();
   await phone.getButton('Back').click();
-  await expect(phone.getButton('Team chat')).not.toHaveAttribute(STATUS);
+  await expect(chatRow).toHaveAccessibleName('Team chat');
 });
 
 /** Closes the app of `user`, runs `sendMessage` and taps the notification “add me”. */

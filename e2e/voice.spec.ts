@@ -57,7 +57,7 @@ test('acceptance 05: a volume of 50% is quieter and survives rejoining', async (
   const memberAmplitude = await measureSteadyTone(phone, MEMBER_TONE);
   const thirdAmplitude = await measureSteadyTone(phone, THIRD_TONE);
 
-  await phone.getButton(new RegExp(`^${member.username},`)).click();
+  await phone.page.getByRole('radio', { name: member.username }).click();
   await setVolume(phone, 50);
   await expectVolumeRatio(phone, MEMBER_TONE, memberAmplitude, 0.5);
   await expectVolumeRatio(phone, THIRD_TONE, thirdAmplitude, 1);

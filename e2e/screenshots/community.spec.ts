@@ -13,7 +13,7 @@ test.beforeAll(async () => {
 
 test('server', async ({ openPhone }) => {
   const phone = await openPhone({ user });
-  await expect(phone.getButton('general, text channel')).toBeVisible();
+  await expect(phone.getChannelRow()).toBeVisible();
   await captureScreen(phone, 'home');
   await phone.getButton(/server settings/).click();
   await captureScreen(phone, 'server-settings');
@@ -51,7 +51,7 @@ test('loading', async ({ openPhone }) => {
     user,
     prepare: ({ faults }) => faults.stallRequests(/\/messages$/),
   });
-  await channel.getButton('general, text channel').click();
+  await channel.getChannelRow().click();
   await captureScreen(channel, 'channel-loading');
 });
 

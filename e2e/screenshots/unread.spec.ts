@@ -29,7 +29,7 @@ test('unread state and search', async ({ openPhone }) => {
   await user.call('PUT', `/channels/${silenced.id}/notification-level`, { level: 'none' });
 
   const phone = await openPhone({ user });
-  await phone.getButton('Night Shift').click();
+  await phone.getServerIcon('Night Shift').click();
   await captureScreen(phone, 'unread-home');
   await phone.openChannel();
   await captureScreen(phone, 'unread-channel');

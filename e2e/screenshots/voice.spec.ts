@@ -25,7 +25,7 @@ test('voice', async ({ openPhone, page }) => {
   await frostbyte.getButton('Mute').click();
   await toastie.getButton('Deafen').click();
   await expectAudible(phone, TONES_HZ[0]);
-  await phone.getButton(/^frostbyte,/).click();
+  await phone.page.getByRole('radio', { name: 'frostbyte' }).click();
   await setVolume(phone, 140);
   await captureScreen(phone, 'voice-panel');
 

@@ -14,6 +14,15 @@ export class Phone {
     return this.page.getByRole('button', { name, exact: true }).last();
   }
 
+  /** The label of the row ends with its unread status, if it has one. */
+  getChannelRow(name = 'general') {
+    return this.getButton(new RegExp(`^${name}, text channel`));
+  }
+
+  getServerIcon(name: string) {
+    return this.page.getByRole('radio', { name });
+  }
+
   /** Finds visible text. The screens below the top of the stack stay mounted but hidden. */
   getText(text: string | RegExp) {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
@@ -46,7 +55,7 @@ export class Phone {
   }
 
   async openChannel(name = 'general') {
-    await this.getButton(`${name}, text channel`).click();
+    await this.getChannelRow(name).click();
     await expect(this.page.getByRole('heading', { name, exact: true })).toBeVisible();
     await expect(this.page.getByRole('progressbar')).toBeHidden();
   }

@@ -12,6 +12,7 @@ import { useFloatingBarOffset } from '@shared/hooks/useFloatingBarInset';
 import { ActivityBarContext } from '@shared/navigation/ActivityBarContext';
 import type { TabRoutes } from '@shared/navigation/routes';
 import { shadows } from '@shared/theme/tokens';
+import { joinLabelParts } from '@shared/utils/joinLabelParts';
 
 const tabIcons: Record<keyof TabRoutes, { active: IconName; inactive: IconName }> = {
   Home: { active: 'home-variant', inactive: 'home-variant-outline' },
@@ -56,7 +57,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               key={route.key}
               role="tab"
               aria-selected={isActive}
-              aria-valuetext={badges[name]?.description}
+              aria-label={joinLabelParts(t(`tabs.${name}`), badges[name]?.description)}
               onPress={() => navigation.navigate(name)}
               className={clsx(
                 'flex-1 items-center justify-center gap-0.5 rounded-pill',

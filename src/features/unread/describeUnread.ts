@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { UnreadStatus } from './readState';
 
-/** Returns the accessibility value of a badge. In a DM, `mentionCount` counts every message. */
+/** Returns the spoken form of a badge. In a DM, `mentionCount` counts every message. */
 export function describeUnread(
   t: TFunction,
   { isUnread, mentionCount }: UnreadStatus,

@@ -16,12 +16,12 @@ async function launchWithUnreadChannel() {
   });
   app.launch();
   await app.waitUntilSynchronized();
-  await waitFor(() => expect(getChannelRow()).toHaveAccessibilityValue({ text: '1 mention' }));
+  await waitFor(() => expect(getChannelRow()).toHaveAccessibleName(/, 1 mention$/));
   return { ...app, ids };
 }
 
 function getChannelRow() {
-  return screen.getByRole('button', { name: 'general, text channel' });
+  return screen.getByRole('button', { name: /^general, text channel/ });
 }
 
 test('a tap on a message notification opens its channel', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { fonts } from '@shared/theme/tokens';
+import { joinLabelParts } from '@shared/utils/joinLabelParts';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -36,8 +37,10 @@ export function ChannelRow({
   const labelType = channel.type === 'voice' || channel.type === 'ticket' ? channel.type : 'text';
   return (
     <Touchable
-      aria-label={t(`channel.label.${labelType}`, { name: channel.name })}
-      aria-valuetext={statusDescription}
+      aria-label={joinLabelParts(
+        t(`channel.label.${labelType}`, { name: channel.name }),
+        statusDescription,
+      )}
       onPress={onPress}
       className="mx-2 min-h-touch flex-row items-center gap-2.5 rounded-control px-2.5 active:bg-surface3"
     >

@@ -5,17 +5,27 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** A `radio` is one option of a single choice. A `button` announces no selection. */
+  role?: 'radio' | 'button';
   isSelected: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function Chip({ label, isSelected, leading, trailing, onPress }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  role = 'radio',
+  isSelected,
+  leading,
+  trailing,
+  onPress,
+}: ChipProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      aria-selected={isSelected}
+      role={role}
+      aria-checked={role === 'radio' ? isSelected : undefined}
       onPress={onPress}
       className={clsx(
         'min-h-touch max-w-[240px] shrink flex-row items-center gap-1.5 rounded-pill px-3.5',

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { joinLabelParts } from '@shared/utils/joinLabelParts';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -41,7 +42,11 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable aria-valuetext={statusDescription} onPress={onPress} className={ROW_CLASSES}>
+    <Touchable
+      aria-label={statusDescription && joinLabelParts(label, value, statusDescription)}
+      onPress={onPress}
+      className={ROW_CLASSES}
+    >
       {content}
     </Touchable>
   ) : (

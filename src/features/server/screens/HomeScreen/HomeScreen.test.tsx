@@ -7,7 +7,7 @@ test('shows the channels of the selected server', async () => {
   const second = buildServer({ name: 'Clutch Club', channels: [buildChannel({ name: 'clips' })] });
   (await prepareSignedInApp([buildServer(), second])).launch();
 
-  await pressButton('Clutch Club');
+  await pressButton('Clutch Club', 'radio');
 
   expect(await screen.findByText('clips')).toBeOnTheScreen();
 });

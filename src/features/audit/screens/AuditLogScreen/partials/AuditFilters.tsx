@@ -70,6 +70,7 @@ function FilterChip<Value>({
   return (
     <>
       <Chip
+        role="button"
         label={selected?.label ?? unfilteredLabel}
         isSelected={selected !== undefined}
         trailing={

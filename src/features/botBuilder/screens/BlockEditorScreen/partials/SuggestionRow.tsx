@@ -30,6 +30,7 @@ export function SuggestionRow({
       {suggestions.map(({ label, value }) => (
         <Chip
           key={value}
+          role={selectedValue === undefined ? 'button' : 'radio'}
           label={label}
           isSelected={value === selectedValue}
           leading={selectedValue === undefined && <Icon name="plus" size={16} color="primary" />}

@@ -19,6 +19,7 @@ import { describeCall } from '@shared/i18n/describeCall';
 import { formatTime, isSameDay } from '@shared/i18n/formatDay';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+import { joinLabelParts } from '@shared/utils/joinLabelParts';
 
 export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactElement {
   const { t } = useTranslation();
@@ -51,9 +52,16 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
       : text;
   }
 
+  const name = getThreadName(t, thread, currentUser.id);
+  const status = isSilenced ? t('unread.silenced') : describeUnread(t, unread, 'messages');
+  const preview = isTyping ? t('typing.preview') : describeLastMessage();
+  const time = isSameDay(date, new Date())
+    ? formatTime(t, date.toISOString())
+    : t('time.shortDate', { date });
+
   return (
     <Touchable
-      aria-valuetext={isSilenced ? t('unread.silenced') : describeUnread(t, unread, 'messages')}
+      aria-label={joinLabelParts(name, status, time, preview)}
       onPress={() => navigation.navigate('DirectMessage', { channelId: thread.id })}
       className="min-h-[72px] flex-row items-center gap-3.5 px-4 active:bg-surface1"
     >
@@ -66,12 +74,10 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
             numberOfLines={1}
             className="flex-1"
           >
-            {getThreadName(t, thread, currentUser.id)}
+            {name}
           </Text>
           <Text variant="caption" color={unread.isUnread ? 'primary' : 'textTertiary'}>
-            {isSameDay(date, new Date())
-              ? formatTime(t, date.toISOString())
-              : t('time.shortDate', { date })}
+            {time}
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
@@ -79,7 +85,7 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
             <Icon name="phone-missed" size={18} color="danger" />
           )}
           <Text color={isTyping ? 'primary' : previewColor} numberOfLines={1} className="flex-1">
-            {isTyping ? t('typing.preview') : describeLastMessage()}
+            {preview}
           </Text>
           {isSilenced && <Icon name="bell-off-outline" size={18} color="textTertiary" />}
           <UnreadBadge count={unread.mentionCount} />

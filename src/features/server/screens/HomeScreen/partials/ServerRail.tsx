@@ -11,6 +11,7 @@ import { Icon, type IconName } from '@shared/components/Icon';
 import { Touchable } from '@shared/components/Touchable';
 import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+import { joinLabelParts } from '@shared/utils/joinLabelParts';
 
 const RAIL_ITEM_CLASSES = 'h-[60px] items-center justify-center';
 
@@ -74,9 +75,9 @@ function RailServer({ server, isSelected, onPress }: RailServerProps): ReactElem
   const unread = useServerUnread(server.id);
   return (
     <Touchable
-      aria-label={server.name}
-      aria-selected={isSelected}
-      aria-valuetext={describeUnread(t, unread, 'mentions')}
+      role="radio"
+      aria-label={joinLabelParts(server.name, describeUnread(t, unread, 'mentions'))}
+      aria-checked={isSelected}
       onPress={onPress}
       className={RAIL_ITEM_CLASSES}
     >

@@ -27,8 +27,9 @@ export function ParticipantTile({
   const { text, icon, isSpeaking, isSilenced } = useParticipantStatus(participant);
   return (
     <Touchable
+      role="radio"
       aria-label={`${participant.user.username}, ${text}`}
-      aria-selected={isSelected}
+      aria-checked={isSelected}
       disabled={isOwn}
       onPress={onSelect}
       className={clsx(
