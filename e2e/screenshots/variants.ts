@@ -17,6 +17,23 @@ function setLanguage(page: Page, languageTag: string) {
   }, languageTag);
 }
 
+/** Sets `fontScale` in the state of each `useWindowDimensions`. A browser always reports 1. */
+function setWindowFontScale(page: Page, scale: number) {
+  return page.evaluate(fontScale => {
+    const root = document.getElementById('root');
+    const fiberKey = Object.keys(root).find(key => key.startsWith('__reactContainer'));
+    const fibers = [root[fiberKey].stateNode.current];
+    for (const fiber of fibers) {
+      fibers.push(...[fiber.child, fiber.sibling].filter(Boolean));
+      for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+        if (hook.queue?.dispatch && hook.memoizedState?.fontScale) {
+          hook.queue.dispatch({ ...hook.memoizedState, fontScale });
+        }
+      }
+    }
+  }, scale);
+}
+
 /** Imitates the system's text size. The limits of a text are React props, which the DOM lacks. */
 function setTextScale(page: Page, scale: number) {
   return page.evaluate(systemFactor => {
@@ -25,7 +42,7 @@ function setTextScale(page: Page, scale: number) {
       const maxFactor = allowFontScaling === false ? 1 : maxFontSizeMultiplier;
       return maxFactor ?? (fiber.return ? findMaxFactor(fiber.return) : Infinity);
     };
-    for (const element of document.querySelectorAll<HTMLElement>('#root [style*="font-size"]')) {
+    for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
       if (!element.style.fontFamily.includes('Material')) {
         const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber'));
         const factor = Math.min(systemFactor, findMaxFactor(element[fiberKey]));
@@ -55,7 +72,11 @@ export const variants = {
   de: createLanguageVariant('de'),
   ar: createLanguageVariant('ar'),
   'large-text': async (page: Page) => {
+    await setWindowFontScale(page, 2);
     await setTextScale(page, 2);
-    return () => setTextScale(page, 1);
+    return async () => {
+      await setWindowFontScale(page, 1);
+      await setTextScale(page, 1);
+    };
   },
 };

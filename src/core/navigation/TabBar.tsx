@@ -11,7 +11,7 @@ import { Touchable } from '@shared/components/Touchable';
 import { useFloatingBarOffset } from '@shared/hooks/useFloatingBarInset';
 import { ActivityBarContext } from '@shared/navigation/ActivityBarContext';
 import type { TabRoutes } from '@shared/navigation/routes';
-import { shadows } from '@shared/theme/tokens';
+import { maxBarFontScale, shadows } from '@shared/theme/tokens';
 import { joinLabelParts } from '@shared/utils/joinLabelParts';
 
 const tabIcons: Record<keyof TabRoutes, { active: IconName; inactive: IconName }> = {
@@ -74,7 +74,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxBarFontScale}
               >
                 {t(`tabs.${name}`)}
               </Text>

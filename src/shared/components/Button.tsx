@@ -23,6 +23,8 @@ interface ButtonProps {
   variant?: Variant;
   icon?: IconName;
   isCompact?: boolean;
+  /** It is a child of a `ButtonRow`. */
+  isInRow?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
   className?: string;
@@ -34,6 +36,7 @@ export function Button({
   variant = 'primary',
   icon,
   isCompact = false,
+  isInRow = false,
   isDisabled = false,
   isLoading = false,
   className,
@@ -49,6 +52,7 @@ export function Button({
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-pill px-5 py-2',
         isCompact ? 'min-h-touch' : 'min-h-control',
+        isInRow && 'min-w-[48%] max-w-full grow',
         appearance.className,
         className,
       )}

@@ -5,7 +5,7 @@ import Svg, { Defs, LinearGradient, Stop, Text as SvgText } from 'react-native-s
 import type { Schemas } from '@shared/api/types';
 import { nameGradients } from '@shared/cosmetics/art';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
-import { typography } from '@shared/theme/tokens';
+import { maxHeadingFontScales, typography } from '@shared/theme/tokens';
 import { Text } from './Text';
 
 // Android treats `transparent`, which is 0, as no colour, and draws black.
@@ -24,7 +24,8 @@ export function GradientName({ user, variant }: GradientNameProps): ReactElement
   const [layout, setLayout] = useState<LayoutRectangle>();
   const stops = nameGradients[user.appearance?.nameColor ?? ''];
   const { fontFamily, fontSize, letterSpacing } = typography[variant];
-  const scaledFontSize = fontSize * PixelRatio.getFontScale();
+  const scaledFontSize =
+    fontSize * Math.min(PixelRatio.getFontScale(), maxHeadingFontScales[variant] ?? Infinity);
 
   return (
     <View

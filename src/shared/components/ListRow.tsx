@@ -32,12 +32,16 @@ export function ListRow({
   const content = (
     <>
       <Icon name={icon} color={isDestructive ? 'danger' : 'textSecondary'} />
-      <Text variant="label" color={isDestructive ? 'danger' : 'text'} className="max-w-[70%]">
-        {label}
-      </Text>
-      <Text color="textTertiary" numberOfLines={1} className="flex-1 text-right">
-        {value}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="label" color={isDestructive ? 'danger' : 'text'} className="max-w-full">
+          {label}
+        </Text>
+        {value !== undefined && (
+          <Text color="textTertiary" numberOfLines={1} className="max-w-full">
+            {value}
+          </Text>
+        )}
+      </View>
       {trailing}
     </>
   );

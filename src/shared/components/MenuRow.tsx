@@ -45,25 +45,27 @@ export function MenuRow({
       >
         <Icon name={icon} size={20} tint={toneColors[tone]} />
       </View>
-      <View className="flex-1">
-        <Text
-          variant={hasDescription ? 'titleSmall' : 'label'}
-          color={tone === 'danger' ? 'danger' : 'text'}
-          numberOfLines={2}
-        >
-          {label}
-        </Text>
-        {hasDescription && (
-          <Text variant="bodySmall" color="textTertiary">
-            {description}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="max-w-full grow">
+          <Text
+            variant={hasDescription ? 'titleSmall' : 'label'}
+            color={tone === 'danger' ? 'danger' : 'text'}
+            numberOfLines={2}
+          >
+            {label}
+          </Text>
+          {hasDescription && (
+            <Text variant="bodySmall" color="textTertiary">
+              {description}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text color="textTertiary" numberOfLines={1} className="max-w-full">
+            {value}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text color="textTertiary" numberOfLines={1} className="max-w-[45%]">
-          {value}
-        </Text>
-      )}
       {badge !== undefined && (
         <View className="rounded-pill bg-dangerFill px-2 py-0.5">
           <Text variant="labelSmall" color="onDangerFill">

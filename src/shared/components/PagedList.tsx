@@ -29,6 +29,7 @@ export function PagedList<Item>({
           emptyState
         ) : (
           <FlashList
+            tabIndex={0}
             data={items}
             CellRendererComponent={ListCell}
             keyExtractor={getKey}

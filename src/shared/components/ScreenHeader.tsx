@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityBarContext } from '@shared/navigation/ActivityBarContext';
+import { maxBarFontScale } from '@shared/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -41,13 +42,24 @@ export function ScreenHeader({
           {title !== undefined && (
             <View className="flex-row items-center gap-1">
               {titleIcon && <Icon name={titleIcon} size={20} color="textTertiary" />}
-              <Text role="heading" variant="title" numberOfLines={1} className="shrink">
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={1}
+                maxFontSizeMultiplier={maxBarFontScale}
+                className="shrink"
+              >
                 {title}
               </Text>
             </View>
           )}
           {subtitle !== undefined && (
-            <Text variant="caption" color="textTertiary" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="textTertiary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxBarFontScale}
+            >
               {subtitle}
             </Text>
           )}

@@ -2,7 +2,13 @@ import { clsx } from 'clsx';
 import { type ReactElement, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { DirectionContext } from '@shared/i18n/DirectionContext';
-import { type ColorToken, colors, typography, type TypographyToken } from '@shared/theme/tokens';
+import {
+  type ColorToken,
+  colors,
+  maxHeadingFontScales,
+  typography,
+  type TypographyToken,
+} from '@shared/theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TypographyToken;
@@ -20,6 +26,7 @@ export function Text({
   const isRightToLeft = useContext(DirectionContext) === 'rtl';
   return (
     <NativeText
+      maxFontSizeMultiplier={maxHeadingFontScales[variant]}
       {...props}
       // React Native reads `left` as the start of the layout. `text-center` takes precedence.
       className={isRightToLeft ? clsx('text-left', className) : className}

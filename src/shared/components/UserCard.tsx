@@ -21,9 +21,9 @@ export function UserCard({
   trailing,
 }: UserCardProps): ReactElement {
   return (
-    <View className="mx-4 mb-2 flex-row items-center gap-3 rounded-card bg-surface1 p-3.5">
+    <View className="mx-4 mb-2 flex-row flex-wrap items-center justify-end gap-3 rounded-card bg-surface1 p-3.5">
       {user && <UserAvatar user={user} size={40} />}
-      <View accessible className="flex-1 gap-0.5">
+      <View accessible className="shrink grow basis-[144px] gap-0.5">
         <Text variant="label">{title}</Text>
         {description !== undefined && (
           <Text variant="bodySmall" color="textSecondary">

@@ -83,6 +83,7 @@ export function ReorderableList<Item extends { id: string }>({
               {/* The new key remounts a lifted row, which ends the press that began on it. */}
               <View
                 key={String(drag?.index === index)}
+                aria-disabled={drag?.index === index}
                 style={{ opacity: drag?.index === index ? 0.3 : 1 }}
               >
                 {renderRow(item, index)}

@@ -103,6 +103,16 @@ export const typography = {
 
 export type TypographyToken = keyof typeof typography;
 
+/** Large headings grow less than body text, as both systems' own do, so that their words fit. */
+export const maxHeadingFontScales: Partial<Record<TypographyToken, number>> = {
+  display: 1.3,
+  headline: 1.4,
+  titleLarge: 1.6,
+};
+
+/** The largest multiple of its size that one-line text in a header, a bar or a tag grows to. */
+export const maxBarFontScale = 1.4;
+
 export const radii = {
   tag: 8,
   control: 12,

@@ -39,6 +39,7 @@ export function ImageViewer({
   const moveBy = (step: number): void => setIndex((index + step + images.length) % images.length);
   return (
     <Modal
+      aria-label={image.name}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"

@@ -26,11 +26,11 @@ export function BotCard({
   return (
     <Touchable
       onPress={onPress}
-      className="flex-row items-center gap-3 rounded-card bg-surface1 p-3.5"
+      className="flex-row flex-wrap items-center justify-end gap-3 rounded-card bg-surface1 p-3.5"
     >
       <BotIcon bot={bot} size={48} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="titleSmall" numberOfLines={1}>
+      <View className="shrink grow basis-[144px] gap-0.5">
+        <Text variant="titleSmall" numberOfLines={2}>
           {bot.name}
         </Text>
         {bot.description !== '' && (

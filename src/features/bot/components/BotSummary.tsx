@@ -23,8 +23,8 @@ export function BotSummary({ bot, caption, action }: BotSummaryProps): ReactElem
       <View className="flex-row items-center gap-3.5">
         <BotIcon bot={bot} size={60} />
         <View className="flex-1">
-          <View className="flex-row items-center gap-2">
-            <Text variant="titleLarge" numberOfLines={2} className="shrink">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="titleLarge" numberOfLines={2} className="max-w-full">
               {bot.name}
             </Text>
             <BotTag />

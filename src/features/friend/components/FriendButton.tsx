@@ -37,12 +37,12 @@ export function FriendButton({ user, isIconOnly = false }: FriendButtonProps): R
   ) : (
     <Button
       isCompact
+      isInRow
       variant="secondary"
       icon={icon}
       label={label}
       isLoading={action.isPending}
       onPress={() => action.mutate()}
-      className="flex-1"
     />
   );
 }

@@ -43,7 +43,7 @@ export function FriendsView({ renderContactActions }: FriendsViewProps): ReactEl
     <>
       <View className="gap-2 px-4 pb-2">
         <AddFriendForm onSent={() => setSelectedTab('pending')} />
-        <View role="tablist" className="flex-row rounded-pill bg-surface1 p-1">
+        <View role="tablist" className="flex-row flex-wrap rounded-[26px] bg-surface1 p-1">
           {(Object.keys(filters) as Tab[]).map(tab => (
             <Touchable
               key={tab}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
+import { ButtonRow } from '@shared/components/ButtonRow';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
 interface MemberEditButtonsProps {
@@ -25,9 +25,10 @@ export function MemberEditButtons({
     return null;
   }
   return (
-    <View className="flex-row gap-2">
+    <ButtonRow>
       {canManageRoles && (
         <Button
+          isInRow
           isCompact
           variant="secondary"
           icon="tag-multiple-outline"
@@ -36,11 +37,11 @@ export function MemberEditButtons({
             onLeave();
             navigation.navigate('MemberRoles', { serverId, user });
           }}
-          className="flex-1"
         />
       )}
       {canSetNickname && (
         <Button
+          isInRow
           isCompact
           variant="secondary"
           icon="pencil-outline"
@@ -49,9 +50,8 @@ export function MemberEditButtons({
             onLeave();
             navigation.navigate('Nickname', { serverId, user, nickname });
           }}
-          className="flex-1"
         />
       )}
-    </View>
+    </ButtonRow>
   );
 }

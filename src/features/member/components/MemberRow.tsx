@@ -10,6 +10,7 @@ import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
+import { maxBarFontScale } from '@shared/theme/tokens';
 
 interface MemberRowProps {
   server: Schemas['Server'];
@@ -80,7 +81,13 @@ export function MemberRow({
       {topRole && (
         <View className="max-w-[34%] flex-row items-center gap-1.5 rounded-tag bg-surface2 px-2 py-1">
           <RoleDot color={topRole.color} />
-          <Text variant="caption" color="textSecondary" numberOfLines={1} className="shrink">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={maxBarFontScale}
+            numberOfLines={1}
+            className="shrink"
+          >
             {roleIds.length > 1 ? `${topRole.name} +${roleIds.length - 1}` : topRole.name}
           </Text>
         </View>

@@ -12,6 +12,7 @@ import { ListRow } from '@shared/components/ListRow';
 import { Sheet } from '@shared/components/Sheet';
 import { Text } from '@shared/components/Text';
 import { useCopyText } from '@shared/hooks/useCopyText';
+import { maxBarFontScale } from '@shared/theme/tokens';
 import { useMessaging } from '../hooks/useMessaging';
 import { decodeMentions, NO_MENTIONS } from '../mentions';
 import { formatMessagePreview } from '../messagePreview';
@@ -165,7 +166,7 @@ function ModeratorTag(): ReactElement {
   return (
     <View aria-hidden className="flex-row items-center gap-1 rounded-tag bg-surface3 px-2 py-1">
       <Icon name="shield-half-full" size={14} />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={maxBarFontScale}>
         {t('message.moderator')}
       </Text>
     </View>

@@ -49,11 +49,11 @@ function AuthorLine({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-baseline gap-1.5">
+    <View className="flex-row flex-wrap items-baseline gap-x-1.5">
       <Text
         variant="titleSmall"
         numberOfLines={1}
-        className="shrink"
+        className="max-w-full"
         style={{ color: getNameColor(author, message?.authorColor) }}
       >
         {message?.authorNickname ?? getDisplayName(t, author)}

@@ -1,15 +1,14 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
+import { Dialog } from '@shared/components/Dialog';
 import type { IconName } from '@shared/components/Icon';
-import { ModalLayer } from '@shared/components/ModalLayer';
 import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
-import { type IdentityColor, shadows } from '@shared/theme/tokens';
+import type { IdentityColor } from '@shared/theme/tokens';
 import { useNotices } from '../hooks/useNotices';
 
 const illustrations: Record<Schemas['NoticeKind'], { icon: IconName; color: IdentityColor }> = {
@@ -27,7 +26,6 @@ const illustrations: Record<Schemas['NoticeKind'], { icon: IconName; color: Iden
 export function NoticeDialog(): ReactElement | null {
   const { t } = useTranslation();
   const { notice, acknowledgeNotice } = useNotices();
-  useEffect(() => notice && Keyboard.dismiss(), [notice]); // It would cover the button.
   if (!notice) {
     return null;
   }
@@ -35,46 +33,38 @@ export function NoticeDialog(): ReactElement | null {
   const title = t(`notice.titles.${kind}`, { name: notice.serverName });
 
   return (
-    <Portal>
-      <ModalLayer>
-        <Modal visible dismissable={false} dismissableBackButton={false}>
-          <View
-            role="alertdialog"
-            aria-label={title}
-            className="mx-8 gap-3 rounded-sheet bg-surface2 p-5"
-            style={{ boxShadow: shadows.floating }}
-          >
-            <IconTile {...illustrations[kind]} size={52} />
-            <View className="gap-1">
-              <Text role="heading" variant="titleLarge">
-                {title}
-              </Text>
-              <Text variant="caption" color="textTertiary">
-                {formatDayAndTime(t, notice.createdAt)}
-              </Text>
-            </View>
-            <Text color="textSecondary">
-              {t(`notice.descriptions.${kind}`, { date: new Date(mutedUntil ?? notice.createdAt) })}
-            </Text>
-            {reason !== undefined && (
-              <View className="gap-1 rounded-input bg-background p-3.5">
-                <Text variant="overline" color="textTertiary">
-                  {t('moderation.reason')}
-                </Text>
-                <ScrollView className="max-h-40">
-                  <Text>{reason}</Text>
-                </ScrollView>
-              </View>
-            )}
-            <Button
-              isCompact
-              label={t('notice.acknowledge')}
-              onPress={() => acknowledgeNotice(notice.id)}
-              className="mt-1"
-            />
-          </View>
-        </Modal>
-      </ModalLayer>
-    </Portal>
+    <Dialog
+      key={notice.id}
+      label={title}
+      actions={
+        <Button
+          isCompact
+          label={t('notice.acknowledge')}
+          onPress={() => acknowledgeNotice(notice.id)}
+        />
+      }
+    >
+      <IconTile {...illustrations[kind]} size={52} />
+      <View className="gap-1">
+        <Text role="heading" variant="titleLarge">
+          {title}
+        </Text>
+        <Text variant="caption" color="textTertiary">
+          {formatDayAndTime(t, notice.createdAt)}
+        </Text>
+      </View>
+      <Text color="textSecondary">
+        {t(`notice.descriptions.${kind}`, { date: new Date(mutedUntil ?? notice.createdAt) })}
+      </Text>
+      {reason !== undefined && (
+        <View className="gap-1 rounded-input bg-background p-3.5">
+          <Text variant="overline" color="textTertiary">
+            {t('moderation.reason')}
+          </Text>
+
+          <Text>{reason}</Text>
+        </View>
+      )}
+    </Dialog>
   );
 }

@@ -20,7 +20,7 @@ export function ReportReasonStep({ title, onSelect }: ReportReasonStepProps): Re
   return (
     <>
       <View className="gap-1 px-1 pb-1">
-        <Text role="heading" variant="titleLarge" numberOfLines={2}>
+        <Text role="heading" variant="titleLarge">
           {title}
         </Text>
         <Text color="textSecondary">{t('report.question')}</Text>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FriendButton, useRelationship } from '@features/friend';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
+import { ButtonRow } from '@shared/components/ButtonRow';
 import { useAction } from '@shared/hooks/useAction';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useThreadActions } from '../hooks/useThreads';
@@ -30,16 +30,16 @@ export function UserActions({
     return null;
   }
   return (
-    <View className="flex-row gap-2">
+    <ButtonRow>
       <Button
+        isInRow
         isCompact
         icon="chat"
         label={t('dm.message')}
         isLoading={opening.isPending}
         onPress={() => opening.mutate()}
-        className="flex-1"
       />
       <FriendButton user={user} />
-    </View>
+    </ButtonRow>
   );
 }

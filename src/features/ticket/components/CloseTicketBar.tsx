@@ -31,9 +31,9 @@ export function CloseTicketBar({
   }
 
   return (
-    <View className="mx-3 mt-3 flex-row items-center gap-2.5 rounded-card bg-surface1 py-2 ps-4 pe-2">
+    <View className="mx-3 mt-3 flex-row flex-wrap items-center justify-end gap-2.5 rounded-card bg-surface1 py-2 ps-4 pe-2">
       <Icon name="lock" size={18} color="primary" />
-      <Text variant="bodySmall" color="textSecondary" className="flex-1">
+      <Text variant="bodySmall" color="textSecondary" className="shrink grow basis-[140px]">
         {t('tickets.privacy')}
       </Text>
       <ConfirmedAction

@@ -8,6 +8,7 @@ import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { UserBanner } from '@shared/components/UserBanner';
+import { useIsOffline } from '@shared/realtime/useIsOffline';
 import { colors, sizes } from '@shared/theme/tokens';
 
 /** The height of the banner below the status bar. */
@@ -33,19 +34,20 @@ export function ProfileLayout({
   children,
 }: ProfileLayoutProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  const isOffline = useIsOffline();
   return (
     <Screen>
       <View className="absolute inset-x-0 top-0" style={{ height: top + BANNER_HEIGHT }}>
         <UserBanner user={user} />
         <Gradient colors={SCRIM_COLORS} locations={[0, 0.5]} angle={180} />
+        {/* The offline banner moves the content, with its fade, below the picture. */}
+        {isOffline && <BottomFade />}
       </View>
       {hasBackButton && <ScreenHeader />}
       <OfflineBanner />
       <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
         <View style={{ height: BANNER_HEIGHT - (hasBackButton ? sizes.header : 0) }}>
-          <View className="absolute inset-x-0 bottom-0 h-8">
-            <Gradient colors={FADE_COLORS} angle={180} />
-          </View>
+          <BottomFade />
         </View>
         <View className="grow gap-2.5 bg-background px-4" style={{ paddingBottom: bottomInset }}>
           <View className="-mt-[52px] mb-2.5 flex-row items-end justify-between gap-6 ps-2">
@@ -60,5 +62,13 @@ export function ProfileLayout({
         </View>
       </ScrollView>
     </Screen>
+  );
+}
+
+function BottomFade(): ReactElement {
+  return (
+    <View className="absolute inset-x-0 bottom-0 h-8">
+      <Gradient colors={FADE_COLORS} angle={180} />
+    </View>
   );
 }

@@ -25,7 +25,7 @@ export function UsernameField<Values extends UsernameValues>({
       icon="at"
       autoFocus={autoFocus}
       autoCapitalize="none"
-      autoComplete="username-new"
+      autoComplete="off"
       autoCorrect={false}
       enterKeyHint="done"
       onSubmitEditing={form.submit}

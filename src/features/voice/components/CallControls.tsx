@@ -8,7 +8,7 @@ import { Touchable } from '@shared/components/Touchable';
 import { useDevice } from '@shared/device/DeviceContext';
 import type { AudioRoute } from '@shared/device/Telephony';
 import { useFloatingBarOffset } from '@shared/hooks/useFloatingBarInset';
-import { shadows } from '@shared/theme/tokens';
+import { maxBarFontScale, shadows } from '@shared/theme/tokens';
 import { useAudioRoutes } from '../hooks/useAudioRoutes';
 import { useVoiceSession } from '../hooks/useVoice';
 import { type ToggleControl, useDeafenControl, useMuteControl } from '../hooks/useVoiceControls';
@@ -90,6 +90,7 @@ export function ControlButton({
         color="textSecondary"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxBarFontScale}
         className="max-w-full px-0.5 text-center"
       >
         {label}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
+import { maxBarFontScale } from '@shared/theme/tokens';
 import { useVoiceState } from '../hooks/useVoice';
 import { getDisplayStatus } from '../services/voiceState';
 
@@ -35,7 +36,12 @@ export function ConnectionQuality(): ReactElement | null {
       )}
     >
       <Icon name={isGood ? 'signal-cellular-3' : 'signal-cellular-1'} size={15} color={color} />
-      <Text variant="caption" color={color} style={{ fontVariant: ['tabular-nums'] }}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={maxBarFontScale}
+        color={color}
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
         {text}
       </Text>
     </View>

@@ -43,10 +43,10 @@ export function VolumeCard({ user }: { user: Schemas['User'] }): ReactElement {
 
   return (
     <View className="gap-1 rounded-card bg-surface2 p-4">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
         <UserAvatar user={user} size={40} />
-        <View className="flex-1">
-          <Text variant="titleSmall" numberOfLines={1}>
+        <View className="shrink grow basis-[160px]">
+          <Text variant="titleSmall" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="bodySmall" color="textTertiary">
@@ -66,6 +66,9 @@ export function VolumeCard({ user }: { user: Schemas['User'] }): ReactElement {
         </View>
         <Slider
           accessibilityLabel={title}
+          aria-valuemin={0}
+          aria-valuemax={MAX_VOLUME}
+          aria-valuenow={volume}
           minimumValue={0}
           maximumValue={MAX_VOLUME}
           step={VOLUME_STEP}

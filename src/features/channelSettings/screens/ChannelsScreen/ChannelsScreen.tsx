@@ -11,6 +11,7 @@ import {
 } from '@features/server';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
+import { ButtonRow } from '@shared/components/ButtonRow';
 import { EmptyState } from '@shared/components/EmptyState';
 import { Hint } from '@shared/components/Hint';
 import type { ScreenProps } from '@shared/navigation/routes';
@@ -61,21 +62,21 @@ function StructureList({
     <>
       {canManage && (
         <View className="gap-3 px-4 pb-3 pt-1">
-          <View className="flex-row gap-2">
+          <ButtonRow>
             <Button
+              isInRow
               isCompact
               label={t('channels.newChannel')}
               onPress={() => navigation.navigate('CreateChannel', params)}
-              className="flex-1"
             />
             <Button
+              isInRow
               isCompact
               variant="secondary"
               label={t('channels.newCategory')}
               onPress={() => navigation.navigate('EditCategory', params)}
-              className="flex-1"
             />
-          </View>
+          </ButtonRow>
           <Hint icon="gesture-tap-hold">{t('channels.dragHint')}</Hint>
         </View>
       )}

@@ -17,6 +17,7 @@ import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+import { maxBarFontScale } from '@shared/theme/tokens';
 
 export function DirectMessageScreen({
   navigation,
@@ -99,11 +100,11 @@ function ThreadTitle({
     >
       <ThreadAvatar thread={thread} size={40} />
       <View className="flex-1">
-        <Text variant="title" numberOfLines={1}>
+        <Text variant="title" maxFontSizeMultiplier={maxBarFontScale} numberOfLines={1}>
           {name}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textTertiary">
+          <Text variant="caption" maxFontSizeMultiplier={maxBarFontScale} color="textTertiary">
             {subtitle}
           </Text>
         )}

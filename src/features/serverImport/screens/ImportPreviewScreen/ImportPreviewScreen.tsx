@@ -55,7 +55,7 @@ export function ImportPreviewScreen({ route }: ScreenProps<'ImportPreview'>): Re
   }
   return (
     <ImportStep step={result ? 'import' : 'preview'}>
-      <ScrollView>
+      <ScrollView tabIndex={0}>
         <View className="gap-2.5 px-4 pb-4 pt-1">
           <ImportOverview summary={summary} serverId={result?.server.id} />
           <ImportChanges summary={summary} isImported={result !== undefined} />

@@ -21,7 +21,7 @@ export function AuditFilters({ serverId, filter, onChange }: AuditFiltersProps):
   const { t } = useTranslation();
   const actors = useAuditActors(serverId).data?.items;
   return (
-    <View className="flex-row gap-2 px-4 pb-3 pt-1">
+    <View className="flex-row flex-wrap gap-2 px-4 pb-3 pt-1">
       {actors && (
         <FilterChip
           title={t('auditLog.actorFilter')}

@@ -81,9 +81,7 @@ function CodeCell({ digit, isActive, hasError }: CodeCellProps): ReactElement {
       {isActive ? (
         <View className="h-7 w-0.5 bg-primary" />
       ) : (
-        <Text variant="headline" maxFontSizeMultiplier={1.4}>
-          {digit}
-        </Text>
+        <Text variant="headline">{digit}</Text>
       )}
     </View>
   );

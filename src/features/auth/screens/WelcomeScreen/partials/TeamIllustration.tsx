@@ -36,10 +36,10 @@ export function TeamIllustration(): ReactElement {
         {PLAYERS.map(player => (
           <PlayerColumn key={player.color} {...player} />
         ))}
-        <View className="absolute bottom-[20%] start-4">
+        <View className="absolute bottom-[12%] start-4">
           <Bubble text={t('welcome.firstBubble')} />
         </View>
-        <View className="absolute bottom-[12%] end-4">
+        <View className="absolute bottom-[4%] end-4">
           <Bubble text={t('welcome.secondBubble')}>
             <LevelMeter color="statusActive" height={14} />
           </Bubble>

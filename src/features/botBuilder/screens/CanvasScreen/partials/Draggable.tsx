@@ -49,7 +49,11 @@ export function Draggable({ getNode, isDragged, style, children }: DraggableProp
     });
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
-      <View collapsable={false} style={[style, { opacity: isDragged ? 0.45 : 1 }]}>
+      <View
+        aria-disabled={isDragged}
+        collapsable={false}
+        style={[style, { opacity: isDragged ? 0.45 : 1 }]}
+      >
         {children(isHeld)}
       </View>
     </GestureDetector>

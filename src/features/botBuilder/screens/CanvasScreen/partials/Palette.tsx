@@ -1,11 +1,12 @@
 import { clsx } from 'clsx';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '@shared/components/Chip';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { DirectionContext } from '@shared/i18n/DirectionContext';
 import { NodeIcon } from '../../../components/NodeIcon';
 import { CATEGORIES, type Category, listNodeTypes, type NodeType } from '../../../flow/catalog';
 import { findNode, type FlowNode } from '../../../flow/tree';
@@ -23,13 +24,17 @@ interface PaletteProps {
 export function Palette({ draggedNode, createNode, onSelect }: PaletteProps): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const direction = useContext(DirectionContext);
   const { flow } = useFlowEditor();
   const [chosenCategory, setChosenCategory] = useState<Category>();
   const category = chosenCategory ?? (flow.scripts.length === 0 ? 'trigger' : 'action');
   const draggedType = draggedNode && !findNode(flow, draggedNode.id) ? draggedNode.type : undefined;
 
   return (
-    <View className="gap-3 rounded-t-sheet bg-surface1 pt-4" style={{ paddingBottom: bottom + 12 }}>
+    <View
+      className="gap-3 rounded-t-sheet bg-surface1 pt-4"
+      style={{ direction, paddingBottom: bottom + 12 }}
+    >
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -71,9 +76,21 @@ export function Palette({ draggedNode, createNode, onSelect }: PaletteProps): Re
           </Draggable>
         ))}
       </ScrollView>
-      <Text variant="bodySmall" color="textTertiary" numberOfLines={1} className="px-4 text-center">
-        {t(draggedNode ? 'builder.cancelHint' : 'builder.dragHint')}
-      </Text>
+      {/* The first hint keeps its space during a drag, so that the canvas does not resize. */}
+      <View className="mx-4">
+        <Text
+          variant="bodySmall"
+          color="textTertiary"
+          className={clsx('text-center', draggedNode && 'opacity-0')}
+        >
+          {t('builder.dragHint')}
+        </Text>
+        {draggedNode && (
+          <Text variant="bodySmall" color="textTertiary" className="absolute inset-x-0 text-center">
+            {t('builder.cancelHint')}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

@@ -38,7 +38,7 @@ export function IncomingCall({
         thread={thread}
         status={t(isVideo ? 'call.incomingVideo' : 'call.incomingVoice')}
       />
-      <View className="items-center gap-8 pt-4" style={{ paddingBottom }}>
+      <View className="items-center gap-8 px-4 pt-4" style={{ paddingBottom }}>
         {isVideo && (
           <Button
             isCompact

@@ -28,22 +28,24 @@ export function FriendsCard(): ReactElement {
     >
       <Gradient colors={CARD_COLORS} angle={100} radius={radii.card} />
       <IconTile icon="account-multiple" color="blue" size={44} />
-      <View className="flex-1">
-        <Text variant="title">{t('friends.title')}</Text>
-        <View className="flex-row items-center gap-1.5">
-          {onlineCount > 0 && <Icon name="circle" size={9} color="statusActive" />}
-          <Text variant="bodySmall" color="textSecondary">
-            {t('friends.onlineCount', { count: onlineCount })}
-          </Text>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <View className="max-w-full">
+          <Text variant="title">{t('friends.title')}</Text>
+          <View className="flex-row items-center gap-1.5">
+            {onlineCount > 0 && <Icon name="circle" size={9} color="statusActive" />}
+            <Text variant="bodySmall" color="textSecondary">
+              {t('friends.onlineCount', { count: onlineCount })}
+            </Text>
+          </View>
         </View>
+        {requestCount > 0 && (
+          <View className="rounded-pill bg-primary px-2.5 py-1">
+            <Text variant="caption" color="onPrimary">
+              {t('friends.requestCount', { count: requestCount })}
+            </Text>
+          </View>
+        )}
       </View>
-      {requestCount > 0 && (
-        <View className="rounded-pill bg-primary px-2.5 py-1">
-          <Text variant="caption" color="onPrimary">
-            {t('friends.requestCount', { count: requestCount })}
-          </Text>
-        </View>
-      )}
       <Icon name="chevron-right" />
     </Touchable>
   );

@@ -63,7 +63,7 @@ export function ThreadRow({ thread }: { thread: Schemas['DMThread'] }): ReactEle
     <Touchable
       aria-label={joinLabelParts(name, status, time, preview)}
       onPress={() => navigation.navigate('DirectMessage', { channelId: thread.id })}
-      className="min-h-[72px] flex-row items-center gap-3.5 px-4 active:bg-surface1"
+      className="min-h-[72px] flex-row items-center gap-3.5 px-4 py-2 active:bg-surface1"
     >
       <ThreadAvatar thread={thread} size={50} />
       <View className="flex-1 gap-0.5">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { ActivityTile } from '@shared/components/ActivityTile';
 import { Button } from '@shared/components/Button';
+import { ButtonRow } from '@shared/components/ButtonRow';
 import { ConfirmedAction } from '@shared/components/ConfirmedAction';
 import { DetailRow } from '@shared/components/DetailRow';
 import { ErrorText } from '@shared/components/ErrorText';
@@ -46,7 +47,7 @@ export function ProviderCard({
               : t(`linkedAccounts.${isActive ? 'idle' : 'benefits'}.${provider}`)}
           </Text>
         )}
-        <View className="flex-row gap-2">
+        <ButtonRow>
           {account && (
             <ConfirmedAction
               icon="link-variant-off"
@@ -57,27 +58,27 @@ export function ProviderCard({
             >
               {(askConfirmation, isPending) => (
                 <Button
+                  isInRow
                   isCompact
                   variant="secondary"
                   label={t('linkedAccounts.disconnect')}
                   isLoading={isPending}
                   onPress={askConfirmation}
-                  className="flex-1"
                 />
               )}
             </ConfirmedAction>
           )}
           {!isActive && (
             <Button
+              isInRow
               isCompact
               icon="open-in-new"
               label={t(account ? 'linkedAccounts.reconnect' : 'linkedAccounts.connect')}
               isLoading={isConnecting}
               onPress={connect}
-              className="flex-1"
             />
           )}
-        </View>
+        </ButtonRow>
       </View>
     </View>
   );

@@ -73,11 +73,11 @@ export function TeammateRow({
       >
         <SpeakerAvatar user={user} size={40} isSpeaking={presence === 'speaking'} />
         <View className="flex-1">
-          <View className="flex-row items-center gap-1.5">
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Text
               variant="titleSmall"
               numberOfLines={1}
-              className="shrink"
+              className="max-w-full"
               style={{ color: getNameColor(user) }}
             >
               {user.username}

@@ -7,6 +7,7 @@ import { Gradient } from '@shared/components/Gradient';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { useIsLargeText } from '@shared/hooks/useIsLargeText';
 import { getGameStyle } from '../../../games';
 
 const SHOWN_GAME_COUNT = 6;
@@ -21,6 +22,7 @@ interface GameGridProps {
 
 export function GameGrid({ games, selectedGame, onSelect }: GameGridProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const firstGames = games.slice(0, SHOWN_GAME_COUNT);
   const shownGames = firstGames.includes(selectedGame)
     ? firstGames
@@ -38,7 +40,8 @@ export function GameGrid({ games, selectedGame, onSelect }: GameGridProps): Reac
             aria-checked={isSelected}
             onPress={() => onSelect(game)}
             className={clsx(
-              'w-1/3 rounded-cardLarge border-2 p-0.5',
+              'rounded-cardLarge border-2 p-0.5',
+              isLargeText ? 'w-1/2' : 'w-1/3',
               isSelected ? 'border-primary' : 'border-transparent',
             )}
           >

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { LevelMeter } from '@shared/components/LevelMeter';
 import { Text } from '@shared/components/Text';
-import { colors } from '@shared/theme/tokens';
+import { colors, maxBarFontScale } from '@shared/theme/tokens';
 
 const SIZE = 256;
 const RADIUS = 108;
@@ -54,7 +54,7 @@ export function QueueRing({ time, segmentCount, filledCount }: QueueRingProps): 
         >
           {time}
         </Text>
-        <Text variant="bodySmall" color="textSecondary">
+        <Text variant="bodySmall" maxFontSizeMultiplier={maxBarFontScale} color="textSecondary">
           {t('queue.elapsed')}
         </Text>
       </View>

@@ -47,6 +47,7 @@ export function OverrideGroup({
             color="textTertiary"
             numberOfLines={1}
             adjustsFontSizeToFit
+            allowFontScaling={false}
             className="w-touch text-center"
           >
             {t(`overrides.states.${state}`)}

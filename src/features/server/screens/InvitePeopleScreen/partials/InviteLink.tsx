@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
+import { ButtonRow } from '@shared/components/ButtonRow';
 import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/DeviceContext';
@@ -35,28 +36,23 @@ export function InviteLink({ invite, serverName }: InviteLinkProps): ReactElemen
         <Text selectable variant="display" style={{ letterSpacing: 3 }}>
           {invite.code}
         </Text>
-        <Text selectable variant="label" className="text-center">
+        <Text selectable variant="label" className="max-w-full text-center">
           {invite.url}
         </Text>
         <Text variant="bodySmall" color="textSecondary" className="text-center">
           {describeInviteLimits(t, invite)}
         </Text>
       </View>
-      <View className="flex-row gap-2.5">
+      <ButtonRow>
         <Button
+          isInRow
           variant="secondary"
           icon="content-copy"
           label={t('invitePeople.copy')}
           onPress={() => copyText(invite.url)}
-          className="flex-1"
         />
-        <Button
-          icon="share-variant"
-          label={t('invitePeople.share')}
-          onPress={shareLink}
-          className="flex-1"
-        />
-      </View>
+        <Button isInRow icon="share-variant" label={t('invitePeople.share')} onPress={shareLink} />
+      </ButtonRow>
     </>
   );
 }

@@ -78,10 +78,12 @@ function ChangeCard({ title, description, icon, rows = [] }: ChangeCardProps): R
       {rows.map(({ label, value }, index) => (
         <View key={index} accessible className="flex-row items-center gap-2.5">
           {icon && <Icon name={icon} size={18} color="warning" />}
-          <Text className="flex-1">{label}</Text>
-          <Text variant="bodySmall" color="textSecondary">
-            {value}
-          </Text>
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2.5">
+            <Text className="max-w-full">{label}</Text>
+            <Text variant="bodySmall" color="textSecondary" className="max-w-full">
+              {value}
+            </Text>
+          </View>
         </View>
       ))}
     </View>

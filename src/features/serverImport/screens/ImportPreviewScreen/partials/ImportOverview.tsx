@@ -48,19 +48,19 @@ export function ImportOverview({ summary, serverId }: ImportOverviewProps): Reac
           </Text>
           <View className="flex-row items-center gap-1">
             <Icon name="check-decagram" size={16} color="primary" />
-            <Text aria-live="polite" variant="bodySmall" color="textSecondary">
+            <Text aria-live="polite" variant="bodySmall" color="textSecondary" className="shrink">
               {t(serverId ? 'serverImport.complete' : 'serverImport.valid')}
             </Text>
           </View>
         </View>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {COUNTS.map(({ name, icon, color }) => (
           <View
             key={name}
             accessible
             aria-label={`${t(`serverImport.${name}`)}: ${summary[name]}`}
-            className="flex-1 rounded-card bg-surface2 px-3.5 py-3"
+            className="min-w-[31%] grow rounded-card bg-surface2 px-3.5 py-3"
           >
             <View className="flex-row items-center justify-between">
               <Text variant="headline">{t('common.number', { value: summary[name] })}</Text>

@@ -11,6 +11,7 @@ import { TokenAmount } from '@shared/components/TokenAmount';
 import { Touchable } from '@shared/components/Touchable';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { UserBanner } from '@shared/components/UserBanner';
+import { useIsLargeText } from '@shared/hooks/useIsLargeText';
 import { applyCosmetic, getCosmeticName, isEquipped } from '../../../cosmetics';
 
 interface CosmeticCardProps {
@@ -21,6 +22,7 @@ interface CosmeticCardProps {
 
 export function CosmeticCard({ cosmetic, balance, onPress }: CosmeticCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const user = useCurrentUser();
   const preview = applyCosmetic(user, cosmetic);
   const isWorn = isEquipped(user, cosmetic);
@@ -29,7 +31,7 @@ export function CosmeticCard({ cosmetic, balance, onPress }: CosmeticCardProps):
   const ownership = t(isWorn ? 'shop.equipped' : 'shop.equip');
 
   return (
-    <View className={isBanner ? 'w-1/2 p-1' : 'w-1/3 p-1'}>
+    <View className={isBanner || isLargeText ? 'w-1/2 p-1' : 'w-1/3 p-1'}>
       <Touchable
         aria-label={`${name}, ${cosmetic.isOwned ? ownership : t('tokens.amount', { count: cosmetic.price })}`}
         onPress={onPress}
@@ -55,12 +57,12 @@ export function CosmeticCard({ cosmetic, balance, onPress }: CosmeticCardProps):
         )}
         <View
           className={clsx(
-            'items-center px-2.5 pb-2.5',
-            isBanner ? 'flex-row flex-wrap justify-between pt-2.5' : 'gap-0.5 pt-1',
+            'items-center pb-2.5',
+            isBanner ? 'flex-row flex-wrap justify-between px-2.5 pt-2.5' : 'gap-0.5 px-0.5 pt-1',
           )}
         >
           <Text variant="labelSmall">{name}</Text>
-          <View className="flex-row items-center gap-1">
+          <View className="max-w-full flex-row flex-wrap items-center justify-center gap-x-1">
             {cosmetic.isOwned ? (
               <>
                 <Icon name={isWorn ? 'check' : 'hanger'} size={16} color="primary" />

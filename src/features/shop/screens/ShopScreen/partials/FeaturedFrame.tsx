@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { Text } from '@shared/components/Text';
 import { TokenAmount } from '@shared/components/TokenAmount';
 import { Touchable } from '@shared/components/Touchable';
 import { UserAvatar } from '@shared/components/UserAvatar';
+import { useIsLargeText } from '@shared/hooks/useIsLargeText';
 import { applyCosmetic, getCosmeticName } from '../../../cosmetics';
 
 export function FeaturedFrame({
@@ -18,21 +20,25 @@ export function FeaturedFrame({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const user = applyCosmetic(useCurrentUser(), cosmetic);
   return (
     <Touchable
       onPress={onPress}
-      className="min-h-[170px] flex-row items-center overflow-hidden rounded-cardLarge ps-4 pe-12"
+      className={clsx(
+        'min-h-[170px] items-center gap-6 overflow-hidden rounded-cardLarge ps-4',
+        isLargeText ? 'flex-col-reverse pe-4 pt-10' : 'flex-row pe-9',
+      )}
     >
       <View aria-hidden className="absolute inset-0">
         <Volcano width="100%" height="100%" />
       </View>
-      <View className="flex-1 items-start gap-1 py-4">
+      <View className={clsx('gap-1 py-4', isLargeText ? 'items-center' : 'flex-1 items-start')}>
         <Text variant="overline" color="currency">
           {t('shop.featured')}
         </Text>
         <Text variant="headline">{getCosmeticName(t, cosmetic)}</Text>
-        <View className="mt-3 min-h-touch flex-row items-center gap-2.5 rounded-pill bg-text px-4">
+        <View className="mt-3 min-h-touch max-w-full flex-row flex-wrap content-center items-center justify-center gap-x-2.5 rounded-[22px] bg-text px-4 py-1.5">
           <Text variant="buttonCompact" color="onPrimary">
             {t('shop.tryOn')}
           </Text>

@@ -22,7 +22,7 @@ export function AvatarEditor(): ReactElement {
       <View className="h-24">
         <UserBanner user={user} />
       </View>
-      <View className="-mt-12 flex-row items-end justify-between gap-6 px-5 pb-5">
+      <View className="-mt-12 flex-row flex-wrap items-end justify-between gap-x-6 gap-y-2 px-5 pb-5">
         <PicturePicker
           label={t('avatar.choose')}
           isUploading={upload.isPending}

@@ -8,6 +8,7 @@ import { UserActions } from '@features/thread';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { Avatar } from '@shared/components/Avatar';
+import { ButtonRow } from '@shared/components/ButtonRow';
 import { DetailRow } from '@shared/components/DetailRow';
 import { ListGroup } from '@shared/components/ListGroup';
 import { Text } from '@shared/components/Text';
@@ -46,9 +47,9 @@ export function ProfileDetails({ profile }: { profile: Schemas['Profile'] }): Re
       </Text>
       {canMessage && <UserActions user={user} />}
       {!canMessage && !isBot && (
-        <View className="flex-row">
+        <ButtonRow>
           <FriendButton user={user} />
-        </View>
+        </ButtonRow>
       )}
       <ActivityCard activities={activities} />
       {mutualServers.length > 0 && (

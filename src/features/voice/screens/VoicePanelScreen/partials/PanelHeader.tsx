@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from '@shared/components/IconButton';
 import { Text } from '@shared/components/Text';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
+import { maxBarFontScale } from '@shared/theme/tokens';
 import { ConnectionQuality } from '../../../components/ConnectionQuality';
 import { useVoiceState } from '../../../hooks/useVoice';
 import type { VoiceTarget } from '../../../services/voiceState';
@@ -22,10 +23,20 @@ export function PanelHeader({ target }: { target: VoiceTarget }): ReactElement {
         onPress={() => navigation.goBack()}
       />
       <View className="flex-1">
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxBarFontScale}
+        >
           {title}
         </Text>
-        <Text variant="caption" color="textTertiary" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="textTertiary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxBarFontScale}
+        >
           {count === 0 ? subtitle : t('voice.subtitle', { name: subtitle, count })}
         </Text>
       </View>

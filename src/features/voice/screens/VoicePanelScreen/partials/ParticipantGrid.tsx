@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { EmptySlot } from '@shared/components/EmptySlot';
 import { Skeleton } from '@shared/components/Skeleton';
 import { Text } from '@shared/components/Text';
+import { useIsLargeText } from '@shared/hooks/useIsLargeText';
 import { VolumeCard } from '../../../components/VolumeCard';
 import { useVoiceState } from '../../../hooks/useVoice';
 import { ParticipantTile } from './ParticipantTile';
@@ -12,12 +13,13 @@ import { SharedScreenCard } from './SharedScreenCard';
 /** The participants with their shared screens, and the volume of the selected one. */
 export function ParticipantGrid(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const participants = useVoiceState(state => state.participants);
   const ownId = useVoiceState(state => state.participantId);
   const [selectedUserId, setSelectedUserId] = useState<string>();
   const others = participants.filter(({ id }) => id !== ownId);
   const selected = others.find(({ user }) => user.id === selectedUserId) ?? others[0];
-  const cellClasses = participants.length > 2 ? 'w-1/3 p-1' : 'w-1/2 p-1';
+  const cellClasses = participants.length > 2 && !isLargeText ? 'w-1/3 p-1' : 'w-1/2 p-1';
 
   if (ownId === undefined) {
     return (
