@@ -6,6 +6,7 @@ import { Avatar } from '@shared/components/Avatar';
 import { Chip } from '@shared/components/Chip';
 import { Icon } from '@shared/components/Icon';
 import { type Option, OptionSheet } from '@shared/components/OptionSheet';
+import { getDisplayName } from '@shared/i18n/getDisplayName';
 import { actionIcons } from '../../../actionIcons';
 import { type AuditFilter, useAuditActors } from '../../../hooks/useAuditEntries';
 
@@ -26,10 +27,10 @@ export function AuditFilters({ serverId, filter, onChange }: AuditFiltersProps):
         <FilterChip
           title={t('auditLog.actorFilter')}
           unfilteredLabel={t('auditLog.anyActor')}
-          options={actors.map(({ id, username }) => ({
-            label: username,
-            value: id,
-            leading: <Avatar id={id} name={username} size={28} />,
+          options={actors.map(actor => ({
+            label: getDisplayName(t, actor),
+            value: actor.id,
+            leading: <Avatar id={actor.id} name={getDisplayName(t, actor)} size={28} />,
           }))}
           value={filter.actorId}
           onChange={actorId => onChange({ ...filter, actorId })}
