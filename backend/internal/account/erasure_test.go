@@ -2,6 +2,7 @@ package account_test
 
 import (
 	"net/http"
+	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -60,6 +61,27 @@ func TestMessagesOfErasedAccountShowDeletedUser(t *testing.T) {
 	assert.Equal(t, "gg", message.Content)
 	assert.Equal(t, api.User{ID: c.Member.Account.ID, Username: "Deleted user", Appearance: api.Appearance{IsDeleted: true}}, message.Author)
 	assert.Equal(t, 1, c.Owner.GetServer(c.Server.ID).MemberCount)
+}
+
+func TestAuditLogMarksErasedTarget(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	c.Owner.Put(c.GetPath("/owner"), api.ServerTransfer{UserID: c.Member.Account.ID}).RequireSuccess()
+
+	eraseAccount(c, c.Member, c.Owner)
+
+	entries := c.Owner.ListAuditEntries(c.Server.ID).Items
+	index := slices.IndexFunc(entries, func(entry api.AuditEntry) bool { return entry.TargetID == c.Member.Account.ID })
+	require.NotEqual(t, -1, index)
+	assert.True(t, entries[index].TargetUser.Appearance.IsDeleted)
+}
+
+func TestAuditLogMarksErasedActor(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+
+	eraseAccount(c, c.Owner, c.Member)
+
+	actors := testsupport.Decode[api.UserList](c.Member.Get(c.GetPath("/audit-actors")), http.StatusOK).Items
+	assert.Contains(t, actors, api.User{ID: c.Owner.Account.ID, Username: "Deleted user", Appearance: api.Appearance{IsDeleted: true}})
 }
 
 func TestMessageWithOnlyUploadsIsDeleted(t *testing.T) {

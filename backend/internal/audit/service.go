@@ -107,7 +107,7 @@ func (s *Service) ListActors(ctx context.Context, caller api.Caller, serverID uu
 		return api.UserList{}, fmt.Errorf("list audit actors: %w", err)
 	}
 	return api.UserList{Items: api.ConvertAll(rows, func(row database.ListAuditActorsRow) api.User {
-		return api.User{ID: row.ID, Username: row.Username}
+		return api.User{ID: row.ID, Username: row.Username, Appearance: api.Appearance(row.Appearance)}
 	})}, nil
 }
 
@@ -129,7 +129,7 @@ func convertEntry(row database.ListAuditEntriesRow) (api.AuditEntry, error) {
 		CreatedAt: stored.CreatedAt,
 	}
 	if row.TargetUsername != nil {
-		entry.TargetUser = &api.User{ID: stored.TargetID, Username: *row.TargetUsername}
+		entry.TargetUser = &api.User{ID: stored.TargetID, Username: *row.TargetUsername, Appearance: api.Appearance{IsDeleted: row.IsTargetDeleted}}
 	}
 	if err := json.Unmarshal(stored.Detail, &entry.Detail); err != nil {
 		return entry, fmt.Errorf("decode detail of audit entry %s: %w", stored.ID, err)

@@ -79,7 +79,7 @@ func (s *Service) ListBans(
 	items := api.ConvertAll(rows, func(row database.ListBansRow) api.Ban {
 		return api.Ban{
 			User:      api.User{ID: row.Ban.UserID, Username: row.Username, Appearance: api.Appearance(row.Appearance)},
-			Moderator: api.User{ID: row.Ban.ModeratorID, Username: row.ModeratorUsername},
+			Moderator: api.User{ID: row.Ban.ModeratorID, Username: row.ModeratorUsername, Appearance: api.Appearance(row.ModeratorAppearance)},
 			Reason:    row.Ban.Reason,
 			CreatedAt: row.Ban.CreatedAt,
 		}

@@ -66,7 +66,7 @@ func (s *Service) ListWarnings(
 	items := api.ConvertAll(rows, func(row database.ListWarningsRow) api.Warning {
 		warning := api.Warning{ID: row.Warning.ID, Reason: row.Warning.Reason, CreatedAt: row.Warning.CreatedAt}
 		if !isOwn {
-			warning.Moderator = &api.User{ID: row.Warning.ModeratorID, Username: row.ModeratorUsername}
+			warning.Moderator = &api.User{ID: row.Warning.ModeratorID, Username: row.ModeratorUsername, Appearance: api.Appearance(row.ModeratorAppearance)}
 		}
 		return warning
 	})

@@ -96,7 +96,7 @@ func (s *Service) PreviewInvite(ctx context.Context, caller api.Caller, code str
 	return api.InvitePreview{
 		Server:      api.ServerSummary{ID: row.Invite.ServerID, Name: row.ServerName, IconURL: icon.GetURL(row.IconID)},
 		MemberCount: row.MemberCount,
-		Inviter:     api.User{ID: row.Invite.CreatorID, Username: row.CreatorUsername},
+		Inviter:     api.User{ID: row.Invite.CreatorID, Username: row.CreatorUsername, Appearance: api.Appearance(row.CreatorAppearance)},
 		IsMember:    row.IsMember,
 	}, nil
 }

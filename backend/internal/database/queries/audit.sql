@@ -3,7 +3,8 @@ INSERT INTO audit_entries (server_id, actor_id, action, target_id, channel_id, d
 VALUES (@server_id, @actor_id, @action, @target_id, @channel_id, @detail, @created_at);
 
 -- name: ListAuditEntries :many
-SELECT sqlc.embed(e), actor.username AS actor_username, actor.appearance AS actor_appearance, target.username AS target_username
+SELECT sqlc.embed(e), actor.username AS actor_username, actor.appearance AS actor_appearance, target.username AS target_username,
+    coalesce(target.appearance @> '{"isDeleted": true}', false)::boolean AS is_target_deleted
 FROM audit_entries e
 JOIN users actor ON actor.id = e.actor_id
 LEFT JOIN users target ON target.id = e.target_id
@@ -15,7 +16,7 @@ ORDER BY e.sequence DESC
 LIMIT @row_limit;
 
 -- name: ListAuditActors :many
-SELECT u.id, u.username
+SELECT u.id, u.username, u.appearance
 FROM users u
 WHERE u.id IN (
     SELECT e.actor_id FROM audit_entries e

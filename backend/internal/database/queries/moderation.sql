@@ -6,7 +6,7 @@ VALUES (@server_id, @user_id, @moderator_id, @reason, @now);
 SELECT count(*)::integer FROM warnings WHERE server_id = @server_id AND user_id = @user_id;
 
 -- name: ListWarnings :many
-SELECT sqlc.embed(w), moderator.username AS moderator_username
+SELECT sqlc.embed(w), moderator.username AS moderator_username, moderator.appearance AS moderator_appearance
 FROM warnings w
 JOIN users moderator ON moderator.id = w.moderator_id
 WHERE w.server_id = @server_id AND w.user_id = @user_id AND w.sequence < @before_sequence
@@ -32,7 +32,7 @@ RETURNING user_id;
 DELETE FROM bans WHERE server_id = @server_id AND user_id = @user_id;
 
 -- name: ListBans :many
-SELECT sqlc.embed(b), u.username, u.appearance, moderator.username AS moderator_username
+SELECT sqlc.embed(b), u.username, u.appearance, moderator.username AS moderator_username, moderator.appearance AS moderator_appearance
 FROM bans b
 JOIN users u ON u.id = b.user_id
 JOIN users moderator ON moderator.id = b.moderator_id

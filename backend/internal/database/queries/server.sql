@@ -60,7 +60,7 @@ SELECT
     s.icon_id,
     s.member_count,
     s.are_invites_paused,
-    creator.username AS creator_username,
+    creator.username AS creator_username, creator.appearance AS creator_appearance,
     EXISTS (
         SELECT FROM memberships m WHERE m.server_id = i.server_id AND m.user_id = @user_id
     ) AS is_member,
