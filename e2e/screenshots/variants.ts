@@ -42,7 +42,9 @@ function setTextScale(page: Page, scale: number) {
       const maxFactor = allowFontScaling === false ? 1 : maxFontSizeMultiplier;
       return maxFactor ?? (fiber.return ? findMaxFactor(fiber.return) : Infinity);
     };
-    for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
+    for (const element of document.querySelectorAll<HTMLElement>(
+      '[style*="font-size"]:not(svg *)',
+    )) {
       if (!element.style.fontFamily.includes('Material')) {
         const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber'));
         const factor = Math.min(systemFactor, findMaxFactor(element[fiberKey]));

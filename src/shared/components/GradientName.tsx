@@ -1,6 +1,6 @@
 import { type ReactElement, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutRectangle, PixelRatio, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Stop, Text as SvgText } from 'react-native-svg';
 import type { Schemas } from '@shared/api/types';
 import { nameGradients } from '@shared/cosmetics/art';
@@ -20,12 +20,12 @@ interface GradientNameProps {
 export function GradientName({ user, variant }: GradientNameProps): ReactElement {
   const { t } = useTranslation();
   const name = getDisplayName(t, user);
+  const { fontScale } = useWindowDimensions();
   const gradientId = useId();
   const [layout, setLayout] = useState<LayoutRectangle>();
   const stops = nameGradients[user.appearance?.nameColor ?? ''];
   const { fontFamily, fontSize, letterSpacing } = typography[variant];
-  const scaledFontSize =
-    fontSize * Math.min(PixelRatio.getFontScale(), maxHeadingFontScales[variant] ?? Infinity);
+  const scaledFontSize = fontSize * Math.min(fontScale, maxHeadingFontScales[variant] ?? Infinity);
 
   return (
     <View

@@ -37,7 +37,7 @@ export function ListRow({
           {label}
         </Text>
         {value !== undefined && (
-          <Text color="textTertiary" numberOfLines={1} className="max-w-full">
+          <Text color="textTertiary" numberOfLines={2} className="max-w-full">
             {value}
           </Text>
         )}

@@ -61,7 +61,7 @@ export function MenuRow({
           )}
         </View>
         {value !== undefined && (
-          <Text color="textTertiary" numberOfLines={1} className="max-w-full">
+          <Text color="textTertiary" numberOfLines={2} className="max-w-full">
             {value}
           </Text>
         )}

@@ -73,7 +73,7 @@ export function MemberRow({
         <Text
           variant="bodySmall"
           color={isChecked ? 'textSecondary' : 'textTertiary'}
-          numberOfLines={1}
+          numberOfLines={2}
         >
           {nickname === undefined ? joinTime : `${user.username} · ${joinTime}`}
         </Text>

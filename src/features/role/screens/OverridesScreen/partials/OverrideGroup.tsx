@@ -35,7 +35,7 @@ export function OverrideGroup({
   const { t } = useTranslation();
   return (
     <View className="gap-2">
-      <View className="flex-row ps-1 pe-2.5">
+      <View className="flex-row items-end ps-1 pe-2.5">
         <Text role="heading" variant="overline" color="textTertiary" className="flex-1">
           {t(`permissionGroups.${group.name}`)}
         </Text>
