@@ -27,7 +27,7 @@ interface Timing {
 
 const DEFAULT_TIMING: Timing = { responseTimeoutMs: 8000, reconnectDelayMs: 1000 };
 
-const MESSAGE_BATCH_PAUSE_MS = 200;
+const MESSAGE_BATCH_PAUSE_MS = 100;
 /** Frequent events that can overtake a batch of messages. Any other event is delivered after it. */
 const UNORDERED_EVENTS: readonly (keyof BackendEvents)[] = ['typing', 'presence'];
 
