@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,10 +12,8 @@ import { getNameColor } from '@shared/theme/nameColor';
 import type { MessageRowModel } from '../messageRows';
 import { MessageText } from './MessageText';
 
+/** The body's start padding and minimum height leave room for it. */
 const AVATAR_SIZE = 40;
-const AVATAR_TOP = 2;
-const AVATAR_BOTTOM = AVATAR_TOP + AVATAR_SIZE;
-const TEXT_INDENT = AVATAR_SIZE + 12;
 
 interface MessageBodyProps {
   row: MessageRowModel;
@@ -27,9 +26,9 @@ interface MessageBodyProps {
 export function MessageBody({ row, numberOfLines, children }: MessageBodyProps): ReactElement {
   const { author, isGroupStart } = row;
   return (
-    <View style={{ paddingStart: TEXT_INDENT, minHeight: isGroupStart ? AVATAR_BOTTOM : 0 }}>
+    <View className={clsx('ps-[52px]', isGroupStart && 'min-h-[42px]')}>
       {isGroupStart && (
-        <View className="absolute start-0" style={{ top: AVATAR_TOP }}>
+        <View className="absolute start-0 top-0.5">
           <MemberLink user={author}>
             <UserAvatar user={author} size={AVATAR_SIZE} />
           </MemberLink>
