@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"sync"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -31,6 +32,9 @@ const (
 	shutdownTimeout   = 15 * time.Second
 	maxHeaderBytes    = 16 << 10
 )
+
+// loadSpec parses the OpenAPI document once for all nodes of a process, which only read it.
+var loadSpec = sync.OnceValues(api.GetSpec)
 
 // Options holds what an entry point provides.
 type Options struct {
@@ -67,7 +71,7 @@ func Run(ctx context.Context, options Options) error {
 		return err
 	}
 	defer redisClient.Close()
-	spec, err := api.GetSpec()
+	spec, err := loadSpec()
 	if err != nil {
 		return fmt.Errorf("load OpenAPI document: %w", err)
 	}
