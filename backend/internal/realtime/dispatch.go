@@ -16,7 +16,7 @@ const (
 	// flushInterval, so a busy channel costs each subscriber one write for many events. An event
 	// after a pause is written at once.
 	minPacedSubscribers = 100
-	flushInterval       = 25 * time.Millisecond
+	flushInterval       = 50 * time.Millisecond
 	// flushGroupSize is the number of connections that one goroutine writes to.
 	flushGroupSize = 128
 	// maxChunkBytes keeps one chunk well below maxQueuedBytes.
