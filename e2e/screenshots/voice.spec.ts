@@ -52,11 +52,14 @@ test('voice', async ({ openPhone, page }) => {
 
   const secondDevice = await openPhone({
     user: await ApiUser.signIn('toastie@example.com'),
-    prepare: phone => phone.page.context().grantPermissions([]),
+    prepare: async phone => {
+      await phone.page.context().clearPermissions();
+      await phone.page.context().grantPermissions([]);
+    },
   });
-  await secondDevice.page.context().clearPermissions();
   await joinVoice(secondDevice, 'Chill zone');
   await expect(toastie.getText('You joined voice on another device.')).toBeVisible();
   await captureScreen(toastie, 'voice-failed');
+  await expect(secondDevice.getText('Listening only.')).toBeVisible();
   await captureScreen(secondDevice, 'voice-listen-only');
 });
