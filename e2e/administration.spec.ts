@@ -92,7 +92,14 @@ test('a drag to the edge scrolls a long list', async ({ openPhone }) => {
   const phone = await openPhone({ user: owner });
 
   await dragRow(phone, phone.getButton('room-1, text channel'), 820);
-  await expect(phone.getButton('room-30, text channel')).toBeInViewport();
+  // The last row enters the viewport behind the tab bar, while the pointer is still above it.
+  const tabBox = await phone.page.getByRole('tab', { name: 'Home' }).boundingBox();
+  await expect
+    .poll(async () => {
+      const { y, height } = await phone.getButton('room-30, text channel').boundingBox();
+      return y + height;
+    })
+    .toBeLessThan(tabBox.y);
   await phone.page.mouse.up();
 
   await expect
