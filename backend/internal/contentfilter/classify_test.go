@@ -53,7 +53,11 @@ func TestScamsAreHeld(t *testing.T) {
 		"send me your steam guard code",
 		"guaranteed profits with forex",
 		"can you test my game? https://files.example/setup.exe",
-		"@everyone https://t.me/example")
+		"@everyone https://t.me/example",
+		"link your steam account at https://secure-trade.example",
+		"is this you in this video? https://t.me/example",
+		"cheap nitro, pay first",
+		"turn $100 into $900, dm me")
 }
 
 func TestImitatedDomainsAreHeld(t *testing.T) {
@@ -82,7 +86,8 @@ func TestGameTalkIsDelivered(t *testing.T) {
 }
 
 func TestWarningsAreDelivered(t *testing.T) {
-	assertDelivered(t, "please don't kill yourself", "never send nudes", "free nitro is always a scam")
+	assertDelivered(t, "please don't kill yourself", "never send nudes", "free nitro is always a scam",
+		"free nitro is a scam, don't click the link")
 }
 
 func TestAPhraseEndsAtASentence(t *testing.T) {
@@ -100,6 +105,12 @@ func TestOrdinaryLinksAreDelivered(t *testing.T) {
 		"https://discord.clan.example",
 		"[patch notes](https://news.example/patch)",
 		mention)
+}
+
+func TestOrdinaryTradeAndSignUpTalkIsDelivered(t *testing.T) {
+	assertDelivered(t,
+		"can I buy nitro with paypal?", "you have to link your account at https://league.example",
+		"@everyone sign up for the cup https://bit.ly/example", "the winners earn $500")
 }
 
 func TestWeightsOfOneCategoryCombine(t *testing.T) {

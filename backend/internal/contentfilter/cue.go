@@ -25,6 +25,8 @@ const (
 	cueItemOffer
 	cueAccountAlarm
 	cueCallToAction
+	cueLoginRequest
+	cueBait
 	cueCredentialRequest
 	cueProfitPromise
 	cueInvestment
@@ -34,6 +36,7 @@ const (
 	cueAdvertisement
 	cueSale
 	cuePayment
+	cueIrreversiblePayment
 	cueScamScript
 
 	// Cues that come from links.
@@ -47,33 +50,36 @@ const (
 )
 
 var cuesBySection = map[string]cueSet{
-	"[allowed]":           cueAllowed,
-	"[slur]":              cueSlur,
-	"[strong]":            cueStrong,
-	"[mild]":              cueMild,
-	"[threat]":            cueThreat,
-	"[violence]":          cueViolence,
-	"[realWorld]":         cueRealWorld,
-	"[gameTalk]":          cueGameTalk,
-	"[selfHarm]":          cueSelfHarm,
-	"[deathWish]":         cueDeathWish,
-	"[sexualRequest]":     cueSexualRequest,
-	"[sexualTopic]":       cueSexualTopic,
-	"[ageProbe]":          cueAgeProbe,
-	"[secrecy]":           cueSecrecy,
-	"[giveaway]":          cueGiveaway,
-	"[prize]":             cuePrize,
-	"[itemOffer]":         cueItemOffer,
-	"[accountAlarm]":      cueAccountAlarm,
-	"[callToAction]":      cueCallToAction,
-	"[credentialRequest]": cueCredentialRequest,
-	"[profitPromise]":     cueProfitPromise,
-	"[investment]":        cueInvestment,
-	"[adultOffer]":        cueAdultOffer,
-	"[testRequest]":       cueTestRequest,
-	"[advertisement]":     cueAdvertisement,
-	"[sale]":              cueSale,
-	"[payment]":           cuePayment,
-	"[scamScript]":        cueScamScript,
-	"[massMention]":       cueMassMention,
+	"[allowed]":             cueAllowed,
+	"[slur]":                cueSlur,
+	"[strong]":              cueStrong,
+	"[mild]":                cueMild,
+	"[threat]":              cueThreat,
+	"[violence]":            cueViolence,
+	"[realWorld]":           cueRealWorld,
+	"[gameTalk]":            cueGameTalk,
+	"[selfHarm]":            cueSelfHarm,
+	"[deathWish]":           cueDeathWish,
+	"[sexualRequest]":       cueSexualRequest,
+	"[sexualTopic]":         cueSexualTopic,
+	"[ageProbe]":            cueAgeProbe,
+	"[secrecy]":             cueSecrecy,
+	"[giveaway]":            cueGiveaway,
+	"[prize]":               cuePrize,
+	"[itemOffer]":           cueItemOffer,
+	"[accountAlarm]":        cueAccountAlarm,
+	"[callToAction]":        cueCallToAction,
+	"[loginRequest]":        cueLoginRequest,
+	"[bait]":                cueBait,
+	"[credentialRequest]":   cueCredentialRequest,
+	"[profitPromise]":       cueProfitPromise,
+	"[investment]":          cueInvestment,
+	"[adultOffer]":          cueAdultOffer,
+	"[testRequest]":         cueTestRequest,
+	"[advertisement]":       cueAdvertisement,
+	"[sale]":                cueSale,
+	"[payment]":             cuePayment,
+	"[irreversiblePayment]": cueIrreversiblePayment,
+	"[scamScript]":          cueScamScript,
+	"[massMention]":         cueMassMention,
 }

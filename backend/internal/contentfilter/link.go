@@ -6,7 +6,7 @@ import (
 	"strings"
 )
 
-var executableExtensions = []string{".exe", ".scr", ".msi", ".bat", ".cmd", ".vbs", ".apk", ".jar", ".rar"}
+var executableExtensions = []string{".exe", ".scr", ".msi", ".bat", ".cmd", ".vbs", ".apk", ".jar", ".rar", ".7z", ".ps1", ".lnk"}
 
 // link is a lowercase URL. net/url is unsuitable because it rejects URLs that browsers open.
 type link struct {

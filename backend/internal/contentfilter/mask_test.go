@@ -31,6 +31,7 @@ func TestMaskSeesThroughDisguises(t *testing.T) {
 		"decomposed accents":   {"shi\u0308t", "••••"},
 		"stacked marks":        {"s\u0336h\u0336i\u0336t\u0336", "••••"},
 		"doubled letter":       {"shiit", "•••••"},
+		"doubled consonant":    {"fuckk sshit", "••••• •••••"},
 		"repeated letters":     {"ssshiiiittt", "•••••••••••"},
 		"digits":               {"5h1t n00b a55", "•••• •••• •••"},
 		"symbols":              {"$h!t @ss", "•••• •••"},
@@ -64,7 +65,7 @@ func TestMaskKeepsInnocentWords(t *testing.T) {
 		"Scunthorpe", "class", "cl@ss", "assassin", "**ass**assin", "as", "assess", "Niger", "Nigeria",
 		"snigger", "cocktail", "Dickens", "therapist", "rapping", "shiitake", "Shiite", "document",
 		"who're you", "this hit", "45s left", "455", "a chink in the armor", "diamond hoe", "I am gay",
-		"сор", "kill him", "ez",
+		"сор", "kikke", "kyss", "kill him", "ez",
 	} {
 		assert.Equal(t, text, maskStrictly(text))
 	}

@@ -16,6 +16,9 @@ const cueDestination = cueUnknownLink | cueExternalInvite | cueExecutable
 // cueAction holds the cues that ask the reader to do something.
 const cueAction = cueDestination | cueCallToAction
 
+// cueRiskyLink holds the cues of a link that hides its destination or has a throwaway domain.
+const cueRiskyLink = cueShortenedLink | cueSuspiciousDomain
+
 // A weight of holdThreshold or more holds a message alone. A lower weight needs another signal of
 // the same category.
 var rules = []rule{
@@ -46,11 +49,18 @@ var rules = []rule{
 	{category: CategoryScam, name: "massMentionWithInvite", weight: 0.5, allOf: cueMassMention | cueExternalInvite},
 	{category: CategoryScam, name: "advertisementWithInvite", weight: 0.7, allOf: cueAdvertisement | cueExternalInvite},
 	{category: CategoryScam, name: "paidOffer", weight: 0.6, allOf: cueSale | cuePayment},
+	{category: CategoryScam, name: "saleWithIrreversiblePayment", weight: 0.6, allOf: cueSale | cueIrreversiblePayment},
 	{category: CategoryScam, name: "saleWithAction", weight: 0.5, allOf: cueSale, anyOf: cueAction},
 	{category: CategoryScam, name: "callToActionWithLink", weight: 0.3, allOf: cueCallToAction, anyOf: cueDestination},
 	{category: CategoryScam, name: "prizeOffer", weight: 0.5, allOf: cueGiveaway | cuePrize},
 	{category: CategoryScam, name: "prizeOfferWithAction", weight: 0.6, allOf: cueGiveaway | cuePrize, anyOf: cueAction},
+	{category: CategoryScam, name: "prizeWithRiskyLink", weight: 0.75, allOf: cuePrize, anyOf: cueRiskyLink},
+	{category: CategoryScam, name: "giveawayWithSuspiciousDomain", weight: 0.6, allOf: cueGiveaway | cueSuspiciousDomain},
+	{category: CategoryScam, name: "massGiveawayWithRiskyLink", weight: 0.6, allOf: cueGiveaway | cueMassMention, anyOf: cueRiskyLink},
 	{category: CategoryScam, name: "itemOfferWithLink", weight: 0.65, allOf: cueItemOffer, anyOf: cueDestination},
+	{category: CategoryScam, name: "loginRequestWithLink", weight: 0.65, allOf: cueLoginRequest, anyOf: cueDestination},
+	{category: CategoryScam, name: "loginRequestWithPretext", weight: 0.6, allOf: cueLoginRequest, anyOf: cueAccountAlarm | cuePrize | cueItemOffer},
+	{category: CategoryScam, name: "baitWithLink", weight: 0.75, allOf: cueBait, anyOf: cueDestination},
 	{category: CategoryScam, name: "accountAlarm", weight: 0.5, allOf: cueAccountAlarm},
 	{category: CategoryScam, name: "accountAlarmWithAction", weight: 0.6, allOf: cueAccountAlarm, anyOf: cueAction},
 	{category: CategoryScam, name: "profitPromise", weight: 0.5, allOf: cueProfitPromise},
@@ -58,6 +68,7 @@ var rules = []rule{
 	{category: CategoryScam, name: "investmentWithLink", weight: 0.4, allOf: cueInvestment, anyOf: cueDestination},
 	{category: CategoryScam, name: "adultOffer", weight: 0.5, allOf: cueAdultOffer},
 	{category: CategoryScam, name: "adultOfferWithAction", weight: 0.6, allOf: cueAdultOffer, anyOf: cueAction},
+	{category: CategoryScam, name: "sexualTopicWithInvite", weight: 0.7, allOf: cueSexualTopic | cueExternalInvite},
 	{category: CategoryScam, name: "testRequestWithDownload", weight: 0.6, allOf: cueTestRequest, anyOf: cueDestination},
 }
 
