@@ -53,6 +53,51 @@ test('a held message reaches other members only once it is dismissed', async ({
   await expect(heldMarker).toBeHidden();
 });
 
+test('a held mention is no search result or notification until it is dismissed', async ({
+  openPhone,
+  page,
+}) => {
+  const { owner, member, channelId } = await createCommunity();
+  const reader = await openPhone({ user: owner });
+  const listNotifications = () =>
+    reader.faults.receivedFrames.filter(frame => frame.includes('["notification",'));
+  await reader.getButton('Search messages').click();
+
+  await member.sendMessage(channelId, `<@${owner.id}> ${HELD_TEXT}`);
+  await member.sendMessage(channelId, `<@${owner.id}> later`);
+  await reader.getField('Search messages').fill('yourself');
+  await expect(reader.getText('No messages found')).toBeVisible();
+  await expect.poll(listNotifications).toEqual([expect.stringContaining('later')]);
+
+  await signInToConsole(page);
+  await openReportAbout(page, member.username);
+  await page.getByRole('button', { name: 'Dismiss and release' }).click();
+
+  await expect.poll(listNotifications).toHaveLength(2);
+  await reader.getField('Search messages').fill('should');
+  await expect(reader.getButton(/you should/).first()).toBeVisible();
+});
+
+test('the console refuses a form of another origin', async ({ page, baseURL }) => {
+  const { member, channelId } = await createCommunity();
+  await member.sendMessage(channelId, HELD_TEXT);
+  await signInToConsole(page);
+  await openReportAbout(page, member.username);
+  const reportUrl = page.url();
+  // The preview differs from the console only in its port, so the browser sends the cookie.
+  await page.goto(`${baseURL}/`);
+  await page.setContent(
+    `<form method="post" action="${reportUrl}/actions"><button name="kind" value="dismiss">Send</button></form>`,
+  );
+
+  const response = page.waitForResponse(`${reportUrl}/actions`);
+  await page.getByRole('button', { name: 'Send' }).click();
+
+  expect((await response).status()).toBe(403);
+  await page.goto(reportUrl);
+  await expect(page.getByRole('button', { name: 'Dismiss and release' })).toBeVisible();
+});
+
 test('the console refuses an account that is not a reviewer', async ({ page }) => {
   await signInToConsole(page, 'toastie@example.com');
 
