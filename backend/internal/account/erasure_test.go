@@ -206,3 +206,16 @@ func TestErasureDeletesGreetingThatNamesUser(t *testing.T) {
 
 	assert.Empty(t, findInTables(t, c.Backend, "outsider"))
 }
+
+func TestErasureClearsSnapshotOfGreetingThatNamesUser(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	c.InstallBot(template.GetID(api.BotTemplateWelcome))
+	c.Join(c.Outsider)
+	c.WaitForIdleQueue()
+	c.Member.CreateReport(api.ReportTargetTypeMessage, c.Member.ListMessages(c.ChannelID).Items[0].ID)
+	require.Contains(t, findInTables(t, c.Backend, "outsider"), "reports.snapshot")
+
+	eraseAccount(c, c.Outsider)
+
+	assert.Empty(t, findInTables(t, c.Backend, "outsider"))
+}

@@ -27,11 +27,18 @@ RETURNING id;
 SELECT name FROM channels WHERE server_id = @server_id AND type <> 'ticket' ORDER BY position, id;
 
 -- name: EraseSafetyData :exec
--- Removes what reports keep of an account besides its id and the text of its messages.
+-- Removes what reports keep of an account besides its id and the text of its messages. It reads
+-- flow_named_users, so it precedes DeleteMessagesNamingUser.
 WITH profile_reports AS (
     UPDATE reports SET snapshot = '{}' WHERE target_type = 'user' AND subject_id = @user_id::uuid RETURNING reports.id
-), removed_profiles AS (
-    UPDATE safety_actions SET removed_content = NULL WHERE report_id IN (SELECT profile_reports.id FROM profile_reports)
+), naming_reports AS (
+    UPDATE reports SET snapshot = snapshot - 'content' - 'components'
+    FROM flow_named_users named JOIN messages m ON m.author_id = named.bot_id AND m.client_id = named.client_id
+    WHERE named.user_id = @user_id::uuid AND reports.target_type = 'message' AND reports.target_id = m.id
+    RETURNING reports.id
+), removed_contents AS (
+    UPDATE safety_actions SET removed_content = NULL
+    WHERE report_id IN (SELECT profile_reports.id FROM profile_reports UNION ALL SELECT naming_reports.id FROM naming_reports)
 ), uploads AS (
     UPDATE attachments SET retained_until = NULL WHERE uploader_id = @user_id::uuid AND retained_until IS NOT NULL
 )
