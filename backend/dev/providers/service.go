@@ -84,6 +84,13 @@ func (s *Service) ExpireGrant(account string) {
 	s.editAccount(account, func(state *accountState) { state.isGrantExpired = true })
 }
 
+// IsGrantExpired reports whether the grant of an account has expired or was revoked.
+func (s *Service) IsGrantExpired(account string) bool {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return s.accounts[account].isGrantExpired
+}
+
 // CountPolls returns the number of activity requests so far.
 func (s *Service) CountPolls() int {
 	s.mutex.Lock()
@@ -103,7 +110,7 @@ func (s *Service) getEnvironment() map[string]string {
 	baseURL := "http://" + s.address + s.path
 	settings := map[string]string{
 		"NAME": s.name, "CLIENT_ID": clientID, "CLIENT_SECRET": clientSecret,
-		"AUTHORIZATION_URL": baseURL + "/authorize", "TOKEN_URL": baseURL + "/token",
+		"AUTHORIZATION_URL": baseURL + "/authorize", "TOKEN_URL": baseURL + "/token", "REVOCATION_URL": baseURL + "/revoke",
 		"PROFILE_URL": baseURL + "/profile", "ACTIVITY_URL": baseURL + "/activity/{id}",
 	}
 	maps.Copy(settings, s.settings)
@@ -118,6 +125,7 @@ func (s *Service) newRouter() http.Handler {
 	routes := http.NewServeMux()
 	routes.Handle(s.path+"/authorize", newConsentHandler(s.name, "Account name", s.authorize))
 	routes.HandleFunc("POST "+s.path+"/token", s.serveToken)
+	routes.HandleFunc("POST "+s.path+"/revoke", s.serveRevocation)
 	routes.HandleFunc("GET "+s.path+"/activity/{id}", s.serveActivity)
 	routes.HandleFunc("GET "+s.path+"/profile", func(w http.ResponseWriter, r *http.Request) {
 		if account, isValid := s.authenticate(w, r); isValid {
@@ -136,8 +144,7 @@ func (s *Service) authorize(w http.ResponseWriter, r *http.Request, account stri
 
 // serveToken issues a refresh token only for a code, as some services do.
 func (s *Service) serveToken(w http.ResponseWriter, r *http.Request) {
-	if id, secret, _ := r.BasicAuth(); id != clientID || secret != clientSecret {
-		api.WriteJSON(w, http.StatusUnauthorized, object{"error": "invalid_client"})
+	if !authenticateClient(w, r) {
 		return
 	}
 	reply := object{"token_type": "Bearer", "expires_in": AccessTokenLifetime.Seconds()}
@@ -153,6 +160,26 @@ func (s *Service) serveToken(w http.ResponseWriter, r *http.Request) {
 	}
 	reply["access_token"] = fmt.Sprintf("access-token.%d.%x", s.clock.Now().Add(AccessTokenLifetime).Unix(), account)
 	api.WriteJSON(w, http.StatusOK, reply)
+}
+
+func (s *Service) serveRevocation(w http.ResponseWriter, r *http.Request) {
+	if !authenticateClient(w, r) {
+		return
+	}
+	account, _ := parseToken(r.PostFormValue("token"))
+	state := s.accounts[account]
+	state.isGrantExpired = true
+	s.accounts[account] = state
+}
+
+// authenticateClient answers 401 unless the request has the client's credentials.
+func authenticateClient(w http.ResponseWriter, r *http.Request) bool {
+	id, secret, _ := r.BasicAuth()
+	isValid := id == clientID && secret == clientSecret
+	if !isValid {
+		api.WriteJSON(w, http.StatusUnauthorized, object{"error": "invalid_client"})
+	}
+	return isValid
 }
 
 func (s *Service) serveActivity(w http.ResponseWriter, r *http.Request) {

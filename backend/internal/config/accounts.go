@@ -56,6 +56,7 @@ type LinkProvider struct {
 	Scopes           []string `env:"SCOPES"`
 	AuthorizationURL string   `env:"AUTHORIZATION_URL"`
 	TokenURL         string   `env:"TOKEN_URL"`
+	RevocationURL    string   `env:"REVOCATION_URL"`
 	ProfileURL       string   `env:"PROFILE_URL"`
 	IDField          string   `env:"ID_FIELD"`
 	NameField        string   `env:"NAME_FIELD"`
@@ -108,7 +109,12 @@ func (p LinkProvider) validate(prefix string) error {
 	if !p.IsConfigured() {
 		return nil
 	}
+	var revocationErr error
+	if p.RevocationURL != "" {
+		revocationErr = checkURLText(prefix+"REVOCATION_URL", p.RevocationURL)
+	}
 	return errors.Join(
+		revocationErr,
 		checkPresent(prefix+"NAME", p.Name),
 		checkPresent(prefix+"CLIENT_ID", p.ClientID),
 		checkURLText(prefix+"AUTHORIZATION_URL", p.AuthorizationURL),

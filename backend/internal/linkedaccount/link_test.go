@@ -118,6 +118,23 @@ func TestUnlinkingRemovesActivityForFriends(t *testing.T) {
 	assert.Zero(t, f.CountRows("linked_accounts"))
 }
 
+func TestUnlinkingRevokesGrantAtProvider(t *testing.T) {
+	f := startFixture(t, game)
+
+	f.player.Delete(testsupport.GetLinkPath(game)).RequireSuccess()
+
+	assert.True(t, f.service.IsGrantExpired(accountName))
+}
+
+func TestUnlinkingSucceedsWhenProviderIsUnreachable(t *testing.T) {
+	f := startFixture(t, game)
+	f.ProviderServer.Close()
+
+	f.player.Delete(testsupport.GetLinkPath(game)).RequireSuccess()
+
+	assert.Zero(t, f.CountRows("linked_accounts"))
+}
+
 func TestFriendsListHasGameThenTrack(t *testing.T) {
 	f := startFixture(t, music)
 	f.Providers.Services[game].SetActivity(accountName, providers.Activity{Title: "Valorant"})

@@ -1,6 +1,7 @@
 package linkedaccount
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"errors"
@@ -91,6 +92,34 @@ func (p oauthProvider) Refresh(ctx context.Context, tokens Tokens) (Tokens, erro
 	default:
 		return Tokens{}, err
 	}
+}
+
+// Revoke follows RFC 7009, in which revoking the refresh token also ends the access tokens of its grant.
+func (p oauthProvider) Revoke(ctx context.Context, tokens Tokens) error {
+	if p.settings.RevocationURL == "" {
+		return nil
+	}
+	form := url.Values{"token": {cmp.Or(tokens.RefreshToken, tokens.AccessToken)}}
+	if p.settings.ClientSecret == "" {
+		form.Set("client_id", p.settings.ClientID)
+	}
+	request, err := http.NewRequestWithContext(ctx, http.MethodPost, p.settings.RevocationURL, strings.NewReader(form.Encode()))
+	if err != nil {
+		return err
+	}
+	request.Header.Set("Content-Type", "application/x-www-form-urlencoded")
+	if p.settings.ClientSecret != "" {
+		request.SetBasicAuth(url.QueryEscape(p.settings.ClientID), url.QueryEscape(p.settings.ClientSecret))
+	}
+	response, err := oauthflow.HTTPClient.Do(request)
+	if err != nil {
+		return fmt.Errorf("%w: %w", oauthflow.ErrUnavailable, errors.Unwrap(err))
+	}
+	defer response.Body.Close()
+	if response.StatusCode >= http.StatusMultipleChoices {
+		return fmt.Errorf("revocation endpoint: status %d", response.StatusCode)
+	}
+	return nil
 }
 
 // fetchJSON returns a nil document for an empty reply, and for a resource that is private or missing.

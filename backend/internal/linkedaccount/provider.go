@@ -18,6 +18,8 @@ type Provider interface {
 	FetchActivity(ctx context.Context, tokens Tokens, accountID string) (Activity, error)
 	// Refresh replaces tokens after ErrAccessTokenExpired.
 	Refresh(ctx context.Context, tokens Tokens) (Tokens, error)
+	// Revoke ends the grant of tokens, if the service offers that.
+	Revoke(ctx context.Context, tokens Tokens) error
 }
 
 // Tokens are the credentials of a linked account.

@@ -122,14 +122,28 @@ func (s *Service) Link(
 
 // Unlink deletes the caller's account at a provider, which need not be configured any more.
 func (s *Service) Unlink(ctx context.Context, caller api.Caller, kind api.LinkProvider) error {
-	rowCount, err := s.DB.DeleteLinkedAccount(ctx, database.DeleteLinkedAccountParams{UserID: caller.UserID, Provider: string(kind)})
+	link, err := s.DB.DeleteLinkedAccount(ctx, database.DeleteLinkedAccountParams{UserID: caller.UserID, Provider: string(kind)})
+	if database.IsNoRows(err) {
+		return nil
+	}
 	if err != nil {
 		return fmt.Errorf("delete linked account: %w", err)
 	}
-	if rowCount == 0 {
-		return nil
+	err = s.publishChange(ctx, caller.UserID, kind)
+	s.revokeGrant(ctx, link)
+	return err
+}
+
+// revokeGrant only logs a failure, because a provider must not be able to prevent unlinking.
+func (s *Service) revokeGrant(ctx context.Context, link database.LinkedAccount) {
+	provider, isConfigured := s.Providers[api.LinkProvider(link.Provider)]
+	tokens, err := decryptTokens(s.TokenKey, link)
+	if !isConfigured || err != nil {
+		return
 	}
-	return s.publishChange(ctx, caller.UserID, kind)
+	if err := provider.Revoke(ctx, tokens); err != nil {
+		s.Logger.WarnContext(ctx, "revocation failed", "provider", link.Provider, "error", err)
+	}
 }
 
 func (s *Service) publishChange(ctx context.Context, userID uuid.UUID, kind api.LinkProvider) error {

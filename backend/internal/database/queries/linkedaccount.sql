@@ -12,8 +12,8 @@ SET id = excluded.id, external_id = excluded.external_id, display_name = exclude
     linked_at = excluded.linked_at, polled_at = excluded.polled_at, next_poll_at = excluded.next_poll_at
 RETURNING *;
 
--- name: DeleteLinkedAccount :execrows
-DELETE FROM linked_accounts WHERE user_id = @user_id AND provider = @provider;
+-- name: DeleteLinkedAccount :one
+DELETE FROM linked_accounts WHERE user_id = @user_id AND provider = @provider RETURNING *;
 
 -- name: LeaseDueLinkedAccounts :many
 -- The lease keeps other nodes from polling a row, and is the retry delay after a failure.
