@@ -100,8 +100,9 @@ func (g grant) raiseBotRole(ctx context.Context, botRoleID uuid.UUID) error {
 	return nil
 }
 
-// applyOverrides opens the channels chosen for the flow's messages, and denies a new bot whatever
-// the manager lacks in a channel. A manager cannot change an installed bot that has more than they do.
+// applyOverrides opens the channels chosen for the flow's messages, closes those chosen before, and
+// denies a new bot whatever the manager lacks in a channel. A manager cannot change an installed bot
+// that has more than they do.
 func (g grant) applyOverrides(ctx context.Context) error {
 	member, err := g.change.Permissions.GetTarget(ctx, g.offered.userID, g.change.Server.ID)
 	if err != nil {
@@ -129,6 +130,27 @@ func (g grant) applyOverrides(ctx context.Context) error {
 			if err := g.extendOverride(ctx, channelID, postingPermissions&g.permissions&held&^heldByBot[channelID], 0); err != nil {
 				return err
 			}
+		}
+	}
+	return g.withdrawOverrides(ctx)
+}
+
+// withdrawOverrides takes back what an earlier consent allowed in a channel and this one does not.
+func (g grant) withdrawOverrides(ctx context.Context) error {
+	previous := g.offered.getBindings()
+	for _, channel := range g.available.channels {
+		withdrawn := postingPermissions
+		if g.bindings.isWritable(channel.ID) {
+			withdrawn &^= g.permissions
+		}
+		if withdrawn == 0 || !previous.isWritable(channel.ID) {
+			continue
+		}
+		err := g.change.Tx.WithdrawMemberOverride(ctx, database.WithdrawMemberOverrideParams{
+			ChannelID: channel.ID, UserID: g.offered.userID, Withdrawn: int64(withdrawn),
+		})
+		if err != nil {
+			return fmt.Errorf("withdraw override of bot: %w", err)
 		}
 	}
 	return nil

@@ -22,6 +22,17 @@ func TestInstallationIsAuditedWithItsPermissions(t *testing.T) {
 	assert.Equal(t, &[]api.Permission{api.PermissionViewChannel, api.PermissionSendMessages}, entry.Detail.Allowed)
 }
 
+func TestConfigurationAndRemovalAreAudited(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	botID := c.InstallCodeBot().Account.ID
+
+	c.InstallBot(botID)
+	assert.Equal(t, api.AuditActionBotConfigure, c.GetLastAuditEntry().Action)
+
+	c.Owner.Delete(c.GetInstallationPath(botID)).RequireSuccess()
+	assert.Equal(t, api.AuditActionBotUninstall, c.GetLastAuditEntry().Action)
+}
+
 func TestAnotherUsersPrivateBotIsMissing(t *testing.T) {
 	c := testsupport.StartCommunity(t)
 
@@ -68,6 +79,34 @@ func TestManagerCannotChangeBotThatSeesMore(t *testing.T) {
 	hideChannelFromManager(c, c.CreateRole("Manager", c.Member, api.PermissionManageServer))
 
 	c.PutBot(c.Member, c.InstallCodeBot().Account.ID).RequireError(api.ErrorCodePermissionNotHeld)
+}
+
+// installPrivateChannelFlow returns a keyword bot that posts to a new private channel, and that channel.
+func installPrivateChannelFlow(c testsupport.Community) (botID, channelID uuid.UUID) {
+	channelID = c.CreateChannel("staff", true).ID
+	return c.InstallFlow(newKeywordScript(api.FlowBlock{ID: "alert", Type: api.FlowBlockTypeSendMessage, Text: "seen", ChannelName: "staff"})), channelID
+}
+
+func TestChoosingAnotherChannelHidesPreviousOne(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	botID, channelID := installPrivateChannelFlow(c)
+
+	c.InstallBot(botID, api.BotSetting{Kind: api.BotSettingKindChannel, Name: "staff", TargetID: &c.ChannelID})
+	c.Owner.SendMessage(channelID, "spam")
+	c.WaitForIdleQueue()
+
+	assert.Empty(t, listRuns(c.Owner, botID))
+}
+
+func TestRepeatedInstallationKeepsChannelOpen(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	botID, channelID := installPrivateChannelFlow(c)
+
+	c.InstallBot(botID)
+	c.Owner.SendMessage(channelID, "spam")
+	c.WaitForIdleQueue()
+
+	assert.Equal(t, "seen", c.Owner.ListMessages(channelID).Items[0].Content)
 }
 
 func TestInstallerCannotChooseRoleAboveOwn(t *testing.T) {

@@ -16,6 +16,15 @@ INSERT INTO permission_overrides AS o (channel_id, user_id, allow, deny) VALUES 
 ON CONFLICT (user_id, channel_id) DO UPDATE
 SET allow = (o.allow | excluded.allow) & ~(o.deny | excluded.deny), deny = o.deny | excluded.deny;
 
+-- name: WithdrawMemberOverride :exec
+-- Removes the allowed bits, and the override when nothing remains of it.
+WITH deleted AS (
+    DELETE FROM permission_overrides
+    WHERE channel_id = @channel_id AND user_id = @user_id::uuid AND (allow & ~sqlc.arg(withdrawn)::bigint) | deny = 0
+)
+UPDATE permission_overrides o SET allow = o.allow & ~sqlc.arg(withdrawn)::bigint
+WHERE o.channel_id = @channel_id AND o.user_id = @user_id::uuid AND (o.allow & ~sqlc.arg(withdrawn)::bigint) | o.deny <> 0;
+
 -- name: SetBotInstallation :exec
 INSERT INTO bot_installations (server_id, bot_id, flow_version, bindings, has_keywords, installer_id, installed_at)
 VALUES (@server_id, @bot_id, @flow_version, @bindings, @has_keywords, @installer_id, @now)
