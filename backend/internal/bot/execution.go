@@ -13,6 +13,7 @@ import (
 	"fivestack/backend/internal/bot/flow"
 	"fivestack/backend/internal/database"
 	"fivestack/backend/internal/event"
+	"fivestack/backend/internal/permission"
 	"fivestack/backend/internal/role"
 )
 
@@ -36,10 +37,13 @@ type execution struct {
 	isMemberRequest bool
 }
 
-// HasRole reads the member on each call, so it sees the run's own changes.
+// HasRole reads the member on each call, so it sees the run's own changes. A former member has no role.
 func (e *execution) HasRole(ctx context.Context, roleName string) (bool, error) {
 	roleID := e.bindings[flow.GetSettingKey(api.BotSettingKindRole, roleName)].TargetID
 	actor, err := e.Permissions.GetTarget(ctx, e.actorID, e.serverID)
+	if errors.Is(err, permission.ErrMemberNotFound) {
+		return false, nil
+	}
 	return roleID != nil && slices.Contains(actor.RoleIDs, *roleID), err
 }
 
@@ -137,13 +141,11 @@ func (e *execution) deleteMessage(ctx context.Context) error {
 
 func (e *execution) moderate(ctx context.Context, action flow.Action) error {
 	userID, reason := e.target.UserID, &action.Text
-	member, err := e.Permissions.GetTarget(ctx, userID, e.serverID)
-	if err != nil {
-		return err
+	if userID == uuid.Nil {
+		return permission.ErrMemberNotFound
 	}
 	if e.isMemberRequest {
-		actor, err := e.Permissions.GetTarget(ctx, e.actorID, e.serverID)
-		if err := cmp.Or(err, actor.RequireAction(memberActionByBlockType[action.Block.Type], member)); err != nil {
+		if err := e.authorizeActor(ctx, memberActionByBlockType[action.Block.Type]); err != nil {
 			return err
 		}
 	}
@@ -158,4 +160,17 @@ func (e *execution) moderate(ctx context.Context, action flow.Action) error {
 		_, err := e.Moderation.Ban(ctx, e.bot, e.serverID, api.BanRequest{UserIds: []uuid.UUID{userID}, Reason: reason})
 		return err
 	}
+}
+
+// authorizeActor requires that the acting member could apply action to the target without the bot.
+func (e *execution) authorizeActor(ctx context.Context, action api.MemberAction) error {
+	actor, err := e.Permissions.GetTarget(ctx, e.actorID, e.serverID)
+	if err != nil {
+		return err
+	}
+	member, err := e.Permissions.GetTarget(ctx, e.target.UserID, e.serverID)
+	if action == api.MemberActionBan && errors.Is(err, permission.ErrMemberNotFound) {
+		return actor.Permissions.Require(api.PermissionBanMembers) // A former member has no rank.
+	}
+	return cmp.Or(err, actor.RequireAction(action, member))
 }

@@ -60,8 +60,11 @@ func (s *Service) Interact(ctx context.Context, caller api.Caller, channelID uui
 	rowCount, err := s.DB.CreateInteraction(ctx, database.CreateInteractionParams{
 		ID: request.ID, BotID: botID, ActorID: caller.UserID, ChannelID: channelID, Now: s.Clock.Now(),
 	})
-	if err != nil || rowCount == 0 {
-		return err
+	if err != nil {
+		return fmt.Errorf("create interaction: %w", err)
+	}
+	if rowCount == 0 {
+		return s.republishEnd(ctx, verified)
 	}
 	if !verified.bot.isFlowBot() {
 		s.Events.Publish(ctx, event.UserTopic(botID), event.InteractionNew, verified.Interaction)
@@ -70,6 +73,43 @@ func (s *Service) Interact(ctx context.Context, caller api.Caller, channelID uui
 	end := api.InteractionEnd{ID: request.ID, ChannelID: channelID, ErrorCode: s.runInteraction(ctx, verified)}
 	s.Events.Publish(ctx, event.UserTopic(caller.UserID), event.InteractionEnd, end)
 	return nil
+}
+
+// republishEnd answers a repeated request whose interaction has ended. Its client has missed that
+// event, and would otherwise report a timeout and offer to run the interaction again.
+func (s *Service) republishEnd(ctx context.Context, verified verifiedInteraction) error {
+	findEnd := s.findResponse
+	if verified.bot.isFlowBot() {
+		findEnd = s.findRunEnd
+	}
+	hasEnded, failureCode, err := findEnd(ctx, verified)
+	if err != nil || !hasEnded {
+		return err
+	}
+	end := api.InteractionEnd{ID: verified.ID, ChannelID: verified.ChannelID, ErrorCode: failureCode}
+	s.Events.Publish(ctx, event.UserTopic(verified.Actor.User.ID), event.InteractionEnd, end)
+	return nil
+}
+
+func (s *Service) findResponse(ctx context.Context, verified verifiedInteraction) (hasEnded bool, failureCode *api.ErrorCode, err error) {
+	// The zero CreatedAfter keeps an expired interaction from counting as answered.
+	_, err = s.DB.GetOpenInteraction(ctx, database.GetOpenInteractionParams{ID: verified.ID, BotID: verified.bot.BotInstallation.BotID})
+	if database.IsNoRows(err) {
+		return true, nil, nil
+	}
+	return false, nil, err
+}
+
+func (s *Service) findRunEnd(ctx context.Context, verified verifiedInteraction) (hasEnded bool, failureCode *api.ErrorCode, err error) {
+	entry, source, err := s.resolveInteraction(ctx, verified)
+	if err != nil {
+		return false, nil, err
+	}
+	code, err := s.DB.GetFlowRunErrorCode(ctx, getRunID(source.id, verified.bot.BotInstallation.BotID, entry.ID))
+	if database.IsNoRows(err) {
+		return false, nil, nil
+	}
+	return err == nil, (*api.ErrorCode)(code), err
 }
 
 func listEffectivePermissions(channel permission.Channel) []api.Permission {

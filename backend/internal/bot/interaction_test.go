@@ -100,6 +100,16 @@ func TestCommandReachesBotWithVerifiedActor(t *testing.T) {
 	assert.Contains(t, received.Actor.Permissions, api.PermissionKickMembers)
 }
 
+func TestMenuChoiceReachesBotWithVerifiedActor(t *testing.T) {
+	c, bot, card := startWithCard(t)
+	socket := bot.Connect()
+
+	c.Member.ChooseOption(card, "tank").RequireSuccess()
+
+	received := testsupport.ReadEvent[api.Interaction](socket, event.InteractionNew)
+	assert.Equal(t, []any{"position", "tank", c.Member.GetUser()}, []any{received.ComponentID, received.OptionID, received.Actor.User})
+}
+
 func TestChannelListsOnlyCommandsOfItsBots(t *testing.T) {
 	c := testsupport.StartCommunity(t)
 	c.InstallFlow(newCommandScript(newMessageBlock("hello")))
@@ -124,6 +134,14 @@ func TestInteractionMustMatchEnabledComponent(t *testing.T) {
 		response.RequireError(api.ErrorCodeInteractionUnavailable)
 	}
 	socket.RequireNoEvent()
+}
+
+func TestButtonInHiddenChannelCannotBePressed(t *testing.T) {
+	c, _, card := startWithCard(t)
+
+	c.DenyEveryone(api.PermissionViewChannel)
+
+	c.Member.PressButton(card, "join").RequireError(api.ErrorCodeNotFound)
 }
 
 func TestDeletedMessageHasNoComponents(t *testing.T) {
@@ -160,6 +178,22 @@ func TestOnlyItsBotAnswersInteractionOnce(t *testing.T) {
 	c.InstallCodeBot().Post(path, api.InteractionResponse{}).RequireError(api.ErrorCodeNotFound)
 	bot.Post(path, api.InteractionResponse{}).RequireSuccess()
 	bot.Post(path, api.InteractionResponse{}).RequireError(api.ErrorCodeNotFound)
+}
+
+func TestRepeatedInteractionEndsOnlyAfterResponse(t *testing.T) {
+	c, bot, card := startWithCard(t)
+	request := api.InteractionRequest{ID: uuid.New(), Type: api.InteractionTypeButton, MessageID: &card.ID, ComponentID: "join"}
+	socket := c.Member.Connect()
+	c.Member.Interact(c.ChannelID, request).RequireSuccess()
+
+	c.Member.Interact(c.ChannelID, request).RequireSuccess()
+	socket.RequireNoEvent()
+	bot.Post("/bot/interactions/"+request.ID.String()+"/response", api.InteractionResponse{}).RequireSuccess()
+	c.Member.Interact(c.ChannelID, request).RequireSuccess()
+
+	for range 2 {
+		assert.Equal(t, request.ID, testsupport.ReadEvent[api.InteractionEnd](socket, event.InteractionEnd).ID)
+	}
 }
 
 func TestInteractionExpires(t *testing.T) {

@@ -11,8 +11,11 @@ import (
 	"fivestack/backend/internal/testsupport"
 )
 
-func openTicket(c testsupport.Community, staffRole api.Role) api.Ticket {
+func enableTickets(c testsupport.Community, staffRole api.Role) {
 	c.Owner.Put(c.GetPath("/ticket-config"), api.TicketConfig{PanelChannelID: c.ChannelID, StaffRoleID: staffRole.ID, ButtonLabel: "Help"}).RequireSuccess()
+}
+
+func openTicket(c testsupport.Community) api.Ticket {
 	response := c.Member.Post(c.GetPath("/tickets"), nil)
 	response.RequireSuccess()
 	return testsupport.Decode[api.Ticket](response, response.Status)
@@ -44,9 +47,10 @@ func TestBotGetsNothingFromHiddenChannel(t *testing.T) {
 func TestAdministratorBotGetsNothingFromTicket(t *testing.T) {
 	c := testsupport.StartCommunity(t)
 	bot := c.InstallCodeBot()
-	ticket := openTicket(c, c.CreateRole("Staff", bot, api.PermissionAdministrator))
+	enableTickets(c, c.CreateRole("Staff", bot, api.PermissionAdministrator))
 	socket := bot.Connect()
 
+	ticket := openTicket(c)
 	c.Member.SendMessage(ticket.ChannelID, "secret "+bot.FormatMention())
 	c.WaitForIdleQueue()
 
@@ -84,9 +88,10 @@ func TestFlowIgnoresHiddenChannelsTicketsDMsAndHeldMessages(t *testing.T) {
 	botID := c.InstallFlow(newKeywordScript(newMessageBlock("seen")))
 	staffRole := c.CreateRole("Staff", nil)
 	c.Owner.Put(c.GetPath("/members/"+botID.String()+"/roles/"+staffRole.ID.String()), nil).RequireSuccess()
+	enableTickets(c, staffRole)
 
 	c.Owner.SendMessage(c.CreateChannel("staff", true).ID, "spam")
-	c.Member.SendMessage(openTicket(c, staffRole).ChannelID, "spam")
+	c.Member.SendMessage(openTicket(c).ChannelID, "spam")
 	c.Member.SendMessage(c.Member.OpenThread(c.Owner).ID, "spam")
 	c.Member.SendMessage(c.ChannelID, "spam "+testsupport.HeldText)
 	c.WaitForIdleQueue()

@@ -123,6 +123,18 @@ func TestInviteGuardDeletesLinkAddedByEdit(t *testing.T) {
 	assert.Zero(t, c.CountRows("messages WHERE deleted_at IS NULL"))
 }
 
+func TestInviteGuardDeletesLinkOfFormerMember(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	message := c.Member.SendMessage(c.ChannelID, "discord.gg/abc")
+	c.Member.Post(c.GetPath("/leave"), nil).RequireSuccess()
+	c.InstallBot(template.GetID(api.BotTemplateInviteGuard))
+
+	enqueueKeywordTask(t, c, message)
+	c.WaitForIdleQueue()
+
+	assert.Empty(t, c.Owner.ListMessages(c.ChannelID).Items)
+}
+
 func TestInviteGuardExemptsModerators(t *testing.T) {
 	c := testsupport.StartCommunity(t)
 	c.CreateRole("Moderator", c.Member)

@@ -20,7 +20,7 @@ import (
 func (s *Service) runOnce(ctx context.Context, installed activeBot, entry flow.Entry, source cause) (failureCode *api.ErrorCode, err error) {
 	installation := installed.BotInstallation
 	run := &execution{
-		Service: s, cause: source, runID: uuid.NewSHA1(source.id, append(installation.BotID[:], entry.ID...)),
+		Service: s, cause: source, runID: getRunID(source.id, installation.BotID, entry.ID),
 		bot: installed.getCaller(), serverID: installation.ServerID, bindings: decodeJSON[bindings](installation.Bindings),
 		isMemberRequest: entry.IsMemberRequest(),
 	}
@@ -46,6 +46,10 @@ func (s *Service) runOnce(ctx context.Context, installed activeBot, entry flow.E
 	return failureCode, s.DB.EndFlowRun(ctx, database.EndFlowRunParams{
 		ID: run.runID, Steps: encodeJSON(steps), ErrorCode: (*string)(failureCode), DurationMs: int(time.Since(start).Milliseconds()),
 	})
+}
+
+func getRunID(causeID, botID uuid.UUID, entryID string) uuid.UUID {
+	return uuid.NewSHA1(causeID, append(botID[:], entryID...))
 }
 
 func (e *execution) runEntry(ctx context.Context, entry flow.Entry, serverName string) ([]api.FlowStep, *api.ErrorCode) {

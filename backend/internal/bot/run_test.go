@@ -74,6 +74,27 @@ func TestCommandModeratesOnlyForModerator(t *testing.T) {
 	assert.Equal(t, []any{api.AuditActionMemberKick, botID, new("flaming")}, []any{entry.Action, entry.Actor.ID, entry.Detail.Reason})
 }
 
+func TestCommandModeratesOnlyBelowRankOfActor(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	botID, target := c.InstallFlow(newCommandScript(kickBlock)), c.Join(c.Outsider)
+	c.CreateRole("Senior", target)
+	c.CreateRole("Moderator", c.Member, api.PermissionKickMembers)
+	require.Equal(t, []string{"Flow Bot", "Senior", "Moderator", "@everyone"}, listRoleNames(c))
+
+	assert.Equal(t, api.ErrorCodeRankTooLow, runFlowCommand(c, c.Member, botID, target.FormatMention()))
+}
+
+func TestCommandBansFormerMemberOnlyForModerator(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	botID, target := c.InstallFlow(newCommandScript(api.FlowBlock{ID: "ban", Type: api.FlowBlockTypeBan})), c.Join(c.Outsider)
+	target.Post(c.GetPath("/leave"), nil).RequireSuccess()
+
+	assert.Equal(t, api.ErrorCodeForbidden, runFlowCommand(c, c.Member, botID, target.FormatMention()))
+	assert.Empty(t, runFlowCommand(c, c.Owner, botID, target.FormatMention()))
+
+	assert.Equal(t, 1, c.CountRows("bans WHERE user_id = $1", target.Account.ID))
+}
+
 func TestButtonModeratesAuthorOfKeywordOnlyForModerator(t *testing.T) {
 	c := testsupport.StartCommunity(t)
 	c.InstallFlow(newKeywordScript(newButtonBlock(
@@ -104,11 +125,15 @@ func TestBotMessageTriggersNoFlow(t *testing.T) {
 	c := testsupport.StartCommunity(t)
 	botID := c.InstallFlow(newKeywordScript(newMessageBlock("spam")))
 
-	c.InstallCodeBot().SendMessage(c.ChannelID, "spam")
+	enqueueKeywordTask(t, c, c.InstallCodeBot().SendMessage(c.ChannelID, "spam")) // As a reviewer's release does.
 	c.Member.SendMessage(c.ChannelID, "spam")
 	c.WaitForIdleQueue()
 
 	assert.Len(t, listRuns(c.Owner, botID), 1)
+}
+
+func enqueueKeywordTask(t *testing.T, c testsupport.Community, message api.Message) {
+	require.NoError(t, task.NewQueue(c.Redis, c.Sandbox.KeyPrefix, slog.Default()).Bulk.Enqueue(t.Context(), bot.MessageTask, message.ID[:]))
 }
 
 func TestRetriedTaskRepeatsNoAction(t *testing.T) {
@@ -117,7 +142,7 @@ func TestRetriedTaskRepeatsNoAction(t *testing.T) {
 	message := c.Member.SendMessage(c.ChannelID, "spam")
 
 	for range 3 {
-		require.NoError(t, task.NewQueue(c.Redis, c.Sandbox.KeyPrefix, slog.Default()).Bulk.Enqueue(t.Context(), bot.MessageTask, message.ID[:]))
+		enqueueKeywordTask(t, c, message)
 	}
 	c.WaitForIdleQueue()
 
@@ -132,6 +157,17 @@ func TestRepeatedInteractionRunsOnce(t *testing.T) {
 	testsupport.RunConcurrently(3, func(int) testsupport.Response { return c.Owner.Interact(c.ChannelID, request) })
 
 	assert.Equal(t, 1, c.CountRows("warnings"))
+}
+
+func TestRepeatedInteractionGetsOutcomeOfItsRun(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	botID := c.InstallFlow(newCommandScript(warnBlock))
+	request := api.InteractionRequest{ID: uuid.New(), Type: api.InteractionTypeCommand, BotID: &botID, Command: "go", Text: c.Owner.FormatMention()}
+	interact := func() testsupport.Response { return c.Member.Interact(c.ChannelID, request) }
+
+	first, repeated := readOutcome(c.Member, interact), readOutcome(c.Member, interact)
+
+	assert.Equal(t, []api.ErrorCode{api.ErrorCodeForbidden, api.ErrorCodeForbidden}, []api.ErrorCode{first, repeated})
 }
 
 // lockServer blocks every change to the server until the test ends.

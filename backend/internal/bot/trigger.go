@@ -59,22 +59,41 @@ func (s *Service) runKeywordScripts(ctx context.Context, messageID uuid.UUID) er
 		return err
 	}
 	stored := found[0]
-	channel, err := s.Permissions.GetChannel(ctx, stored.AuthorID, stored.ChannelID)
-	if isRefusal(err) || channel.Viewer.IsBot {
-		return nil
-	}
+	bots, err := s.listKeywordBots(ctx, stored)
 	if err != nil {
 		return err
 	}
-	bots, err := s.listBotsInChannel(ctx, channel, nil)
-	if err != nil {
-		return err
-	}
-	bots = slices.DeleteFunc(bots, func(b activeBot) bool { return !b.BotInstallation.HasKeywords })
-	source := cause{id: stored.ID, actorID: stored.AuthorID, channelID: channel.ID, target: target{stored.AuthorID, channel.ID, stored.ID}}
+	source := cause{id: stored.ID, actorID: stored.AuthorID, channelID: stored.ChannelID, target: target{stored.AuthorID, stored.ChannelID, stored.ID}}
 	return s.runScripts(ctx, bots, source, func(trigger api.FlowTrigger) bool {
 		return trigger.Type == api.FlowTriggerTypeKeyword && flow.ContainsKeyword(stored.Content, trigger.Keywords)
 	})
+}
+
+// listKeywordBots returns the bots with keyword scripts that can view a person's message. Its author
+// need not be a member any longer: the run for an earlier message can have banned them.
+func (s *Service) listKeywordBots(ctx context.Context, stored database.Message) ([]activeBot, error) {
+	serverID, err := s.DB.GetServerIDOfChannel(ctx, stored.ChannelID)
+	if err != nil && !database.IsNoRows(err) {
+		return nil, fmt.Errorf("get server of channel: %w", err)
+	}
+	authors, err := s.DB.ListMessageUsers(ctx, database.ListMessageUsersParams{UserIDs: []uuid.UUID{stored.AuthorID}})
+	if err != nil || len(authors) == 0 || authors[0].Appearance.IsBot {
+		return nil, err
+	}
+	bots, err := s.listActiveBots(ctx, serverID, nil)
+	if err != nil {
+		return nil, err
+	}
+	var viewers []activeBot
+	for _, installed := range slices.DeleteFunc(bots, func(b activeBot) bool { return !b.BotInstallation.HasKeywords }) {
+		switch _, err := s.Permissions.GetChannel(ctx, installed.BotInstallation.BotID, stored.ChannelID); {
+		case err == nil:
+			viewers = append(viewers, installed)
+		case !isRefusal(err):
+			return nil, err
+		}
+	}
+	return viewers, nil
 }
 
 func (s *Service) runJoinScripts(ctx context.Context, join joinPayload) error {

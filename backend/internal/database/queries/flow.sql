@@ -35,6 +35,10 @@ ON CONFLICT DO NOTHING;
 -- name: EndFlowRun :exec
 UPDATE flow_runs SET steps = @steps, error_code = @error_code, duration_ms = @duration_ms WHERE id = @id;
 
+-- name: GetFlowRunErrorCode :one
+-- Returns no row until the run has ended.
+SELECT error_code FROM flow_runs WHERE id = @id AND steps IS NOT NULL;
+
 -- name: ListFlowRuns :many
 SELECT sqlc.embed(r), s.name AS server_name, s.icon_id
 FROM flow_runs r
