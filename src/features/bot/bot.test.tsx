@@ -8,8 +8,8 @@ const INSTALL_ROUTE = 'PUT ~/bots/bot-1';
 const bot = buildBot({ permissions: ['viewChannel', 'sendMessages', 'banMembers'] });
 const codeBot = buildOwnBot({ kind: 'code' });
 
-async function openBots(routes = {}) {
-  const app = await launchSettings(buildOwnedServer(), {
+async function openBots(routes = {}, server = buildOwnedServer()) {
+  const app = await launchSettings(server, {
     'GET ~/bots': { items: [] },
     'GET /bots': { items: [] },
     'GET /bot-directory': { items: [bot] },
@@ -20,17 +20,20 @@ async function openBots(routes = {}) {
   return app;
 }
 
-async function openConsent(consent = {}) {
-  const app = await openBots({
-    'GET ~/bots/bot-1': {
-      bot,
-      version: 3,
-      grantablePermissions: ['viewChannel', 'sendMessages'],
-      settings: [],
-      ...consent,
+async function openConsent(consent = {}, server = buildOwnedServer()) {
+  const app = await openBots(
+    {
+      'GET ~/bots/bot-1': {
+        bot,
+        version: 3,
+        grantablePermissions: ['viewChannel', 'sendMessages'],
+        settings: [],
+        ...consent,
+      },
+      'DELETE ~/bots/bot-1': {},
     },
-    'DELETE ~/bots/bot-1': {},
-  });
+    server,
+  );
   await pressButton('Add a bot');
   await pressButton(/^Scrim Bot/);
   async function expectInstallation(body: object) {
@@ -66,6 +69,17 @@ test('a permission can be withheld', async () => {
   await pressButton('Add to Night Shift');
 
   await app.expectInstallation({ permissions: ['viewChannel'] });
+});
+
+test('a permission of @everyone is not offered as one to withhold', async () => {
+  const server = buildOwnedServer();
+  server.roles[0].permissions = ['viewChannel'];
+
+  await openConsent({}, server);
+
+  const permissionSwitch = await screen.findByRole('switch', { name: 'Read messages' });
+  expect(permissionSwitch).toBeChecked();
+  expect(permissionSwitch).toBeDisabled();
 });
 
 test('saving an installed bot does not grant a newly requested permission', async () => {

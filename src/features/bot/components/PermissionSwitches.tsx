@@ -15,6 +15,8 @@ interface PermissionSwitchesProps {
   permissions: readonly Permission[];
   /** The others are disabled. */
   grantablePermissions?: readonly Permission[];
+  /** Those that the bot has through @everyone. They cannot be switched off. */
+  inheritedPermissions?: readonly Permission[];
   value: readonly Permission[];
   onChange: (value: Permission[]) => void;
 }
@@ -23,23 +25,32 @@ export function PermissionSwitches({
   title,
   permissions,
   grantablePermissions = permissions,
+  inheritedPermissions = [],
   value,
   onChange,
 }: PermissionSwitchesProps): ReactElement {
   const { t } = useTranslation();
+
+  function describeLock(permission: Permission): string | undefined {
+    if (inheritedPermissions.includes(permission)) {
+      return t('bots.inherited');
+    }
+    return grantablePermissions.includes(permission) ? undefined : t('bots.notGrantable');
+  }
+
   return (
     <ListGroup title={title}>
       {BOT_PERMISSIONS.filter(permission => permissions.includes(permission)).map(permission => {
-        const isGrantable = grantablePermissions.includes(permission);
+        const lockReason = describeLock(permission);
         return (
           <SwitchRow
             key={permission}
             icon={permissionIcons[permission]}
             label={t(`bots.permissions.${permission}`)}
-            description={isGrantable ? undefined : t('bots.notGrantable')}
+            description={lockReason}
             value={value.includes(permission)}
             onChange={
-              isGrantable ? isOn => onChange(setMembership(value, permission, isOn)) : undefined
+              lockReason ? undefined : isOn => onChange(setMembership(value, permission, isOn))
             }
           />
         );

@@ -54,6 +54,10 @@ export function ConsentForm({
   const { bot, version, installation, grantablePermissions } = consent;
   const serverId = server.id;
   const path = { serverId, botId };
+  const everyoneRole = server.roles.find(({ id }) => id === serverId);
+  const inheritedPermissions = bot.permissions.filter(permission =>
+    everyoneRole?.permissions.includes(permission),
+  );
 
   async function finishChange(confirmation: string): Promise<void> {
     await Promise.all([refreshBots(), serverCache.refresh()]);
@@ -66,7 +70,9 @@ export function ConsentForm({
     defaultValues: {
       // The settings of an installed bot never grant a permission unless the user switches it on.
       permissions: grantablePermissions.filter(
-        permission => !installation || installation.permissions.includes(permission),
+        permission =>
+          !installation ||
+          [...installation.permissions, ...inheritedPermissions].includes(permission),
       ),
       settings: consent.settings,
     },
@@ -136,6 +142,7 @@ export function ConsentForm({
             title={t('bots.consentPermissions')}
             permissions={bot.permissions}
             grantablePermissions={grantablePermissions}
+            inheritedPermissions={inheritedPermissions}
             value={permissions.value}
             onChange={permissions.onChange}
           />
