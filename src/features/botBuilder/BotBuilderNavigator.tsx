@@ -1,11 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import type { ScreenProps } from '@shared/navigation/routes';
+import { BuilderSkeleton } from './components/BuilderSkeleton';
 import { FlowEditorProvider } from './components/FlowEditorProvider';
 import { useDraftQuery } from './hooks/useDraft';
 import type { BuilderRoutes } from './routes';
@@ -22,10 +24,14 @@ export function BotBuilderNavigator({ route }: ScreenProps<'BotBuilder'>): React
   const query = useDraftQuery(botId);
   if (!query.data) {
     return (
-      <Screen>
+      <Screen surface="surface1">
         <ScreenHeader title={t('builder.title')} />
         <OfflineBanner />
-        <QueryView query={query}>{() => null}</QueryView>
+        <View className="flex-1 bg-surface0">
+          <QueryView query={query} skeleton={<BuilderSkeleton />}>
+            {() => null}
+          </QueryView>
+        </View>
       </Screen>
     );
   }

@@ -11,9 +11,9 @@ import {
 
 export const NODE_HEADER_HEIGHT = 68;
 export const BRANCH_NODE_WIDTH = 172;
-const SCRIPT_NODE_WIDTH = 264;
+export const SCRIPT_NODE_WIDTH = 264;
+export const ROW_GAP = 34;
 const PREVIEW_HEIGHT = 50;
-const ROW_GAP = 34;
 const COLUMN_GAP = 14;
 const LABEL_GAP = 14;
 const LABEL_HEIGHT = 26;

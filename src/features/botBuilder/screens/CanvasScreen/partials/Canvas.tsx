@@ -15,9 +15,8 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import Svg, { Circle, Pattern, Rect } from 'react-native-svg';
 import { StateView } from '@shared/components/StateView';
-import { colors } from '@shared/theme/tokens';
+import { CanvasGrid } from '../../../components/CanvasGrid';
 import { NodeIcon } from '../../../components/NodeIcon';
 import type { FlowLayout, Point } from '../../../flow/layout';
 import { useFlowEditor } from '../../../hooks/useFlowEditor';
@@ -100,12 +99,7 @@ export function Canvas({ viewport, layout, onOpenMenu, children }: CanvasProps):
         }
       }}
     >
-      <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Pattern id="canvas-dots" width={20} height={20} patternUnits="userSpaceOnUse">
-          <Circle cx={15} cy={10} r={1} fill={colors.surface3} />
-        </Pattern>
-        <Rect width="100%" height="100%" fill="url(#canvas-dots)" />
-      </Svg>
+      <CanvasGrid />
       {layout.nodes.length === 0 && (
         <View className="pointer-events-none absolute inset-0 pb-20 pt-24">
           <StateView
