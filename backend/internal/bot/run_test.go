@@ -111,6 +111,20 @@ func TestButtonModeratesAuthorOfKeywordOnlyForModerator(t *testing.T) {
 	assert.Equal(t, 1, c.CountRows("bans WHERE user_id = $1", c.Outsider.Account.ID))
 }
 
+func TestChannelConditionSelectsBranch(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	otherID := c.CreateChannel("other", false).ID
+	botID := c.InstallFlow(newCommandScript(api.FlowBlock{
+		ID: "where", Type: api.FlowBlockTypeInChannel, ChannelName: "other", ThenBlocks: []api.FlowBlock{newMessageBlock("in {channel}")},
+	}))
+
+	c.Member.RunCommand(c.ChannelID, botID, "go", "").RequireSuccess()
+	c.Member.RunCommand(otherID, botID, "go", "").RequireSuccess()
+
+	assert.Empty(t, c.Owner.ListMessages(c.ChannelID).Items)
+	assert.Equal(t, "in other", c.Owner.ListMessages(otherID).Items[0].Content)
+}
+
 func TestKeywordMutesAuthor(t *testing.T) {
 	c := testsupport.StartCommunity(t)
 	c.InstallFlow(newKeywordScript(api.FlowBlock{ID: "mute", Type: api.FlowBlockTypeMute, DurationSec: 60}))
