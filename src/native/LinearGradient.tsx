@@ -2,19 +2,13 @@ import type { ReactElement } from 'react';
 import NativeLinearGradient from 'react-native-linear-gradient';
 import type { LinearGradientProps } from '@shared/device/Device';
 
-export function LinearGradient({
-  colors,
-  locations,
-  angle,
-  style,
-}: LinearGradientProps): ReactElement {
+export function LinearGradient({ colors, locations, ...props }: LinearGradientProps): ReactElement {
   return (
     <NativeLinearGradient
       useAngle
-      angle={angle}
+      {...props}
       colors={[...colors]}
       locations={locations && [...locations]}
-      style={style}
     />
   );
 }

@@ -1,3 +1,6 @@
+import { createElement } from 'react';
+import { View } from 'react-native';
+import type { LinearGradientProps } from '@shared/device/Device';
 import type { DateTimePickerProps, PickedImage } from '@shared/device/Pickers';
 import { Listeners } from '@shared/utils/Listeners';
 import { createFakeWebRtc } from './createFakeWebRtc';
@@ -71,7 +74,7 @@ export function createFakeDevice() {
     getDeviceName: async () => 'Test phone',
     getLanguageTags: jest.fn(() => ['en-US']),
     setLayoutDirection: jest.fn(),
-    LinearGradient: jest.fn(() => null),
+    LinearGradient: jest.fn((props: LinearGradientProps) => createElement(View, props)),
     pickImages: jest.fn(async (): Promise<PickedImage[]> => []),
     DateTimePicker: jest.fn((_props: DateTimePickerProps) => null),
   };

@@ -7,6 +7,7 @@ export function LinearGradient({
   locations,
   angle,
   style,
+  ...props
 }: LinearGradientProps): ReactElement {
   const stops = colors.map((color, index) => {
     const location = locations?.[index];
@@ -17,5 +18,5 @@ export function LinearGradient({
     backgroundImage: `linear-gradient(${angle}deg, ${stops.join(', ')})`,
   } as ViewStyle;
 
-  return <View style={[style, gradientStyle]} />;
+  return <View {...props} style={[style, gradientStyle]} />;
 }

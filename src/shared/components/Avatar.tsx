@@ -3,12 +3,9 @@ import { getIdentityColor } from '@shared/theme/identity';
 import { avatarRadiusRatio, type IdentityColor } from '@shared/theme/tokens';
 import { getInitials } from '@shared/utils/text';
 import { BackendImage } from './BackendImage';
-import { GradientFill } from './Gradient';
 import { Text } from './Text';
 import { Tile } from './Tile';
 
-const HIGHLIGHT_COLORS = ['#FFFFFF2E', '#FFFFFF2E', '#FFFFFF00', '#FFFFFF00'];
-const HIGHLIGHT_LOCATIONS = [0, 0.38, 0.385, 1];
 const TWO_INITIALS_MIN_SIZE = 30;
 
 interface AvatarProps {
@@ -36,8 +33,7 @@ export function Avatar({
   const hasTwoInitials = size >= TWO_INITIALS_MIN_SIZE;
   const fontSize = size * (hasTwoInitials ? 0.36 : 0.45);
   return (
-    <Tile color={color} size={size}>
-      <GradientFill colors={HIGHLIGHT_COLORS} locations={HIGHLIGHT_LOCATIONS} angle={135} />
+    <Tile color={color} size={size} hasHighlight>
       {!isImageLoaded && (
         <Text
           variant="title"

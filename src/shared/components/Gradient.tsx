@@ -4,31 +4,26 @@ import type { LinearGradientProps } from '@shared/device/Device';
 import { useDevice } from '@shared/device/DeviceContext';
 import { DirectionContext } from '@shared/i18n/DirectionContext';
 
-interface GradientProps extends Omit<LinearGradientProps, 'style'> {
-  radius?: number;
-}
+export type GradientStops = Pick<LinearGradientProps, 'colors' | 'locations' | 'angle'>;
 
-/** Fills its parent, behind the siblings that follow it. A right-to-left layout mirrors it. */
-export function Gradient({ radius = 0, ...props }: GradientProps): ReactElement {
+/** Fills its parent, behind the siblings that follow it. */
+export function Gradient({
+  radius = 0,
+  ...stops
+}: GradientStops & { radius?: number }): ReactElement {
   return (
     <View
       className="pointer-events-none absolute inset-0 overflow-hidden"
       style={{ borderRadius: radius }}
     >
-      <GradientFill {...props} />
+      <GradientView {...stops} style={StyleSheet.absoluteFill} />
     </View>
   );
 }
 
-/** A `Gradient` without its clipping view, for a parent that clips its own corners. */
-export function GradientFill({ angle, ...props }: Omit<GradientProps, 'radius'>): ReactElement {
+/** A view with a gradient as its background. A right-to-left layout mirrors it. */
+export function GradientView({ angle, ...props }: LinearGradientProps): ReactElement {
   const { LinearGradient } = useDevice();
   const isMirrored = useContext(DirectionContext) === 'rtl';
-  return (
-    <LinearGradient
-      {...props}
-      angle={isMirrored ? 360 - angle : angle}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <LinearGradient {...props} angle={isMirrored ? 360 - angle : angle} />;
 }

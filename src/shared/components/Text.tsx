@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { type ReactElement, useContext } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { DirectionContext } from '@shared/i18n/DirectionContext';
 import {
   type ColorToken,
@@ -9,6 +9,11 @@ import {
   typography,
   type TypographyToken,
 } from '@shared/theme/tokens';
+
+const variantStyles = StyleSheet.create(typography);
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 interface TextProps extends NativeTextProps {
   variant?: TypographyToken;
@@ -32,8 +37,8 @@ export function Text({
       className={isRightToLeft ? clsx('text-left', className) : className}
       // Letter spacing would separate the joined letters of Arabic.
       style={[
-        typography[variant],
-        { color: colors[color] },
+        variantStyles[variant],
+        colorStyles[color],
         isRightToLeft && { letterSpacing: 0 },
         style,
       ]}

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ViewProps } from 'react-native';
 import type { LayoutDirection } from '@shared/i18n/DirectionContext';
 import type { Billing } from './Billing';
 import type { Notifier } from './Notifier';
@@ -65,13 +65,12 @@ export interface CrashReporter {
   addBreadcrumb(category: 'navigation' | 'realtime' | 'session', message: string): void;
 }
 
-export interface LinearGradientProps {
+export interface LinearGradientProps extends Pick<ViewProps, 'aria-hidden' | 'children' | 'style'> {
   colors: readonly string[];
   /** One value from 0 to 1 per colour. Defaults to even spacing. */
   locations?: readonly number[];
   /** Degrees, as in CSS: 90 runs left to right and 180 runs top to bottom. */
   angle: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The platform capabilities that an entry point passes to `App`. */

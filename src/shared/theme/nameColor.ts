@@ -1,14 +1,11 @@
 import type { Schemas } from '@shared/api/types';
 import { nameGradients } from '@shared/cosmetics/art';
 import { getIdentityColor } from './identity';
+import { formatChannels, parseChannels } from './mixColors';
 import { colors, identityColors } from './tokens';
 
 const MIN_CONTRAST = 4.5;
 const LIGHTENING_STEP = 16;
-
-function parseChannels(color: string): number[] {
-  return [1, 3, 5].map(offset => parseInt(color.slice(offset, offset + 2), 16));
-}
 
 function getLuminance(color: string): number {
   const [red = 0, green = 0, blue = 0] = parseChannels(color)
@@ -28,7 +25,7 @@ export function getNameColor(user: Schemas['User'], roleColor?: string): string 
   let color = equippedColor ?? roleColor ?? identityColors[getIdentityColor(user.id)].name;
   while (getChatContrast(color) < MIN_CONTRAST) {
     const channels = parseChannels(color).map(channel => Math.min(255, channel + LIGHTENING_STEP));
-    color = `#${channels.map(channel => channel.toString(16).padStart(2, '0')).join('')}`;
+    color = formatChannels(channels);
   }
   return color;
 }
