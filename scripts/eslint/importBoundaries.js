@@ -74,11 +74,12 @@ module.exports = [
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['src/native/**'],
+    ignores: ['src/native/**', 'src/shared/i18n/useTranslation.tsx'],
     rules: {
       'no-restricted-imports': [
         'error',
         {
+          paths: [{ name: 'react-i18next', message: 'Use @shared/i18n/useTranslation.' }],
           patterns: [{ group: NATIVE_LIBRARIES, message: 'Use its adapter in src/native.' }],
         },
       ],

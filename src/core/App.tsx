@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Settings } from '@config/settings';
 import type { Device } from '@shared/device/Device';
 import { DeviceContext } from '@shared/device/DeviceContext';
+import { TranslationProvider } from '@shared/i18n/useTranslation';
 import { Session } from '@shared/session/Session';
 import { SessionContext } from '@shared/session/SessionContext';
 import { paperTheme } from '@shared/theme/libraryThemes';
@@ -31,7 +31,7 @@ export function App({ settings, device }: AppProps): ReactElement {
       <StatusBar barStyle="light-content" />
       <DeviceContext value={device}>
         <SessionContext value={session}>
-          <I18nextProvider i18n={i18n}>
+          <TranslationProvider i18n={i18n}>
             <SafeAreaProvider>
               <KeyboardProvider>
                 <ThemeProvider theme={paperTheme}>
@@ -43,7 +43,7 @@ export function App({ settings, device }: AppProps): ReactElement {
                 </ThemeProvider>
               </KeyboardProvider>
             </SafeAreaProvider>
-          </I18nextProvider>
+          </TranslationProvider>
         </SessionContext>
       </DeviceContext>
     </GestureHandlerRootView>

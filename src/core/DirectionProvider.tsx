@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDevice } from '@shared/device/DeviceContext';
 import { DirectionContext } from '@shared/i18n/DirectionContext';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 /** Lays its children out in the direction of the current language, without a restart. */
 export function DirectionProvider({ children }: { children: ReactNode }): ReactElement {

@@ -1,10 +1,10 @@
 import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { ListGroup } from '@shared/components/ListGroup';
 import { ListRow } from '@shared/components/ListRow';
 import type { DateTimePickerProps } from '@shared/device/Pickers';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { colors } from '@shared/theme/tokens';
 
 function IosDateTimePicker({ label, onChange, ...props }: DateTimePickerProps): ReactElement {

@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
 import { type ReactElement, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useThreads } from '@features/thread';
 import { describeUnread, UnreadBadge, useChannelsUnread, useServerUnread } from '@features/unread';
@@ -9,6 +8,7 @@ import { Icon, type IconName } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { useFloatingBarOffset } from '@shared/hooks/useFloatingBarInset';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { ActivityBarContext } from '@shared/navigation/ActivityBarContext';
 import type { TabRoutes } from '@shared/navigation/routes';
 import { maxBarFontScale, shadows } from '@shared/theme/tokens';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { fonts } from '@shared/theme/tokens';
 import { joinLabelParts } from '@shared/utils/joinLabelParts';
 import { Icon, type IconName } from './Icon';

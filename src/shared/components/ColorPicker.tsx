@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { colors, type IdentityColor, identityColors } from '@shared/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useScreenBlur } from '@shared/navigation/useScreenBlur';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';

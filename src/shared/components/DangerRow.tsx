@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { ConfirmedAction } from './ConfirmedAction';
 import { MenuRow } from './MenuRow';
 

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@shared/hooks/useAnnouncement';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { shadows } from '@shared/theme/tokens';
 import { ModalLayer } from './ModalLayer';
 

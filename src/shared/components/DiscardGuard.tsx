@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { ConfirmDialog } from './ConfirmDialog';
 
 /** Asks before the user leaves a screen that has unsaved changes. */

@@ -1,10 +1,10 @@
 import { type ReactElement, useId, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Stop, Text as SvgText } from 'react-native-svg';
 import type { Schemas } from '@shared/api/types';
 import { nameGradients } from '@shared/cosmetics/art';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { maxHeadingFontScales, typography } from '@shared/theme/tokens';
 import { Text } from './Text';
 

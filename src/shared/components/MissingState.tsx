@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { DangerTile, StateView } from './StateView';
 
 /** Replaces an editor whose subject was deleted or became inaccessible. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@shared/account/AccountContext';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useIsOffline } from '@shared/realtime/useIsOffline';
 import { Banner } from './Banner';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fetchNextPage, type PagedQuery } from '@shared/api/fetchNextPage';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { LevelMeter } from './LevelMeter';
 import { TextButton } from './TextButton';
 

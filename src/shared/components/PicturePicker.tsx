@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { communityLimits } from '@shared/api/limits';
 import { useDevice } from '@shared/device/DeviceContext';
 import type { PickedImage } from '@shared/device/Pickers';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { Icon } from './Icon';
 import { LevelMeter } from './LevelMeter';
 import { useToast } from './Toast';

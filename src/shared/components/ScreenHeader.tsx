@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { ActivityBarContext } from '@shared/navigation/ActivityBarContext';
 import { maxBarFontScale } from '@shared/theme/tokens';
 import { Icon, type IconName } from './Icon';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { inputColorProps, inputTextStyle } from './TextField';

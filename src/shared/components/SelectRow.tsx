@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { IconName } from './Icon';
 import { MenuRow } from './MenuRow';
 import { type Option, OptionSheet } from './OptionSheet';

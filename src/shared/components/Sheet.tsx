@@ -9,10 +9,10 @@ import {
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@shared/hooks/useAnnouncement';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useHardwareBack } from '@shared/navigation/useHardwareBack';
 import { useScreenBlur } from '@shared/navigation/useScreenBlur';
 import { colors, radii, sizes } from '@shared/theme/tokens';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useLoopProgress } from '@shared/hooks/useLoopProgress';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { avatarRadiusRatio, durationsMs } from '@shared/theme/tokens';
 
 const LINE_WIDTHS: readonly DimensionValue[] = ['82%', '58%', '70%', '44%', '90%', '64%'];

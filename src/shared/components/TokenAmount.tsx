@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Token from '@shared/assets/token.svg';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ColorToken } from '@shared/theme/tokens';
 import { Text } from './Text';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Logo from '@shared/assets/logo.svg';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { Text } from './Text';
 
 export function Wordmark(): ReactElement {

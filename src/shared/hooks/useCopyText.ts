@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/DeviceContext';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 /** Returns a function that copies text to the clipboard and confirms it with a toast. */
 export function useCopyText(): (text: string) => void {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useToast } from '@shared/components/Toast';
 import { describeError } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 /** Returns a function that tells the user why an action failed. */
 export function useErrorToast(): (error: Error) => void {

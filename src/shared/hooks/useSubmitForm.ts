@@ -6,7 +6,6 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import {
   type FailureCode,
@@ -16,6 +15,7 @@ import {
 } from '@shared/api/RequestError';
 import { useDevice } from '@shared/device/DeviceContext';
 import { describeFailure } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 interface SubmitFormOptions<Values extends FieldValues> {
   schema: z.ZodType<Values, Values>;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextButton } from '@shared/components/TextButton';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 interface ArrangeButtonProps {
   isArranging: boolean;

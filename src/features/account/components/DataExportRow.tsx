@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@shared/components/Icon';
 import { LevelMeter } from '@shared/components/LevelMeter';
 import { ListRow } from '@shared/components/ListRow';
 import { useDevice } from '@shared/device/DeviceContext';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useSession } from '@shared/session/SessionContext';
 
 /** Downloads the account's data as a ZIP archive in the system browser. */

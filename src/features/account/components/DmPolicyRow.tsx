@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { ListRow } from '@shared/components/ListRow';
 import { OptionSheet } from '@shared/components/OptionSheet';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useUpdateAccount } from '../hooks/useUpdateAccount';
 
 const DM_POLICIES = ['community', 'friends'] as const;

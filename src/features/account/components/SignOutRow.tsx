@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@shared/components/ConfirmDialog';
 import { ListRow } from '@shared/components/ListRow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useSession } from '@shared/session/SessionContext';
 
 export function SignOutRow(): ReactElement {

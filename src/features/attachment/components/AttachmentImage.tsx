@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useSession } from '@shared/session/SessionContext';
 import { useAttachmentRenewal } from '../hooks/useAttachmentRenewal';
 

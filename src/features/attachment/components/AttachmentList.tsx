@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { AttachmentImage } from './AttachmentImage';
 import { FileCard } from './FileCard';
 import { ImageViewer } from './ImageViewer';

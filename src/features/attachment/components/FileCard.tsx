@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Gradient } from '@shared/components/Gradient';
@@ -8,6 +7,7 @@ import { LevelMeter } from '@shared/components/LevelMeter';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useSession } from '@shared/session/SessionContext';
 import { gameGradients } from '@shared/theme/tokens';
 import { selectByHash } from '@shared/utils/text';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '@shared/api/types';
 import { IconButton } from '@shared/components/IconButton';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useScreenBlur } from '@shared/navigation/useScreenBlur';
 import { colors } from '@shared/theme/tokens';
 import { formatSize } from '../formatSize';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { ErrorText } from '@shared/components/ErrorText';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { describeFailure } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { Uploads } from '../hooks/useUploads';
 import type { Upload } from '../services/UploadQueue';
 import { AttachmentImage } from './AttachmentImage';

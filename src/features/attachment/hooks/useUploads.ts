@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { attachmentLimits } from '@shared/api/limits';
@@ -7,6 +6,7 @@ import type { Schemas } from '@shared/api/types';
 import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/DeviceContext';
 import type { PickedImage } from '@shared/device/Pickers';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { formatSize } from '../formatSize';
 import type { Upload, UploadQueue } from '../services/UploadQueue';
 

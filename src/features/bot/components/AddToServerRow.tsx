@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServerList } from '@features/server';
 import { Avatar } from '@shared/components/Avatar';
 import { MenuRow } from '@shared/components/MenuRow';
 import { OptionSheet } from '@shared/components/OptionSheet';
 import { useToast } from '@shared/components/Toast';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 /** A row of a `ListGroup` that asks to which of the user's servers a bot is added. */
 export function AddToServerRow({

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { ListGroup } from '@shared/components/ListGroup';
 import { SwitchRow } from '@shared/components/SwitchRow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { setMembership } from '@shared/utils/setMembership';
 import { permissionIcons } from '../appearance';
 

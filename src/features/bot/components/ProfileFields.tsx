@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '@shared/components/TextField';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { BotProfile } from '../input';
 
 export function ProfileFields({ control }: { control: Control<BotProfile> }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@shared/components/Button';
 import { Hint } from '@shared/components/Hint';
 import { Text } from '@shared/components/Text';
 import { useCopyText } from '@shared/hooks/useCopyText';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 /** A new token. The app never stores it. */
 export function TokenCard({ token }: { token: string }): ReactElement {

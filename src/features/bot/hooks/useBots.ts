@@ -4,9 +4,9 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 const ROOT_KEY = 'bots';
 // No event updates bots, so each visit fetches them.

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@shared/components/OptionSheet';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { describeSlot, getNodeTitle } from '../flow/describeNode';
 import { listDestinations } from '../flow/edits';
 import type { FlowNode } from '../flow/tree';

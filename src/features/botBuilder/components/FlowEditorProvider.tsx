@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { botLimits } from '@shared/api/botLimits';
 import type { Schemas } from '@shared/api/types';
 import { useToast } from '@shared/components/Toast';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { describeSlot, getNodeTitle } from '../flow/describeNode';
 import { placeNode } from '../flow/edits';
 import { findNode, type Flow, type FlowNode, listNodes, type Slot } from '../flow/tree';

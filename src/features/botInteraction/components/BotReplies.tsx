@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Schemas } from '@shared/api/types';
@@ -8,6 +7,7 @@ import { IconButton } from '@shared/components/IconButton';
 import { LevelMeter } from '@shared/components/LevelMeter';
 import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useInteraction, useInteractionTracker } from '../hooks/useInteraction';
 import { BotTag } from './BotTag';
 import { CardView } from './CardView';

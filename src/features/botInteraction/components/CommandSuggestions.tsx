@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { ErrorText } from '@shared/components/ErrorText';
 import { Text } from '@shared/components/Text';
 import { TextButton } from '@shared/components/TextButton';
 import { Touchable } from '@shared/components/Touchable';
 import { UserAvatar } from '@shared/components/UserAvatar';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { parseCommandInput } from '../commands';
 import type { Commands } from '../hooks/useCommands';
 

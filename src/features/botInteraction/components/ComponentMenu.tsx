@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { LevelMeter } from '@shared/components/LevelMeter';
 import { OptionSheet } from '@shared/components/OptionSheet';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 interface ComponentMenuProps {
   menu: Schemas['Menu'];

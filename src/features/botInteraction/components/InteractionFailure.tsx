@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isTransientFailure } from '@shared/api/RequestError';
 import { ErrorText } from '@shared/components/ErrorText';
 import { TextButton } from '@shared/components/TextButton';
 import { describeFailure } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useInteractionTracker } from '../hooks/useInteraction';
 import type { Interaction } from '../services/InteractionTracker';
 

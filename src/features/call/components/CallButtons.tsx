@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
 import { IconButton } from '@shared/components/IconButton';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { isActiveCall, useStartCall } from '../hooks/useCall';
 
 export function CallButtons({ thread }: { thread: Schemas['DMThread'] }): ReactElement {

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { findCachedThread, getThreadName, useRefetchThreads } from '@features/thread';
 import { useVoiceSession } from '@features/voice';
 import { useAccountScope, useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { useToast } from '@shared/components/Toast';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
 export function isActiveCall(call: Schemas['Call'] | undefined): boolean {

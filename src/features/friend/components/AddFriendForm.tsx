@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@shared/components/Button';
@@ -7,6 +6,7 @@ import { ErrorText } from '@shared/components/ErrorText';
 import { TextField } from '@shared/components/TextField';
 import { useToast } from '@shared/components/Toast';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { normalizeIdentifier } from '@shared/utils/text';
 import { useRelationshipActions } from '../hooks/useRelationships';
 

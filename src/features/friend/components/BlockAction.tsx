@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { ConfirmedAction } from '@shared/components/ConfirmedAction';
 import { ListRow } from '@shared/components/ListRow';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useRelationship, useRelationshipActions } from '../hooks/useRelationships';
 
 /** A row of a `ListGroup` that blocks `user` after a confirmation, or unblocks them. */

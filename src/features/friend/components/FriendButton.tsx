@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
 import { IconButton } from '@shared/components/IconButton';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useRelationship, useRelationshipActions } from '../hooks/useRelationships';
 
 interface FriendButtonProps {

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Schemas } from '@shared/api/types';
@@ -11,6 +10,7 @@ import { ListCell } from '@shared/components/ListCell';
 import { QueryView } from '@shared/components/QueryView';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useRelationships } from '../hooks/useRelationships';
 import { AddFriendForm } from './AddFriendForm';
 import { RelationshipRow } from './RelationshipRow';

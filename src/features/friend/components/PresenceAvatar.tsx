@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { UserAvatar } from '@shared/components/UserAvatar';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useIsOffline } from '@shared/realtime/useIsOffline';
 import { useRelationship } from '../hooks/useRelationships';
 

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
@@ -7,6 +6,7 @@ import { IconButton } from '@shared/components/IconButton';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useRelationshipActions } from '../hooks/useRelationships';
 import { PresenceAvatar } from './PresenceAvatar';

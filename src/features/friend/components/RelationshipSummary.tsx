@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { activityIcons } from '@shared/components/ActivityTile';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 /** The line below a name: a friend's activity, status or presence, or the state of a request. */
 export function RelationshipSummary({

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { ConfirmedAction } from '@shared/components/ConfirmedAction';
 import { ListRow } from '@shared/components/ListRow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useRelationship, useRelationshipActions } from '../hooks/useRelationships';
 
 /** A row of a `ListGroup` that ends the friendship after a confirmation. It is absent for others. */

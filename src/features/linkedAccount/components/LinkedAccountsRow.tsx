@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { useBackendConfig } from '@shared/api/useBackendConfig';
 import { ListRow } from '@shared/components/ListRow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useLinkedAccounts } from '../hooks/useLinkedAccounts';
 

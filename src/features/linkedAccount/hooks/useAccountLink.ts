@@ -1,11 +1,11 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/DeviceContext';
 import { useAction } from '@shared/hooks/useAction';
 import { useErrorToast } from '@shared/hooks/useErrorToast';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { BrowserFlow, type FlowOutcome } from '@shared/session/BrowserFlow';
 import { useBrowserFlowReturn } from '@shared/session/useBrowserFlowReturn';

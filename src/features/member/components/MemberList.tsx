@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { EmptyState } from '@shared/components/EmptyState';
@@ -8,6 +7,7 @@ import { SearchField } from '@shared/components/SearchField';
 import { Text } from '@shared/components/Text';
 import { TextButton } from '@shared/components/TextButton';
 import { useSearchText } from '@shared/hooks/useSearchText';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useMemberList } from '../hooks/useMembers';
 import { MemberRow } from './MemberRow';
 

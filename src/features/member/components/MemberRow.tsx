@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BotTag } from '@features/botInteraction';
 import { RoleDot } from '@features/server';
@@ -10,6 +9,7 @@ import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { maxBarFontScale } from '@shared/theme/tokens';
 
 interface MemberRowProps {

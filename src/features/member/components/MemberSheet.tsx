@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BotTag } from '@features/botInteraction';
 import { BlockAction } from '@features/friend';
@@ -19,6 +18,7 @@ import { TextButton } from '@shared/components/TextButton';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { UserBanner } from '@shared/components/UserBanner';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useMember } from '../hooks/useMembers';
 import { MemberEditButtons } from './MemberEditButtons';

@@ -1,8 +1,9 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Touchable } from '@shared/components/Touchable';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { MemberSheet } from './MemberSheet';
 
@@ -42,22 +43,24 @@ export function MemberSheetProvider({
 /** Makes `children` show `user`, unless the account has been erased. */
 export function MemberLink({
   user,
+  className,
   children,
 }: {
   user: Schemas['User'];
+  className: string;
   children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
   const showUser = useShowUser();
   if (user.appearance?.isDeleted) {
-    return children;
+    return <View className={className}>{children}</View>;
   }
   return (
     <Touchable
       aria-label={t('member.view', { name: getDisplayName(t, user) })}
       hitSlop={4}
       onPress={() => showUser(user)}
-      className="shrink"
+      className={className}
     >
       {children}
     </Touchable>

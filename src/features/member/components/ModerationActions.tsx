@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
@@ -10,6 +9,7 @@ import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
 import { Touchable } from '@shared/components/Touchable';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
 interface ModerationActionsProps {

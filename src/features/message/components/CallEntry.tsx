@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStartCall } from '@features/call';
 import type { Schemas } from '@shared/api/types';
@@ -10,6 +9,7 @@ import { useAction } from '@shared/hooks/useAction';
 import { describeCall } from '@shared/i18n/describeCall';
 import { formatTime } from '@shared/i18n/formatDay';
 import { formatTimer } from '@shared/i18n/formatTimer';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useRowContext } from '../hooks/useRowContext';
 
 interface CallEntryProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { NotificationLevelButton } from '@features/unread';
 import type { Schemas } from '@shared/api/types';
 import { IconButton } from '@shared/components/IconButton';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
 interface ChannelHeaderActionsProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { StateView } from '@shared/components/StateView';
 import { IconTile } from '@shared/components/Tile';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { isThreadType } from '../buildDirectChannel';
 
 interface ChannelStartProps {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { UploadTray, useUploads } from '@features/attachment';
 import { CommandSuggestions, useCommands } from '@features/botInteraction';
@@ -7,6 +6,7 @@ import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { StoredFormat } from '@shared/storage/StoredFormat';
 import { useStoredValue } from '@shared/storage/useStoredValue';
 import { isThreadType } from '../buildDirectChannel';

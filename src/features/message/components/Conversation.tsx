@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import { useBlockedUserIds } from '@features/friend';
 import { useUnreadBoundary } from '@features/unread';
 import type { Schemas } from '@shared/api/types';
 import { ConfirmDialog } from '@shared/components/ConfirmDialog';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useMessageAnnouncements } from '../hooks/useMessageAnnouncements';
 import { useMessageFocus } from '../hooks/useMessageFocus';
 import { useMessaging } from '../hooks/useMessaging';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isTransientFailure } from '@shared/api/RequestError';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { describeFailure } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { OutboxEntry } from '../services/Outbox';
 
 export function DeliveryStatus({ entry }: { entry: OutboxEntry }): ReactElement {

@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { Sheet } from '@shared/components/Sheet';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { EMOJI_GROUPS, QUICK_EMOJIS } from '../emojis';
 import { useReactions } from '../hooks/useReactions';
 import type { Reaction } from '../reactions';

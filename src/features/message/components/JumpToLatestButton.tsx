@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { shadows } from '@shared/theme/tokens';
 
 export function JumpToLatestButton({ onPress }: { onPress: () => void }): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlockAction } from '@features/friend';
 import { useShowUser } from '@features/member';
@@ -12,6 +11,7 @@ import { ListRow } from '@shared/components/ListRow';
 import { Sheet } from '@shared/components/Sheet';
 import { Text } from '@shared/components/Text';
 import { useCopyText } from '@shared/hooks/useCopyText';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { maxBarFontScale } from '@shared/theme/tokens';
 import { useMessaging } from '../hooks/useMessaging';
 import { decodeMentions, NO_MENTIONS } from '../mentions';

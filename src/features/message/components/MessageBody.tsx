@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BotTag } from '@features/botInteraction';
 import { MemberLink } from '@features/member';
@@ -8,6 +7,7 @@ import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { formatTime } from '@shared/i18n/formatDay';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { getNameColor } from '@shared/theme/nameColor';
 import type { MessageRowModel } from '../messageRows';
 import { MessageText } from './MessageText';
@@ -28,11 +28,9 @@ export function MessageBody({ row, numberOfLines, children }: MessageBodyProps):
   return (
     <View className={clsx('ps-[52px]', isGroupStart && 'min-h-[42px]')}>
       {isGroupStart && (
-        <View className="absolute start-0 top-0.5">
-          <MemberLink user={author}>
-            <UserAvatar user={author} size={AVATAR_SIZE} />
-          </MemberLink>
-        </View>
+        <MemberLink user={author} className="absolute start-0 top-0.5">
+          <UserAvatar user={author} size={AVATAR_SIZE} />
+        </MemberLink>
       )}
       {isGroupStart && <AuthorLine row={row} />}
       <MessageText row={row} numberOfLines={numberOfLines} />

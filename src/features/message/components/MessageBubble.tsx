@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { Gradient } from '@shared/components/Gradient';
 import { Text } from '@shared/components/Text';
 import { formatTime } from '@shared/i18n/formatDay';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { getNameColor } from '@shared/theme/nameColor';
 import { gradients } from '@shared/theme/tokens';
 import { useRowContext } from '../hooks/useRowContext';

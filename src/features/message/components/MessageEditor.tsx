@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DiscardGuard } from '@shared/components/DiscardGuard';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { TextButton } from '@shared/components/TextButton';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { type Draft, decodeMentions, NO_MENTIONS } from '../mentions';
 import type { MessageRowModel } from '../messageRows';
 import type { MessageText } from '../services/Outbox';

@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { limits } from '@shared/api/limits';
 import { ErrorText } from '@shared/components/ErrorText';
@@ -8,6 +7,7 @@ import { Icon, type IconName } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { inputColorProps, inputTextStyle } from '@shared/components/TextField';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { gradients, radii } from '@shared/theme/tokens';
 import { useMentionSuggestions } from '../hooks/useMentionSuggestions';
 import { findEditEndIndex, getRemainingLength, normalizeContent } from '../input';

@@ -8,7 +8,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type UnreadBoundary, useMarkRead } from '@features/unread';
 import { useCurrentUser } from '@shared/account/AccountContext';
@@ -19,6 +18,7 @@ import { ListCell } from '@shared/components/ListCell';
 import { PageStatus } from '@shared/components/PageStatus';
 import { QueryView } from '@shared/components/QueryView';
 import { useStableCallback } from '@shared/hooks/useStableCallback';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useIsOffline } from '@shared/realtime/useIsOffline';
 import { useDrawDistance } from '../hooks/useDrawDistance';
 import { useIsScreenVisible } from '../hooks/useIsScreenVisible';

@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AttachmentList } from '@features/attachment';
 import { MessageComponents } from '@features/botInteraction';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { Gradient } from '@shared/components/Gradient';
 import { useDevice } from '@shared/device/DeviceContext';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { colors } from '@shared/theme/tokens';
 import { isThreadType } from '../buildDirectChannel';
 import { useMessaging } from '../hooks/useMessaging';

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform, type TextStyle } from 'react-native';
 import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { type ColorToken, colors, fonts } from '@shared/theme/tokens';
 import { parseMarkup, type Span } from '../markup';
 import { findMentionLabel } from '../mentions';

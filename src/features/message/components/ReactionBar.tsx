@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { type Reactions, useReactions } from '../hooks/useReactions';
 import { useRowContext } from '../hooks/useRowContext';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { getNameColor } from '@shared/theme/nameColor';
 import { isThreadType } from '../buildDirectChannel';
 import { useJumpToMessage, useRowContext } from '../hooks/useRowContext';

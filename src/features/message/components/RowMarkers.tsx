@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gradient } from '@shared/components/Gradient';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { TextButton } from '@shared/components/TextButton';
 import { formatDay, formatTime } from '@shared/i18n/formatDay';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { colors, radii } from '@shared/theme/tokens';
 
 const UNREAD_TINT = [`${colors.dangerFill}47`, `${colors.dangerFill}00`];

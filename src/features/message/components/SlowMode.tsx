@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { isSlowModeApplied } from '@features/server';
@@ -7,6 +6,7 @@ import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { formatCountdown, formatDuration } from '@shared/i18n/formatDuration';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { colors, sizes } from '@shared/theme/tokens';
 import { useSlowModeSeconds } from '../hooks/useSlowModeSeconds';
 

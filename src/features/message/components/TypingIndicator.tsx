@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useTypingUsernames } from '../hooks/useTyping';
 
 /** Keeps its height while empty, so that the list does not move when someone starts typing. */

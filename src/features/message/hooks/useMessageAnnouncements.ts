@@ -1,9 +1,9 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useBlockedUserIds } from '@features/friend';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useNewMessages } from '@shared/realtime/useRealtimeEvent';
 import { formatMessagePreview } from '../messagePreview';
 import { useIsScreenVisible } from './useIsScreenVisible';

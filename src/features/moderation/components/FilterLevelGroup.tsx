@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { ChipGroup } from '@shared/components/ChipGroup';
 import { Hint } from '@shared/components/Hint';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useServerUpdate } from '../hooks/useServerUpdate';
 
 const FILTER_LEVELS: readonly Schemas['FilterLevel'][] = ['off', 'standard', 'strict'];

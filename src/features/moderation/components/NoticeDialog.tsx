@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
@@ -8,6 +7,7 @@ import type { IconName } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { IdentityColor } from '@shared/theme/tokens';
 import { useNotices } from '../hooks/useNotices';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { SwitchRow } from '@shared/components/SwitchRow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useServerUpdate } from '../hooks/useServerUpdate';
 
 export function PauseInvitesRow({ server }: { server: Schemas['Server'] }): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { ServerScreen } from '@features/server';
@@ -10,6 +9,7 @@ import { Text } from '@shared/components/Text';
 import { TextField } from '@shared/components/TextField';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { createTextSchema } from '@shared/utils/textSchemas';
 
 const SHOWN_AVATAR_COUNT = 6;

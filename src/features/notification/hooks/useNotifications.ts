@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useAccountScope } from '@shared/account/AccountContext';
 import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/DeviceContext';
 import type { PushMessage } from '@shared/device/PushGateway';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { usePushRegistration } from './usePushRegistration';
 
 interface NotificationHandlers {

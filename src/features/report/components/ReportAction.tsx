@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { ListRow } from '@shared/components/ListRow';
 import { MenuRow } from '@shared/components/MenuRow';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { getTargetUser, type ReportTarget } from '../reportTarget';
 import { ReportSheet } from './ReportSheet';
 

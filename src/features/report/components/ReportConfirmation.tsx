@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BlockAction, useBlockedUserIds } from '@features/friend';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
@@ -7,6 +6,7 @@ import { ListGroup } from '@shared/components/ListGroup';
 import { StateView } from '@shared/components/StateView';
 import { IconTile } from '@shared/components/Tile';
 import { useAnnouncement } from '@shared/hooks/useAnnouncement';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 interface ReportConfirmationProps {
   /** The reported person, whom the confirmation offers to block. */

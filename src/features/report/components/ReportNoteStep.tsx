@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { Schemas } from '@shared/api/types';
@@ -8,6 +7,7 @@ import { SubmitButton } from '@shared/components/SubmitButton';
 import { Text } from '@shared/components/Text';
 import { TextField } from '@shared/components/TextField';
 import type { SubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 interface ReportNoteStepProps {
   form: SubmitForm<{ note: string }>;

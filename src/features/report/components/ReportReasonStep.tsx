@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Hint } from '@shared/components/Hint';
 import { ListGroup } from '@shared/components/ListGroup';
 import { MenuRow } from '@shared/components/MenuRow';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { reasonIcons } from '../reasonIcons';
 
 const REASONS = Object.keys(reasonIcons) as Schemas['ReportReason'][];

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { useAccountScope } from '@shared/account/AccountContext';
@@ -10,6 +9,7 @@ import { Sheet } from '@shared/components/Sheet';
 import { useStableCallback } from '@shared/hooks/useStableCallback';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { createTextSchema } from '@shared/utils/textSchemas';
 import { getTargetId, getTargetUser, type ReportTarget } from '../reportTarget';
 import { ReportConfirmation } from './ReportConfirmation';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PicturePicker, type PicturePickerProps } from '@shared/components/PicturePicker';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 export function ServerIconPicker(props: Omit<PicturePickerProps, 'label'>): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { useAccountScope } from '@shared/account/AccountContext';
 import { useToast } from '@shared/components/Toast';
 import type { LocalFile } from '@shared/device/Pickers';
 import { describeError } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useOpenServer } from './useOpenServer';
 
 export function useCreateServer(): (name: string, icon?: LocalFile) => Promise<void> {

@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 const STEPS = ['link', 'preview', 'import'] as const;
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FriendButton, useRelationship } from '@features/friend';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
 import { ButtonRow } from '@shared/components/ButtonRow';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useThreadActions } from '../hooks/useThreads';
 

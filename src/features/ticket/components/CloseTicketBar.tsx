@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServerCache } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
@@ -8,6 +7,7 @@ import { ConfirmedAction } from '@shared/components/ConfirmedAction';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 
 export function CloseTicketBar({

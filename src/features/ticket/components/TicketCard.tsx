@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gradient } from '@shared/components/Gradient';
 import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { colors, radii } from '@shared/theme/tokens';
 
 const CARD_COLORS = [colors.primaryContainer, colors.surface2];

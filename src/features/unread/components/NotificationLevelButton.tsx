@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@shared/components/IconButton';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ColorToken } from '@shared/theme/tokens';
 import { useNotificationLevel } from '../hooks/useUnread';
 import {

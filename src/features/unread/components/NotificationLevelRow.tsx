@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@shared/components/ListRow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useNotificationLevel } from '../hooks/useUnread';
 import {
   levelIcons,

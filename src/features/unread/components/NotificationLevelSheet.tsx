@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { Icon, type IconName } from '@shared/components/Icon';
 import { type Option, OptionSheet } from '@shared/components/OptionSheet';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useNotificationLevel, useUnreadCache, useUnreadIndex } from '../hooks/useUnread';
 
 type Level = Schemas['NotificationLevel'];

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { ActivityTile } from '@shared/components/ActivityTile';
@@ -7,6 +6,7 @@ import { LevelMeter } from '@shared/components/LevelMeter';
 import { ListGroup } from '@shared/components/ListGroup';
 import { Text } from '@shared/components/Text';
 import { useNow } from '@shared/hooks/useNow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 const MINUTE_MS = 60_000;
 const HOUR_MINUTES = 60;

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '@shared/components/ListRow';
 import { type Locale, nativeLanguageNames, useLocale } from '@shared/i18n/languages';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { LanguageSheet } from './LanguageSheet';
 
 export function LanguageRow({ onSelect }: { onSelect: (locale: Locale) => void }): ReactElement {

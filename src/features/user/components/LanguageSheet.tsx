@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@shared/components/OptionSheet';
 import { type Locale, locales, nativeLanguageNames, useLocale } from '@shared/i18n/languages';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 interface LanguageSheetProps {
   onSelect: (locale: Locale) => void;

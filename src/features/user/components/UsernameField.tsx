@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Path } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { limits } from '@shared/api/limits';
 import { TextField } from '@shared/components/TextField';
 import type { SubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { UsernameValues } from '../input';
 
 interface UsernameFieldProps<Values extends UsernameValues> {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useDevice } from '@shared/device/DeviceContext';
 import type { AudioRoutes, CallAction } from '@shared/device/Telephony';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useVoiceSession, useVoiceState } from '../hooks/useVoice';
 import { canSpeak, getDisplayStatus, getFlags } from '../services/voiceState';
 

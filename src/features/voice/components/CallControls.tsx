@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
@@ -8,6 +7,7 @@ import { Touchable } from '@shared/components/Touchable';
 import { useDevice } from '@shared/device/DeviceContext';
 import type { AudioRoute } from '@shared/device/Telephony';
 import { useFloatingBarOffset } from '@shared/hooks/useFloatingBarInset';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { maxBarFontScale, shadows } from '@shared/theme/tokens';
 import { useAudioRoutes } from '../hooks/useAudioRoutes';
 import { useVoiceSession } from '../hooks/useVoice';

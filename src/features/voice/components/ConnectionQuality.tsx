@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { maxBarFontScale } from '@shared/theme/tokens';
 import { useVoiceState } from '../hooks/useVoice';
 import { getDisplayStatus } from '../services/voiceState';

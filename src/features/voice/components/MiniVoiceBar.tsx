@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { Gradient } from '@shared/components/Gradient';
@@ -9,6 +8,7 @@ import { LevelMeter } from '@shared/components/LevelMeter';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { describeFailure } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { gradients, radii, shadows } from '@shared/theme/tokens';
 import { useVoiceSession, useVoiceState } from '../hooks/useVoice';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { limits } from '@shared/api/limits';
@@ -11,6 +10,7 @@ import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
 import { Touchable } from '@shared/components/Touchable';
 import { UserAvatar } from '@shared/components/UserAvatar';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useVoiceSession, useVoiceState } from '../hooks/useVoice';
 import { useRoomParticipants } from '../hooks/useVoiceRooms';

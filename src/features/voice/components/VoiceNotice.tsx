@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@shared/account/AccountContext';
 import { Banner } from '@shared/components/Banner';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useVoiceState } from '../hooks/useVoice';
 import { useEnableMicrophone } from '../hooks/useVoiceControls';
 import { canSpeak, getDisplayStatus } from '../services/voiceState';

@@ -1,7 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
@@ -10,6 +9,7 @@ import { Gradient } from '@shared/components/Gradient';
 import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { useDevice } from '@shared/device/DeviceContext';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { colors, gradients } from '@shared/theme/tokens';
 import { useVoiceSession, useVoiceState } from '../hooks/useVoice';
 import { DEFAULT_VOLUME, getVolume, MAX_VOLUME } from '../services/voiceState';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import type { IconName } from '@shared/components/Icon';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { getFlags, getVolume, type Participant, type VoiceState } from '../services/voiceState';
 import { useVoiceState } from './useVoice';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '@shared/components/Icon';
 import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/DeviceContext';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { canSpeak, isTransmitting } from '../services/voiceState';
 import { useVoiceSession, useVoiceState } from './useVoice';
 

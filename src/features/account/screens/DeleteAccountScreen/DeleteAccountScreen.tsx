@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { profileLimits } from '@shared/api/profileLimits';
 import { Button } from '@shared/components/Button';
@@ -13,6 +12,7 @@ import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { DangerTile } from '@shared/components/StateView';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useSession } from '@shared/session/SessionContext';
 import { DataExportRow } from '../../components/DataExportRow';
 import { Consequences } from './partials/Consequences';

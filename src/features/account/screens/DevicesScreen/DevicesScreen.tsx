@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { DangerRow } from '@shared/components/DangerRow';
 import { Hint } from '@shared/components/Hint';
@@ -9,6 +8,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { ScrollContent } from '@shared/components/ScrollContent';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useDeviceActions, useDevices } from '../../hooks/useDevices';
 import { DeviceRow } from './partials/DeviceRow';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { useBackendConfig } from '@shared/api/useBackendConfig';
@@ -12,6 +11,7 @@ import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { SwitchRow } from '@shared/components/SwitchRow';
 import { useDevice } from '@shared/device/DeviceContext';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import {
   NOTIFICATION_TYPES,
   useNotificationPermission,

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ServerScreen } from '@features/server';
 import { Button } from '@shared/components/Button';
 import { EmptyState } from '@shared/components/EmptyState';
 import { PagedList } from '@shared/components/PagedList';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { type AuditFilter, useAuditEntries } from '../../hooks/useAuditEntries';
 import { AuditEntryRow } from './partials/AuditEntryRow';

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasFailureCode } from '@shared/api/RequestError';
 import { Button } from '@shared/components/Button';
@@ -11,6 +10,7 @@ import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { IconTile } from '@shared/components/Tile';
 import { describeError } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useSignIn } from '../../hooks/useSignIn';
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Introduction } from '@shared/components/Introduction';
 import { Screen } from '@shared/components/Screen';
@@ -11,6 +10,7 @@ import { Text } from '@shared/components/Text';
 import { TextButton } from '@shared/components/TextButton';
 import { IconTile } from '@shared/components/Tile';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { fonts } from '@shared/theme/tokens';
 import { useSignIn } from '../../hooks/useSignIn';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@shared/components/Screen';
 import { ScrollContent } from '@shared/components/ScrollContent';
@@ -8,6 +7,7 @@ import { Text } from '@shared/components/Text';
 import { TextField } from '@shared/components/TextField';
 import { Wordmark } from '@shared/components/Wordmark';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useSignIn } from '../../hooks/useSignIn';
 import { createEmailSchema } from '../../input';

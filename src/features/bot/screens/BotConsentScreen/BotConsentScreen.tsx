@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ServerScreen } from '@features/server';
 import { EmptyState } from '@shared/components/EmptyState';
 import { QueryView } from '@shared/components/QueryView';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useConsent } from '../../hooks/useBots';
 import { ConsentForm } from './partials/ConsentForm';

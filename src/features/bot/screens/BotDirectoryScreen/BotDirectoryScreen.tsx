@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ServerScreen } from '@features/server';
 import type { Schemas } from '@shared/api/types';
@@ -11,6 +10,7 @@ import { ScrollContent } from '@shared/components/ScrollContent';
 import { SearchField } from '@shared/components/SearchField';
 import { Text } from '@shared/components/Text';
 import { useSearchText } from '@shared/hooks/useSearchText';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { BotCard } from '../../components/BotCard';
 import { describeOrigin, isInstallable } from '../../describeBot';

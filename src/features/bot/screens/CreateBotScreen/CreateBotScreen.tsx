@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
 import { Introduction } from '@shared/components/Introduction';
@@ -7,6 +6,7 @@ import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { ScrollContent } from '@shared/components/ScrollContent';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { BotIcon } from '../../components/BotIcon';
 import { TokenCard } from '../../components/TokenCard';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { EditorForm } from '@shared/components/EditorForm';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { OwnBotFrame } from '../../components/OwnBotFrame';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { OwnBotFrame } from '../../components/OwnBotFrame';
 import { OwnBotDetails } from './partials/OwnBotDetails';

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ServerScreen } from '@features/server';
 import type { Schemas } from '@shared/api/types';
@@ -12,6 +11,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { describeFailure } from '@shared/i18n/describeFailure';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { BotCard } from '../../components/BotCard';
 import { useInstallations } from '../../hooks/useBots';

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { catalog } from '../../flow/catalog';
 import { findNode } from '../../flow/tree';
 import { useFlowEditor } from '../../hooks/useFlowEditor';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOwnBot } from '@features/bot';
 import { Banner } from '@shared/components/Banner';
@@ -13,6 +12,7 @@ import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { Sheet } from '@shared/components/Sheet';
 import { useAction } from '@shared/hooks/useAction';
 import { describeError } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useFlowEditor } from '../../hooks/useFlowEditor';
 import { usePublish, useValidateFlow } from '../../hooks/usePublish';
 import type { BuilderScreenProps } from '../../routes';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
@@ -13,6 +12,7 @@ import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { Text } from '@shared/components/Text';
 import { describeFailure } from '@shared/i18n/describeFailure';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { NodeIcon } from '../../components/NodeIcon';
 import { StepRow } from '../../components/StepRow';

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServerList } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
 import { Hint } from '@shared/components/Hint';
@@ -9,6 +8,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { ScrollContent } from '@shared/components/ScrollContent';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useFlowEditor } from '../../hooks/useFlowEditor';
 import { type TestScenario, TestScenarioRows } from './partials/TestScenarioRows';
 import { TestSteps } from './partials/TestSteps';

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { EmptyState } from '@shared/components/EmptyState';
@@ -14,6 +13,7 @@ import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { useToast } from '@shared/components/Toast';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useFlowEditor } from '../../hooks/useFlowEditor';
 import type { BuilderScreenProps } from '../../routes';
 

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useThread } from '@features/thread';
 import { isInRoom, useVoiceState } from '@features/voice';
@@ -9,6 +8,7 @@ import { IconButton } from '@shared/components/IconButton';
 import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { describeFailure } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { gradients } from '@shared/theme/tokens';
 import { isActiveCall } from '../../hooks/useCall';

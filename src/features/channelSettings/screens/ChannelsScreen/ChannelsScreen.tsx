@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -14,6 +13,7 @@ import { Button } from '@shared/components/Button';
 import { ButtonRow } from '@shared/components/ButtonRow';
 import { EmptyState } from '@shared/components/EmptyState';
 import { Hint } from '@shared/components/Hint';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { ArrangeButton } from '@shared/reorder/ArrangeButton';

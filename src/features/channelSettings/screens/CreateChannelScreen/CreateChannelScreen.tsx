@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ServerScreen, useServerCache } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
@@ -12,6 +11,7 @@ import { SelectRow } from '@shared/components/SelectRow';
 import { SwitchRow } from '@shared/components/SwitchRow';
 import { TextField } from '@shared/components/TextField';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { createChannelSchema } from '../../input';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ServerScreen, useServerCache } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
@@ -9,6 +8,7 @@ import { ListGroup } from '@shared/components/ListGroup';
 import { MissingState } from '@shared/components/MissingState';
 import { TextField } from '@shared/components/TextField';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { createCategorySchema } from '../../input';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { listSlowModeOptions, ServerScreen, useServerCache } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
@@ -14,6 +13,7 @@ import { MissingState } from '@shared/components/MissingState';
 import { SelectRow } from '@shared/components/SelectRow';
 import { TextField } from '@shared/components/TextField';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStartCall } from '@features/call';
 import { FriendsView } from '@features/friend';
 import { useThreadActions } from '@features/thread';
@@ -8,6 +7,7 @@ import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 export function FriendsScreen({ navigation }: ScreenProps<'Friends'>): ReactElement {

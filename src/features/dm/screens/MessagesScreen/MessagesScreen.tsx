@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useThreads } from '@features/thread';
 import type { Schemas } from '@shared/api/types';
@@ -14,6 +13,7 @@ import { Screen } from '@shared/components/Screen';
 import { SearchField } from '@shared/components/SearchField';
 import { TabHeader } from '@shared/components/TabHeader';
 import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { matchesSearch } from '../../matchesSearch';
 import { FriendsCard } from './partials/FriendsCard';

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PresenceAvatar, useFriends } from '@features/friend';
@@ -20,6 +19,7 @@ import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
 import { Touchable } from '@shared/components/Touchable';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { matchesSearch } from '../../matchesSearch';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BlockAction } from '@features/friend';
 import { ReportAction } from '@features/report';
@@ -24,6 +23,7 @@ import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { GroupNameForm } from './partials/GroupNameForm';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBackendConfig } from '@shared/api/useBackendConfig';
 import { Hint } from '@shared/components/Hint';
@@ -8,6 +7,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { ScrollContent } from '@shared/components/ScrollContent';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useLinkedAccounts } from '../../hooks/useLinkedAccounts';
 import { ProviderCard } from './partials/ProviderCard';
 

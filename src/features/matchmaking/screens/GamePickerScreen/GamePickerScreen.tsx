@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListGroup } from '@shared/components/ListGroup';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
@@ -12,6 +11,7 @@ import { StateView } from '@shared/components/StateView';
 import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { GameIcon } from '../../components/GameIcon';
 import { searchGames } from '../../games';

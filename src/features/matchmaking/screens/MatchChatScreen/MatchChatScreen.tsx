@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { buildDirectChannel, Conversation } from '@features/message';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useMatch } from '../../hooks/useMatchmaking';
 

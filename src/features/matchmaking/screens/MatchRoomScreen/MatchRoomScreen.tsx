@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasFailureCode } from '@shared/api/RequestError';
 import { Button } from '@shared/components/Button';
@@ -9,6 +8,7 @@ import { Screen } from '@shared/components/Screen';
 import { StateView } from '@shared/components/StateView';
 import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useMatch } from '../../hooks/useMatchmaking';
 import { MatchRoom } from './partials/MatchRoom';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@shared/components/IconButton';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { TabHeader } from '@shared/components/TabHeader';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useGames, useMatchmakingState } from '../../hooks/useMatchmaking';
 import { QueuedView } from './partials/QueuedView';

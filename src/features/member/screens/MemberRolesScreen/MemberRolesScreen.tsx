@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ServerScreen } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
@@ -10,6 +9,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { SwitchRow } from '@shared/components/SwitchRow';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useMember } from '../../hooks/useMembers';
 

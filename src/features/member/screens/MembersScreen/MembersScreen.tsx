@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ServerScreen, useServer } from '@features/server';
 import type { Schemas } from '@shared/api/types';
 import { TextButton } from '@shared/components/TextButton';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { MemberList } from '../../components/MemberList';
 import { MemberSheet } from '../../components/MemberSheet';

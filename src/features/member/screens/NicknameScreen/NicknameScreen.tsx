@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ServerScreen } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
@@ -7,6 +6,7 @@ import { communityLimits } from '@shared/api/limits';
 import { EditorForm } from '@shared/components/EditorForm';
 import { TextField } from '@shared/components/TextField';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { createTextSchema } from '@shared/utils/textSchemas';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberSheetProvider, useOwnRoleIds } from '@features/member';
 import { useServer } from '@features/server';
@@ -8,6 +7,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { DangerTile, StateView } from '@shared/components/StateView';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { ChannelHeaderActions } from '../../components/ChannelHeaderActions';
 import { ChannelIntro } from '../../components/ChannelIntro';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@shared/account/AccountContext';
 import { ChipGroup } from '@shared/components/ChipGroup';
 import { useToast } from '@shared/components/Toast';
 import { DAY_SECONDS, formatDuration, HOUR_SECONDS } from '@shared/i18n/formatDuration';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { SanctionForm } from '../../components/SanctionForm';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ServerScreen } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
@@ -13,6 +12,7 @@ import { UserCard } from '@shared/components/UserCard';
 import { useSearchText } from '@shared/hooks/useSearchText';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 export function BansScreen({ route }: ScreenProps<'Bans'>): ReactElement {

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   ChannelDirectory,
@@ -16,6 +15,7 @@ import { MenuRow } from '@shared/components/MenuRow';
 import { OptionSheet } from '@shared/components/OptionSheet';
 import { Text } from '@shared/components/Text';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { canSetSlowMode, hasRaidControls } from '../../access';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@shared/account/AccountContext';
 import { communityLimits } from '@shared/api/limits';
 import { ChipGroup } from '@shared/components/ChipGroup';
@@ -10,6 +9,7 @@ import {
   HOUR_SECONDS,
   MINUTE_SECONDS,
 } from '@shared/i18n/formatDuration';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { SanctionForm } from '../../components/SanctionForm';
 import { useFinishSanction } from '../../hooks/useFinishSanction';

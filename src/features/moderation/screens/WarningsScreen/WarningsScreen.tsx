@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ServerScreen } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
 import { usePagedQuery } from '@shared/api/usePagedQuery';
@@ -8,6 +7,7 @@ import { PagedList } from '@shared/components/PagedList';
 import { UserCard } from '@shared/components/UserCard';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 export function WarningsScreen({ route }: ScreenProps<'Warnings'>): ReactElement {

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { Fragment, type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
@@ -9,6 +8,7 @@ import { SectionHeader } from '@shared/components/SectionHeader';
 import { TabHeader } from '@shared/components/TabHeader';
 import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
 import { useNow } from '@shared/hooks/useNow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useQuestBoard } from '../../hooks/useQuests';
 import { BalanceCard } from './partials/BalanceCard';
 import { QuestRow } from './partials/QuestRow';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccountScope } from '@shared/account/AccountContext';
 import { usePagedQuery } from '@shared/api/usePagedQuery';
 import { EmptyState } from '@shared/components/EmptyState';
@@ -7,6 +6,7 @@ import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { PagedList } from '@shared/components/PagedList';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useRealtimeEvent } from '@shared/realtime/useRealtimeEvent';
 import { ReportCard } from './partials/ReportCard';
 

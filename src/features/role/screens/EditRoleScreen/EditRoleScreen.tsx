@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ServerScreen } from '@features/server';
 import { MissingState } from '@shared/components/MissingState';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { RoleForm } from './partials/RoleForm';
 

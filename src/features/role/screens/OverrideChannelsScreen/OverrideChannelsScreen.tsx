@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChannelDirectory, ServerScreen } from '@features/server';
 import { Hint } from '@shared/components/Hint';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 
 export function OverrideChannelsScreen({

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ServerScreen, useServer } from '@features/server';
 import type { Schemas } from '@shared/api/types';
 import { ActionBar } from '@shared/components/ActionBar';
@@ -11,6 +10,7 @@ import { QueryView } from '@shared/components/QueryView';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { TextButton } from '@shared/components/TextButton';
 import { describeError } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useOverrideEditor } from '../../hooks/useOverrideEditor';
 import { listChannelPermissionGroups } from '../../permissionGroups';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ServerScreen, useServerCache } from '@features/server';
@@ -8,6 +7,7 @@ import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
 import { Hint } from '@shared/components/Hint';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { ArrangeButton } from '@shared/reorder/ArrangeButton';
 import { moveToGap } from '@shared/reorder/dropTarget';

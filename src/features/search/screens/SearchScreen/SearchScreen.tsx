@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { EmptyState } from '@shared/components/EmptyState';
@@ -8,6 +7,7 @@ import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { SearchField } from '@shared/components/SearchField';
 import { useSearchText } from '@shared/hooks/useSearchText';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { SearchResults } from './partials/SearchResults';
 

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { Avatar } from '@shared/components/Avatar';
 import { FormDiscardGuard } from '@shared/components/DiscardGuard';
@@ -14,6 +13,7 @@ import { TextField } from '@shared/components/TextField';
 import { IconTile } from '@shared/components/Tile';
 import type { PickedImage } from '@shared/device/Pickers';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { avatarRadiusRatio } from '@shared/theme/tokens';
 import { ServerIconPicker } from '../../components/ServerIconPicker';
 import { useCreateServer } from '../../hooks/useCreateServer';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
@@ -10,6 +9,7 @@ import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { describeError } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { ServerCard } from '../../components/ServerCard';
 import { useCreateInvite } from '../../hooks/useInvites';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasFailureCode } from '@shared/api/RequestError';
 import { Button } from '@shared/components/Button';
 import { ErrorText } from '@shared/components/ErrorText';
@@ -10,6 +9,7 @@ import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { DangerTile, StateView } from '@shared/components/StateView';
 import { describeError } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useInvitePreview, useRedeemInvite } from '../../hooks/useInvites';
 import { InvitationCard, InvitationSkeleton } from './partials/InvitationCard';

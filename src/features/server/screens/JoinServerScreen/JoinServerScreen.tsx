@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Introduction } from '@shared/components/Introduction';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { Screen } from '@shared/components/Screen';
@@ -11,6 +10,7 @@ import { TextField } from '@shared/components/TextField';
 import { IconTile } from '@shared/components/Tile';
 import { useDevice } from '@shared/device/DeviceContext';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { createInviteSchema } from '../../input';
 

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { useOpenServer } from '@features/server';
@@ -13,6 +12,7 @@ import { StateView } from '@shared/components/StateView';
 import { Text } from '@shared/components/Text';
 import { useFloatingBarOffset } from '@shared/hooks/useFloatingBarInset';
 import { describeError } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { ImportStep } from '../../components/ImportStep';
 import { ImportChanges } from './partials/ImportChanges';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAccountScope } from '@shared/account/AccountContext';
 import { Introduction } from '@shared/components/Introduction';
@@ -10,6 +9,7 @@ import { TextField } from '@shared/components/TextField';
 import { IconTile } from '@shared/components/Tile';
 import { useDevice } from '@shared/device/DeviceContext';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { createTextSchema } from '@shared/utils/textSchemas';
 import { ImportStep } from '../../components/ImportStep';

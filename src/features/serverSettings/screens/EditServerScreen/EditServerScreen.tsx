@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   createServerSchema,
@@ -18,6 +17,7 @@ import { TextField } from '@shared/components/TextField';
 import type { LocalFile } from '@shared/device/Pickers';
 import { useAction } from '@shared/hooks/useAction';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 

@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PauseInvitesRow } from '@features/moderation';
 import { ServerScreen, useServerCache } from '@features/server';
@@ -10,6 +9,7 @@ import { Button } from '@shared/components/Button';
 import { EmptyState } from '@shared/components/EmptyState';
 import { ListGroup } from '@shared/components/ListGroup';
 import { PagedList } from '@shared/components/PagedList';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { InviteRow } from './partials/InviteRow';
 

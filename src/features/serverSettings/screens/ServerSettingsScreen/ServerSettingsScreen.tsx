@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ServerCard, ServerScreen } from '@features/server';
 import { IconButton } from '@shared/components/IconButton';
 import { ListGroup } from '@shared/components/ListGroup';
 import { MenuRow } from '@shared/components/MenuRow';
 import { ScrollContent } from '@shared/components/ScrollContent';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { listSettingsSections } from '../../settingsSections';
 import { MembershipActions } from './partials/MembershipActions';

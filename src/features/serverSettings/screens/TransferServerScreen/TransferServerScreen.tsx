@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MemberList } from '@features/member';
 import { ServerScreen, useServerCache } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
@@ -7,6 +6,7 @@ import type { Schemas } from '@shared/api/types';
 import { ConfirmDialog } from '@shared/components/ConfirmDialog';
 import { useToast } from '@shared/components/Toast';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 

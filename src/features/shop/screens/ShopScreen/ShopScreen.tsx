@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
@@ -9,6 +8,7 @@ import { ScrollContent } from '@shared/components/ScrollContent';
 import { SectionHeader } from '@shared/components/SectionHeader';
 import { Text } from '@shared/components/Text';
 import { TokenAmount } from '@shared/components/TokenAmount';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { hasArt } from '../../cosmetics';
 import { useShop } from '../../hooks/useShop';
 import { CosmeticCard } from './partials/CosmeticCard';

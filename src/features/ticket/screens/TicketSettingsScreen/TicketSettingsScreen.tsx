@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ServerScreen } from '@features/server';
 import { Button } from '@shared/components/Button';
 import { EmptyState } from '@shared/components/EmptyState';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { TicketConfigForm } from './partials/TicketConfigForm';
 

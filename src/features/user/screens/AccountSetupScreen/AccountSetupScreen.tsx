@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useUpdateAccount } from '@features/account';
@@ -15,6 +14,7 @@ import { IconTile } from '@shared/components/Tile';
 import { Wordmark } from '@shared/components/Wordmark';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
 import { useLocale } from '@shared/i18n/languages';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useSession } from '@shared/session/SessionContext';
 import { getIdentityColor } from '@shared/theme/identity';
 import { LanguageRow } from '../../components/LanguageRow';

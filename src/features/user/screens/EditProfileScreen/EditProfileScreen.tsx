@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { profileLimits } from '@shared/api/profileLimits';
 import { EditorForm } from '@shared/components/EditorForm';
@@ -10,6 +9,7 @@ import { ScreenHeader } from '@shared/components/ScreenHeader';
 import { TextField } from '@shared/components/TextField';
 import { useToast } from '@shared/components/Toast';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { countCodePoints } from '@shared/utils/text';
 import { UsernameField } from '../../components/UsernameField';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { Button } from '@shared/components/Button';
 import { Text } from '@shared/components/Text';
 import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { ActivityCard } from '../../components/ActivityCard';
 import { ProfileLayout } from '../../components/ProfileLayout';

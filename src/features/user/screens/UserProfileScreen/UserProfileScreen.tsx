@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@shared/components/EmptyState';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
 import { Screen } from '@shared/components/Screen';
 import { ScreenHeader } from '@shared/components/ScreenHeader';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { useProfile } from '../../hooks/useProfile';
 import { ProfileDetails } from './partials/ProfileDetails';

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button } from '@shared/components/Button';
 import { Screen } from '@shared/components/Screen';
 import { DangerTile, StateView } from '@shared/components/StateView';
 import { describeFailure } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ScreenProps } from '@shared/navigation/routes';
 import { CallControls } from '../../components/CallControls';
 import { VoiceNotice } from '../../components/VoiceNotice';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@shared/components/Icon';
 import { ListGroup } from '@shared/components/ListGroup';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 const CONSEQUENCES = [
   { key: 'data', icon: 'account-remove-outline' },

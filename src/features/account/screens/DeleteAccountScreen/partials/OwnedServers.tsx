@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Avatar } from '@shared/components/Avatar';
 import { DetailRow } from '@shared/components/DetailRow';
 import { Hint } from '@shared/components/Hint';
 import { ListGroup } from '@shared/components/ListGroup';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 export function OwnedServers({
   successions,

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { ConfirmedAction } from '@shared/components/ConfirmedAction';
 import { DetailRow } from '@shared/components/DetailRow';
@@ -7,6 +6,7 @@ import { IconButton } from '@shared/components/IconButton';
 import { LevelMeter } from '@shared/components/LevelMeter';
 import { IconTile } from '@shared/components/Tile';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useDeviceActions } from '../../../hooks/useDevices';
 
 export function DeviceRow({ device }: { device: Schemas['Device'] }): ReactElement {

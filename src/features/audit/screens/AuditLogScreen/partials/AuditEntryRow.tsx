@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { describeSlowMode } from '@features/server';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
@@ -8,6 +7,7 @@ import { UserCard } from '@shared/components/UserCard';
 import { describeInviteLimits } from '@shared/i18n/describeInviteLimits';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { actionIcons } from '../../../actionIcons';
 
 export function AuditEntryRow({ entry }: { entry: Schemas['AuditEntry'] }): ReactElement {

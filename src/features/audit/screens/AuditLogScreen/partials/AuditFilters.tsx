@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Avatar } from '@shared/components/Avatar';
@@ -7,6 +6,7 @@ import { Chip } from '@shared/components/Chip';
 import { Icon } from '@shared/components/Icon';
 import { type Option, OptionSheet } from '@shared/components/OptionSheet';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { actionIcons } from '../../../actionIcons';
 import { type AuditFilter, useAuditActors } from '../../../hooks/useAuditEntries';
 

@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { ErrorText } from '@shared/components/ErrorText';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { CODE_LENGTH, normalizeCode } from '../../../input';
 
 interface CodeFieldProps {

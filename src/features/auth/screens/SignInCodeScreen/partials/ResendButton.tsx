@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
@@ -8,6 +7,7 @@ import { useToast } from '@shared/components/Toast';
 import { useCountdown } from '@shared/hooks/useCountdown';
 import { describeError } from '@shared/i18n/describeFailure';
 import { formatTimer } from '@shared/i18n/formatTimer';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useSignIn } from '../../../hooks/useSignIn';
 
 const RESEND_DELAY_MS = 30_000;

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LanguageSheet } from '@features/user';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { nativeLanguageNames, useLocale } from '@shared/i18n/languages';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 export function LanguageButton(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { profileLimits } from '@shared/api/profileLimits';
 import { Banner } from '@shared/components/Banner';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useSession } from '@shared/session/SessionContext';
 
 /** Explains why the previous session has ended. */

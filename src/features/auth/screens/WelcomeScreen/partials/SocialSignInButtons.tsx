@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBackendConfig } from '@shared/api/useBackendConfig';
 import { Button } from '@shared/components/Button';
 import { ErrorText } from '@shared/components/ErrorText';
 import type { IconName } from '@shared/components/Icon';
 import { describeError } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useSocialSignIn } from '../../../hooks/useSocialSignIn';
 
 /** The keys are provider ids, which the backend's operator chooses. */

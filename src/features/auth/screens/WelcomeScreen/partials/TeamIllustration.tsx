@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ChampionFrame from '@shared/assets/frame-champion.svg';
 import { Gradient } from '@shared/components/Gradient';
@@ -7,6 +6,7 @@ import type { IconName } from '@shared/components/Icon';
 import { LevelMeter } from '@shared/components/LevelMeter';
 import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { type IdentityColor, identityColors, shadows } from '@shared/theme/tokens';
 
 const TILE_SIZE = 56;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { useServerCache } from '@features/server';
@@ -14,6 +13,7 @@ import { ListGroup } from '@shared/components/ListGroup';
 import { MenuRow } from '@shared/components/MenuRow';
 import { useToast } from '@shared/components/Toast';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { BotSummary } from '../../../components/BotSummary';

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RoleDot } from '@features/server';
 import type { Schemas } from '@shared/api/types';
 import { ListGroup } from '@shared/components/ListGroup';
 import type { Option } from '@shared/components/OptionSheet';
 import { SelectRow } from '@shared/components/SelectRow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 interface SettingRowsProps {
   server: Schemas['Server'];

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { useAccountScope } from '@shared/account/AccountContext';
@@ -11,6 +10,7 @@ import { SelectRow } from '@shared/components/SelectRow';
 import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { templateTiles } from '../../../appearance';
 import { ProfileFields } from '../../../components/ProfileFields';
 import { useRefreshBots } from '../../../hooks/useBots';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
@@ -12,6 +11,7 @@ import { MenuRow } from '@shared/components/MenuRow';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { SwitchRow } from '@shared/components/SwitchRow';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { AddToServerRow } from '../../../components/AddToServerRow';

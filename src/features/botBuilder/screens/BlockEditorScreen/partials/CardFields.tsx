@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { type Control, useController, useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { botLimits } from '@shared/api/botLimits';
 import { ColorPicker } from '@shared/components/ColorPicker';
 import { TextField } from '@shared/components/TextField';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { NodeValues } from '../../../flow/nodeForm';
 import { ItemList } from './ItemList';
 import { VariableField } from './VariableField';

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, Controller, useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { botLimits } from '@shared/api/botLimits';
 import type { Schemas } from '@shared/api/types';
 import { ChipGroup } from '@shared/components/ChipGroup';
 import { ConfirmDialog } from '@shared/components/ConfirmDialog';
 import { TextField } from '@shared/components/TextField';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { createChoice } from '../../../flow/createNode';
 import { getChoiceValues, type NodeValues } from '../../../flow/nodeForm';
 import { ItemList } from './ItemList';

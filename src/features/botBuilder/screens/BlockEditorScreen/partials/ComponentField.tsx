@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorText } from '@shared/components/ErrorText';
 import { Hint } from '@shared/components/Hint';
 import { ListGroup } from '@shared/components/ListGroup';
 import { SelectRow } from '@shared/components/SelectRow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { describeNode } from '../../../flow/describeNode';
 import type { NodeValues } from '../../../flow/nodeForm';
 import { listBlocks } from '../../../flow/tree';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@shared/components/Button';
 import { IconButton } from '@shared/components/IconButton';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 interface ItemListProps {
   kind: 'buttons' | 'options' | 'cardFields';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '@shared/components/ChipGroup';
 import { TextField } from '@shared/components/TextField';
 import {
@@ -9,6 +8,7 @@ import {
   HOUR_SECONDS,
   MINUTE_SECONDS,
 } from '@shared/i18n/formatDuration';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { catalog, type FieldName, type NodeType } from '../../../flow/catalog';
 import { DEFAULT_MUTE_SECONDS } from '../../../flow/createNode';
 import type { NodeValues } from '../../../flow/nodeForm';

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionBar } from '@shared/components/ActionBar';
 import { Button } from '@shared/components/Button';
@@ -13,6 +12,7 @@ import { ScrollContent } from '@shared/components/ScrollContent';
 import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { DestinationSheet } from '../../../components/DestinationSheet';
 import { NodeIcon } from '../../../components/NodeIcon';

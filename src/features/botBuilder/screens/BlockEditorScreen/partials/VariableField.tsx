@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { TextField } from '@shared/components/TextField';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { NodeValues } from '../../../flow/nodeForm';
 import { SuggestionRow } from './SuggestionRow';
 

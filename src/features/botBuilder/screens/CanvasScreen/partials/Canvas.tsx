@@ -6,7 +6,6 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   type GestureResponderEvent,
   Pressable,
@@ -16,6 +15,7 @@ import {
   View,
 } from 'react-native';
 import { StateView } from '@shared/components/StateView';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { CanvasGrid } from '../../../components/CanvasGrid';
 import { NodeIcon } from '../../../components/NodeIcon';
 import type { FlowLayout, Point } from '../../../flow/layout';

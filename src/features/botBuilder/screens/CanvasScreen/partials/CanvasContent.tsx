@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { getBranchLabel } from '../../../flow/describeNode';
 import type { FlowLayout, Rect } from '../../../flow/layout';
 import { getSlotKey, type Slot } from '../../../flow/tree';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@shared/components/Icon';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { identityColors } from '@shared/theme/tokens';
 import { NodeIcon } from '../../../components/NodeIcon';
 import { catalog } from '../../../flow/catalog';

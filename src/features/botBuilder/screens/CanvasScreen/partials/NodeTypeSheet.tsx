@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@shared/components/OptionSheet';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { NodeIcon } from '../../../components/NodeIcon';
 import { CATEGORIES, listNodeTypes, type NodeType } from '../../../flow/catalog';
 

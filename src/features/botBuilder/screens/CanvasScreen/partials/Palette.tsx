@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import { type ReactElement, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '@shared/components/Chip';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { DirectionContext } from '@shared/i18n/DirectionContext';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { NodeIcon } from '../../../components/NodeIcon';
 import { CATEGORIES, type Category, listNodeTypes, type NodeType } from '../../../flow/catalog';
 import { findNode, type FlowNode } from '../../../flow/tree';

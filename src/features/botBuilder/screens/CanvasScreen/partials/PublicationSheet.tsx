@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddToServerRow } from '@features/bot';
 import { useServer } from '@features/server';
@@ -10,6 +9,7 @@ import { MenuRow } from '@shared/components/MenuRow';
 import { Sheet } from '@shared/components/Sheet';
 import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useFlowEditor } from '../../../hooks/useFlowEditor';
 
 interface PublicationSheetProps {

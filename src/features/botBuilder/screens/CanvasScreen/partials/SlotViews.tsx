@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@shared/components/Icon';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { describeSlot } from '../../../flow/describeNode';
 import type { Slot } from '../../../flow/tree';
 import { useFlowEditor } from '../../../hooks/useFlowEditor';

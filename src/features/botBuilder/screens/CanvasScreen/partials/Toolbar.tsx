@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@shared/components/IconButton';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { shadows } from '@shared/theme/tokens';
 import { useFlowEditor } from '../../../hooks/useFlowEditor';
 

@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/DeviceContext';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { DestinationSheet } from '../../../components/DestinationSheet';
 import { isTriggerType, type NodeType } from '../../../flow/catalog';
 import { createNode } from '../../../flow/createNode';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { ListGroup } from '@shared/components/ListGroup';
 import { SelectRow } from '@shared/components/SelectRow';
 import { SwitchRow } from '@shared/components/SwitchRow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { setMembership } from '@shared/utils/setMembership';
 import { NodeIcon } from '../../../components/NodeIcon';
 import { describeNode, getBranchLabel } from '../../../flow/describeNode';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ComponentsView } from '@features/botInteraction';
 import type { Schemas } from '@shared/api/types';
 import { ListGroup } from '@shared/components/ListGroup';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { StepRow } from '../../../components/StepRow';
 import { getNodeSummary } from '../../../flow/describeNode';
 import { findNode } from '../../../flow/tree';

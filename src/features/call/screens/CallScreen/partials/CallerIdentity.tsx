@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getThreadName, listOtherMembers, ThreadAvatar } from '@features/thread';
@@ -8,6 +7,7 @@ import type { Schemas } from '@shared/api/types';
 import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { useLoopProgress } from '@shared/hooks/useLoopProgress';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { colors, durationsMs } from '@shared/theme/tokens';
 
 const AVATAR_SIZE = 128;

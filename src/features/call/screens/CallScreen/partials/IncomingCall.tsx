@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRefetchThreads } from '@features/thread';
 import { useAccountScope } from '@shared/account/AccountContext';
@@ -10,6 +9,7 @@ import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { useAction } from '@shared/hooks/useAction';
 import { useFloatingBarOffset } from '@shared/hooks/useFloatingBarInset';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useJoinCall } from '../../../hooks/useCall';
 import { CallerIdentity } from './CallerIdentity';
 

@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   CallControls,
@@ -15,6 +14,7 @@ import { Text } from '@shared/components/Text';
 import { useDevice } from '@shared/device/DeviceContext';
 import { useNow } from '@shared/hooks/useNow';
 import { formatTimer } from '@shared/i18n/formatTimer';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useEnableCamera } from '../../../hooks/useCall';
 import { CallerIdentity } from './CallerIdentity';

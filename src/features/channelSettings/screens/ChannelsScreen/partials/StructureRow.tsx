@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ChannelListItem } from '@features/server';
 import type { Schemas } from '@shared/api/types';
@@ -7,6 +6,7 @@ import { channelIcons } from '@shared/components/ChannelRow';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
 interface StructureRowProps {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRelationships } from '@features/friend';
 import { Gradient } from '@shared/components/Gradient';
@@ -7,6 +6,7 @@ import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { colors, radii } from '@shared/theme/tokens';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBlockedUserIds } from '@features/friend';
 import { formatMessagePreview, useTypingUsernames } from '@features/message';
@@ -18,6 +17,7 @@ import { Touchable } from '@shared/components/Touchable';
 import { describeCall } from '@shared/i18n/describeCall';
 import { formatTime, isSameDay } from '@shared/i18n/formatDay';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { joinLabelParts } from '@shared/utils/joinLabelParts';
 

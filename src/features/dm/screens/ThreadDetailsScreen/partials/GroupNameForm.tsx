@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useThreadActions } from '@features/thread';
 import type { Schemas } from '@shared/api/types';
@@ -9,6 +8,7 @@ import { TextButton } from '@shared/components/TextButton';
 import { TextField } from '@shared/components/TextField';
 import { useToast } from '@shared/components/Toast';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 const nameSchema = z.object({ name: z.string() });
 

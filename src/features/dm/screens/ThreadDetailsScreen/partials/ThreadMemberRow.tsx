@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FriendButton, PresenceAvatar } from '@features/friend';
 import type { Schemas } from '@shared/api/types';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
 export function ThreadMemberRow({ user }: { user: Schemas['User'] }): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { ActivityTile } from '@shared/components/ActivityTile';
@@ -10,6 +9,7 @@ import { DetailRow } from '@shared/components/DetailRow';
 import { ErrorText } from '@shared/components/ErrorText';
 import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useAccountLink } from '../../../hooks/useAccountLink';
 
 interface ProviderCardProps {

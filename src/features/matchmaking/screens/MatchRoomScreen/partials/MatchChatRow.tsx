@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { describeUnread, UnreadBadge, useChannelsUnread } from '@features/unread';
 import { Icon } from '@shared/components/Icon';
 import { ListRow } from '@shared/components/ListRow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
 export function MatchChatRow({ matchId }: { matchId: string }): ReactElement {

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import {
   CallControls,
@@ -18,6 +17,7 @@ import { Text } from '@shared/components/Text';
 import { useErrorToast } from '@shared/hooks/useErrorToast';
 import { useFloatingBarOffset } from '@shared/hooks/useFloatingBarInset';
 import { describeFailure } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useJoinQueue, useMatchmakingState } from '../../../hooks/useMatchmaking';
 import { MatchChatRow } from './MatchChatRow';

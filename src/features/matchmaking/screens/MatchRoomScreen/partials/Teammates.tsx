@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FriendButton } from '@features/friend';
 import { SpeakerAvatar, useRoomMember } from '@features/voice';
@@ -11,6 +10,7 @@ import { LevelMeter } from '@shared/components/LevelMeter';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { useCopyText } from '@shared/hooks/useCopyText';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { getNameColor } from '@shared/theme/nameColor';
 import { RankEmblem } from '../../../components/RankEmblem';

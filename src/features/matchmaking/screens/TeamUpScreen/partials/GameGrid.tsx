@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Gradient } from '@shared/components/Gradient';
@@ -8,6 +7,7 @@ import { Icon } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
 import { useIsLargeText } from '@shared/hooks/useIsLargeText';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { getGameStyle } from '../../../games';
 
 const SHOWN_GAME_COUNT = 6;

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { limits } from '@shared/api/limits';
 import type { Schemas } from '@shared/api/types';
@@ -9,6 +8,7 @@ import { ListGroup } from '@shared/components/ListGroup';
 import { ListRow } from '@shared/components/ListRow';
 import { OptionSheet } from '@shared/components/OptionSheet';
 import { inputColorProps, inputTextStyle } from '@shared/components/TextField';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 const REGIONS: readonly (Schemas['Region'] | undefined)[] = [
   undefined,

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { limits } from '@shared/api/limits';
@@ -10,6 +9,7 @@ import { SectionHeader } from '@shared/components/SectionHeader';
 import { TextButton } from '@shared/components/TextButton';
 import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
 import { describeError } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { countCodePoints } from '@shared/utils/text';
 import { describeTierRange } from '../../../games';

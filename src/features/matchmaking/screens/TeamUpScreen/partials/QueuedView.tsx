@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
@@ -15,6 +14,7 @@ import { useDevice } from '@shared/device/DeviceContext';
 import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
 import { useNow } from '@shared/hooks/useNow';
 import { formatTimer } from '@shared/i18n/formatTimer';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStoredValue } from '@shared/storage/useStoredValue';
 import { GameIcon } from '../../../components/GameIcon';
 import { RankEmblem } from '../../../components/RankEmblem';

@@ -1,9 +1,9 @@
 import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { SelectableCard } from '@shared/components/SelectableCard';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { RankEmblem } from '../../../components/RankEmblem';
 import { getTierName } from '../../../games';
 

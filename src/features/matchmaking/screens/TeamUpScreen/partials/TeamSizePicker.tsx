@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SelectableCard } from '@shared/components/SelectableCard';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 const TEAM_SIZES = [2, 3, 4, 5];
 

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { communityLimits } from '@shared/api/limits';
 import type { Schemas } from '@shared/api/types';
@@ -7,6 +6,7 @@ import { ActionBar } from '@shared/components/ActionBar';
 import { Button } from '@shared/components/Button';
 import { Hint } from '@shared/components/Hint';
 import { useToast } from '@shared/components/Toast';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { MemberList } from '../../../components/MemberList';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
@@ -9,6 +8,7 @@ import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
 import { TokenAmount } from '@shared/components/TokenAmount';
 import { useDevice } from '@shared/device/DeviceContext';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { colors, gradients, type IdentityColor, radii } from '@shared/theme/tokens';
 import { useClaimQuest } from '../../../hooks/useQuests';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Avatar } from '@shared/components/Avatar';
@@ -8,6 +7,7 @@ import { Text } from '@shared/components/Text';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { ColorToken } from '@shared/theme/tokens';
 
 const AVATAR_SIZE = 40;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useController, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useServerCache } from '@features/server';
 import { useAccountScope } from '@shared/account/AccountContext';
@@ -17,6 +16,7 @@ import { ScrollContent } from '@shared/components/ScrollContent';
 import { SwitchRow } from '@shared/components/SwitchRow';
 import { TextField } from '@shared/components/TextField';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { setMembership } from '@shared/utils/setMembership';
 import { createNameSchema } from '@shared/utils/textSchemas';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { RoleDot } from '@features/server';
 import type { Schemas } from '@shared/api/types';
 import { Chip } from '@shared/components/Chip';
 import { IconButton } from '@shared/components/IconButton';
 import { UserAvatar } from '@shared/components/UserAvatar';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 interface TargetChipsProps {
   server: Schemas['Server'];

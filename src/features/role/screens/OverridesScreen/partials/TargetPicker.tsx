@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MemberList } from '@features/member';
 import type { Schemas } from '@shared/api/types';
@@ -9,6 +8,7 @@ import { ListGroup } from '@shared/components/ListGroup';
 import { MenuRow } from '@shared/components/MenuRow';
 import { ScrollContent } from '@shared/components/ScrollContent';
 import { TextButton } from '@shared/components/TextButton';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useHardwareBack } from '@shared/navigation/useHardwareBack';
 import { listInheritedPermissions } from '../../../overrideDrafts';
 

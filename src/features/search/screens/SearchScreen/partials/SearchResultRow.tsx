@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBlockedUserIds } from '@features/friend';
 import { formatMessagePreview } from '@features/message';
@@ -12,6 +11,7 @@ import { Touchable } from '@shared/components/Touchable';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { formatDayAndTime } from '@shared/i18n/formatDay';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { getNameColor } from '@shared/theme/nameColor';
 import { buildExcerpt } from '../../../excerpt';
 

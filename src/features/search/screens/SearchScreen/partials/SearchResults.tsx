@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { EmptyState } from '@shared/components/EmptyState';
 import { PagedList } from '@shared/components/PagedList';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import type { SearchScope } from '@shared/navigation/routes';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { useIsOffline } from '@shared/realtime/useIsOffline';

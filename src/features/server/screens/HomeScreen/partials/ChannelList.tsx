@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { Icon } from '@shared/components/Icon';
 import { StateView } from '@shared/components/StateView';
@@ -7,6 +6,7 @@ import { Text } from '@shared/components/Text';
 import { IconTile } from '@shared/components/Tile';
 import { Touchable } from '@shared/components/Touchable';
 import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { ReorderableList } from '@shared/reorder/ReorderableList';
 import type { StoredFormat } from '@shared/storage/StoredFormat';
 import { useStoredValue } from '@shared/storage/useStoredValue';

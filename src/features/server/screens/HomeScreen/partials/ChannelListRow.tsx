@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   describeUnread,
   UnreadBadge,
@@ -10,6 +9,7 @@ import { VoiceChannelRow } from '@features/voice';
 import type { Schemas } from '@shared/api/types';
 import { ChannelRow } from '@shared/components/ChannelRow';
 import { Icon } from '@shared/components/Icon';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
 interface ChannelListRowProps {

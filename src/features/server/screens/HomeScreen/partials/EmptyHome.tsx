@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Text } from '@shared/components/Text';
 import { Wordmark } from '@shared/components/Wordmark';
 import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { ActionCard } from './ActionCard';
 import { SquadIllustration } from './SquadIllustration';

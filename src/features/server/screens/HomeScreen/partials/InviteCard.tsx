@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@shared/components/Button';
 import { EmptySlot } from '@shared/components/EmptySlot';
 import { StateView } from '@shared/components/StateView';
 import { IconTile } from '@shared/components/Tile';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
 /** Shown to the only member of a server. */

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NotificationLevelButton } from '@features/unread';
 import type { Schemas } from '@shared/api/types';
@@ -8,6 +7,7 @@ import { Icon } from '@shared/components/Icon';
 import { IconButton } from '@shared/components/IconButton';
 import { Text } from '@shared/components/Text';
 import { Touchable } from '@shared/components/Touchable';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
 export function ServerHeader({ server }: { server: Schemas['Server'] }): ReactElement {

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeUnread, UnreadBadge, useServerUnread } from '@features/unread';
 import { ServerVoiceBadge } from '@features/voice';
@@ -10,6 +9,7 @@ import { Avatar } from '@shared/components/Avatar';
 import { Icon, type IconName } from '@shared/components/Icon';
 import { Touchable } from '@shared/components/Touchable';
 import { useFloatingBarInset } from '@shared/hooks/useFloatingBarInset';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { joinLabelParts } from '@shared/utils/joinLabelParts';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Button } from '@shared/components/Button';
@@ -9,6 +8,7 @@ import { useToast } from '@shared/components/Toast';
 import { useDevice } from '@shared/device/DeviceContext';
 import { useCopyText } from '@shared/hooks/useCopyText';
 import { describeInviteLimits } from '@shared/i18n/describeInviteLimits';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 interface InviteLinkProps {
   invite: Schemas['Invite'];

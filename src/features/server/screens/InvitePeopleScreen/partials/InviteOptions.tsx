@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@shared/api/types';
 import { ChipGroup } from '@shared/components/ChipGroup';
 import { ListGroup } from '@shared/components/ListGroup';
 import { SelectRow } from '@shared/components/SelectRow';
 import { DAY_SECONDS, HOUR_SECONDS } from '@shared/i18n/formatDuration';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 const MAX_USES_OPTIONS = [1, 5, 25, 100];
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Avatar } from '@shared/components/Avatar';
@@ -8,6 +7,7 @@ import { Icon } from '@shared/components/Icon';
 import { Skeleton, SkeletonLine, SkeletonTile } from '@shared/components/Skeleton';
 import { Text } from '@shared/components/Text';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 const CARD_CLASSES =
   'items-center gap-3 overflow-hidden rounded-cardLarge bg-surface1 px-5 pb-6 pt-28';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Gradient } from '@shared/components/Gradient';
 import { Icon, type IconName } from '@shared/components/Icon';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { colors, radii } from '@shared/theme/tokens';
 
 const CARD_COLORS = ['#3F2A52', colors.surface2];

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { Avatar } from '@shared/components/Avatar';
@@ -7,6 +6,7 @@ import { Icon } from '@shared/components/Icon';
 import { ListGroup } from '@shared/components/ListGroup';
 import { ListRow } from '@shared/components/ListRow';
 import { Text } from '@shared/components/Text';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { identityColors } from '@shared/theme/tokens';
 
 const COUNTS = [

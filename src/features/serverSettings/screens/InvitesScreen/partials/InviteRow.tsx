@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@shared/api/types';
 import { ConfirmedAction } from '@shared/components/ConfirmedAction';
@@ -8,6 +7,7 @@ import { UserCard } from '@shared/components/UserCard';
 import { useCopyText } from '@shared/hooks/useCopyText';
 import { describeInviteLimits } from '@shared/i18n/describeInviteLimits';
 import { getDisplayName } from '@shared/i18n/getDisplayName';
+import { useTranslation } from '@shared/i18n/useTranslation';
 
 interface InviteRowProps {
   invite: Schemas['Invite'];

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ReportServerRow } from '@features/report';
 import { useServerCache } from '@features/server';
 import { useAccountScope, useCurrentUser } from '@shared/account/AccountContext';
@@ -7,6 +6,7 @@ import type { Schemas } from '@shared/api/types';
 import { DangerRow, DeleteRow } from '@shared/components/DangerRow';
 import { ListGroup } from '@shared/components/ListGroup';
 import { MenuRow } from '@shared/components/MenuRow';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 
 /** Transfer and Delete for the owner; Report and Leave for everyone else. */

@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
@@ -12,6 +11,7 @@ import { Touchable } from '@shared/components/Touchable';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { UserBanner } from '@shared/components/UserBanner';
 import { useIsLargeText } from '@shared/hooks/useIsLargeText';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { applyCosmetic, getCosmeticName, isEquipped } from '../../../cosmetics';
 
 interface CosmeticCardProps {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
@@ -13,6 +12,7 @@ import { UserAvatar } from '@shared/components/UserAvatar';
 import { UserBanner } from '@shared/components/UserBanner';
 import { useDevice } from '@shared/device/DeviceContext';
 import { describeError } from '@shared/i18n/describeFailure';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { applyCosmetic, getCosmeticName, isEquipped } from '../../../cosmetics';
 import { useBuyCosmetic, useSetEquipped } from '../../../hooks/useShop';
 

@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
@@ -10,6 +9,7 @@ import { TokenAmount } from '@shared/components/TokenAmount';
 import { Touchable } from '@shared/components/Touchable';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { useIsLargeText } from '@shared/hooks/useIsLargeText';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { applyCosmetic, getCosmeticName } from '../../../cosmetics';
 
 export function FeaturedFrame({

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { RoleDot, useServerCache } from '@features/server';
@@ -16,6 +15,7 @@ import { MenuRow } from '@shared/components/MenuRow';
 import { SelectRow } from '@shared/components/SelectRow';
 import { TextField } from '@shared/components/TextField';
 import { useSubmitForm } from '@shared/hooks/useSubmitForm';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useCloseScreen } from '@shared/navigation/useCloseScreen';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { createNameSchema } from '@shared/utils/textSchemas';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { ConfirmedAction } from '@shared/components/ConfirmedAction';
@@ -8,6 +7,7 @@ import { TextButton } from '@shared/components/TextButton';
 import { UserAvatar } from '@shared/components/UserAvatar';
 import { UserBanner } from '@shared/components/UserBanner';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useProfileActions } from '../../../hooks/useProfileActions';
 
 /** Saves a change of the picture at once, independently of the form around it. */

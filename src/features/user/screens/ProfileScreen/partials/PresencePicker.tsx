@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUpdateAccount } from '@features/account';
 import { presenceIcons } from '@features/friend';
 import { useCurrentUser } from '@shared/account/AccountContext';
@@ -7,6 +6,7 @@ import { Icon } from '@shared/components/Icon';
 import { OptionSheet } from '@shared/components/OptionSheet';
 import { Touchable } from '@shared/components/Touchable';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { PresenceTag } from '../../../components/PresenceTag';
 
 const PRESENCES = ['online', 'idle', 'dnd', 'offline'] as const;

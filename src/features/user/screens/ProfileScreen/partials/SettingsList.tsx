@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   DataExportRow,
   DevicesRow,
@@ -13,6 +12,7 @@ import { useCurrentUser } from '@shared/account/AccountContext';
 import { ListGroup } from '@shared/components/ListGroup';
 import { ListRow } from '@shared/components/ListRow';
 import { useAction } from '@shared/hooks/useAction';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useStackNavigation } from '@shared/navigation/useStackNavigation';
 import { LanguageRow } from '../../../components/LanguageRow';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BotTag } from '@features/botInteraction';
 import { BlockAction, FriendButton, RemoveFriendAction, useRelationship } from '@features/friend';
@@ -13,6 +12,7 @@ import { DetailRow } from '@shared/components/DetailRow';
 import { ListGroup } from '@shared/components/ListGroup';
 import { Text } from '@shared/components/Text';
 import { useFloatingBarOffset } from '@shared/hooks/useFloatingBarInset';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useIsOffline } from '@shared/realtime/useIsOffline';
 import { ActivityCard } from '../../../components/ActivityCard';
 import { PresenceTag } from '../../../components/PresenceTag';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@shared/components/ListGroup';
 import { ListRow } from '@shared/components/ListRow';
 import { SwitchRow } from '@shared/components/SwitchRow';
 import { useDevice } from '@shared/device/DeviceContext';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { useNoiseSuppression } from '../../../hooks/useNoiseSuppression';
 
 export function NoiseSuppressionRow(): ReactElement {

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptySlot } from '@shared/components/EmptySlot';
 import { Skeleton } from '@shared/components/Skeleton';
 import { Text } from '@shared/components/Text';
 import { useIsLargeText } from '@shared/hooks/useIsLargeText';
+import { useTranslation } from '@shared/i18n/useTranslation';
 import { VolumeCard } from '../../../components/VolumeCard';
 import { useVoiceState } from '../../../hooks/useVoice';
 import { ParticipantTile } from './ParticipantTile';
