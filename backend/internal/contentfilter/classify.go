@@ -44,13 +44,17 @@ func (v Verdict) GetCategory() Category {
 // Classify scores the unmasked text of a message. The English list applies in addition to those
 // of locales; an unknown locale is ignored.
 func Classify(text string, locales ...string) Verdict {
-	references := findReferences(text)
-	searches := selectSearches(locales)
-	cues := findWordCues(splitRuns(text, references), searches) | findLinkCues(text, references)
+	references, searches := findReferences(text), selectSearches(locales)
+	return classifyMatches(scanText(text, references, searches), references, searches)
+}
+
+func classifyMatches(scanned scan, references []reference, searches []search) Verdict {
+	text := scanned.text
+	cues := scanned.mergeCues() | findLinkCues(text, references)
 	// Mask preserves URLs, so a slur inside one would otherwise be delivered.
 	for _, reference := range references {
 		if source := text[reference.start:reference.end]; !isMention(source) {
-			cues |= findWordCues(splitRuns(source, nil), searches) & cueSlur
+			cues |= scanText(source, nil, searches).mergeCues() & cueSlur
 		}
 	}
 
@@ -62,14 +66,6 @@ func Classify(text string, locales ...string) Verdict {
 	}
 	_, score := findTopCategory(signals)
 	return Verdict{Score: score, Signals: signals}
-}
-
-func findWordCues(runs []run, searches []search) cueSet {
-	var cues cueSet
-	for _, match := range findMatches(runs, searches) {
-		cues |= match.cues
-	}
-	return cues
 }
 
 func findTopCategory(signals []Signal) (topCategory Category, topScore float64) {

@@ -36,20 +36,26 @@ var maskedCues = map[Level]cueSet{
 // Markdown markers, mentions and URLs are preserved, and the result has no more code points than
 // text.
 func Mask(text string, level Level, locales ...string) string {
-	cues := maskedCues[level]
-	if cues == 0 {
+	if maskedCues[level] == 0 {
 		return text
 	}
-	// A bare name is not a link in the app, and is often a missing space: "noob.gg".
-	references := slices.DeleteFunc(findReferences(text), func(reference reference) bool {
+	return maskMatches(scanText(text, removeBareNames(text, findReferences(text)), selectSearches(locales)), level)
+}
+
+// removeBareNames modifies references. A bare name is not a link in the app, and is often a missing
+// space: "noob.gg".
+func removeBareNames(text string, references []reference) []reference {
+	return slices.DeleteFunc(references, func(reference reference) bool {
 		return !strings.ContainsAny(text[reference.start:reference.end], "/<")
 	})
-	runs := splitRuns(text, references)
+}
 
+func maskMatches(scanned scan, level Level) string {
+	text, cues := scanned.text, maskedCues[level]
 	var masked strings.Builder
 	offset := 0
-	for _, match := range findMatches(runs, selectSearches(locales)) {
-		start, end := max(offset, runs[match.first].start), runs[match.last].end
+	for _, match := range scanned.matches {
+		start, end := max(offset, scanned.runs[match.first].start), scanned.runs[match.last].end
 		if match.cues&cues == 0 || start >= end {
 			continue
 		}

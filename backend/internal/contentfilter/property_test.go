@@ -74,6 +74,14 @@ func TestScoreIsBetweenZeroAndOne(t *testing.T) {
 	})
 }
 
+func TestScreenAgreesWithMaskAndClassify(t *testing.T) {
+	checkProperty(func(_ *rand.Rand, text string) {
+		masked, verdict := contentfilter.Screen(text, contentfilter.LevelStrict, propertyLocales...)
+		require.Equal(t, maskStrictly(text, propertyLocales...), masked, "%q", text)
+		require.Equal(t, contentfilter.Classify(text, propertyLocales...), verdict, "%q", text)
+	})
+}
+
 func disguiseWord(random *rand.Rand, word string) string {
 	substitutes := map[rune][]rune{'i': []rune("1íі"), 'o': []rune("0öо"), 'e': []rune("3éе"), 'a': []rune("4@àа")}
 	var disguised strings.Builder

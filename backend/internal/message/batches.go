@@ -21,10 +21,9 @@ type sendKey struct{ authorID, clientID uuid.UUID }
 
 // SendBatches merges the queries of a node's concurrent sends. Each runner gives nil for no row.
 type SendBatches struct {
-	db                *database.DB
-	lookups           *batch.Runner[sendKey, *database.Message]
-	inserts           *batch.Runner[database.CreateMessageParams, *database.Message]
-	notifyingChannels *batch.Runner[uuid.UUID, *uuid.UUID]
+	db      *database.DB
+	lookups *batch.Runner[sendKey, *database.Message]
+	inserts *batch.Runner[database.CreateMessageParams, *database.Message]
 }
 
 // NewSendBatches returns the batches of one node.
@@ -32,7 +31,6 @@ func NewSendBatches(db *database.DB) *SendBatches {
 	b := &SendBatches{db: db}
 	b.lookups = batch.NewRunner(b.listSent)
 	b.inserts = batch.NewRunner(b.insertDrafts)
-	b.notifyingChannels = batch.NewRunner(b.filterNotifyingChannels)
 	return b
 }
 
@@ -61,12 +59,6 @@ func (b *SendBatches) tryInsert(ctx context.Context, draft database.CreateMessag
 	return nil
 }
 
-// mayNotifyAlways returns false when a message without mentions is known to notify nobody.
-func (b *SendBatches) mayNotifyAlways(ctx context.Context, channelID uuid.UUID) bool {
-	foundID, err := b.notifyingChannels.Do(ctx, channelID)
-	return foundID != nil || err != nil
-}
-
 func (b *SendBatches) listSent(ctx context.Context, keys []sendKey) ([]*database.Message, error) {
 	var sent database.ListMessagesByClientIDParams
 	for _, key := range keys {
@@ -82,11 +74,6 @@ func (b *SendBatches) insertDrafts(ctx context.Context, drafts []database.Create
 	})
 	stored, err := b.db.CreateMessages(ctx, drafts)
 	return batch.MatchRows(keys, stored, getSendKey), err
-}
-
-func (b *SendBatches) filterNotifyingChannels(ctx context.Context, channelIDs []uuid.UUID) ([]*uuid.UUID, error) {
-	foundIDs, err := b.db.FilterChannelsThatNotifyAlways(ctx, channelIDs)
-	return batch.MatchRows(channelIDs, foundIDs, func(id *uuid.UUID) uuid.UUID { return *id }), err
 }
 
 func getSendKey(stored *database.Message) sendKey {

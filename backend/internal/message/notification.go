@@ -34,9 +34,6 @@ func (s *Service) RegisterTasks(queue *task.Queue) {
 // enqueueNotification only logs a failure, since the message is already committed. The task is not
 // retried, because that would notify the first recipients again.
 func (s *Service) enqueueNotification(ctx context.Context, stored database.Message) {
-	if len(stored.MentionIDs) == 0 && stored.ReplyToID == nil && !s.Batches.mayNotifyAlways(ctx, stored.ChannelID) {
-		return
-	}
 	if err := s.Tasks.Bulk.Enqueue(ctx, notifyTask, stored.ID[:], asynq.MaxRetry(0)); err != nil {
 		s.Logger.ErrorContext(ctx, "message notification not enqueued", "error", err)
 	}

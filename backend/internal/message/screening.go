@@ -36,12 +36,11 @@ func screenContent(channel permission.Channel, input string, components *api.Mes
 		allTexts = append(allTexts, *text.Value)
 		*text.Value = contentfilter.Mask(*text.Value, level, channel.Locales...)
 	}
-	return screening{
-		original:   content,
-		masked:     contentfilter.Mask(content, level, channel.Locales...),
-		components: encodeComponents(components),
-		verdict:    contentfilter.Classify(strings.Join(allTexts, "\n"), channel.Locales...),
-	}, nil
+	masked, verdict := contentfilter.Screen(content, level, channel.Locales...)
+	if len(allTexts) > 1 {
+		verdict = contentfilter.Classify(strings.Join(allTexts, "\n"), channel.Locales...)
+	}
+	return screening{original: content, masked: masked, components: encodeComponents(components), verdict: verdict}, nil
 }
 
 // recordScreening reports a held message, or else records whom the message mentions.
@@ -67,11 +66,7 @@ func getAudience(stored database.Message) event.Topic {
 // false when that revision was already announced.
 func (s *Service) publishNew(ctx context.Context, stored database.Message, message api.Message) (bool, error) {
 	key := fmt.Sprintf("%s:%d", stored.ID, stored.Revision)
-	isPublished, err := s.Events.PublishOnce(ctx, key, getAudience(stored), event.MessageNew, message)
-	if isPublished && !stored.Filtered {
-		s.enqueueNotification(ctx, stored)
-	}
-	return isPublished, err
+	return s.Events.PublishOnce(ctx, key, getAudience(stored), event.MessageNew, message)
 }
 
 // publishHiding makes the channel drop the earlier revisions of a message.
@@ -116,10 +111,13 @@ func (s *Service) PublishReview(ctx context.Context, messageID uuid.UUID, isNew 
 	}
 	message := messages[0]
 	message.OwnReactions = nil
-	if isNew {
-		_, err = s.publishNew(ctx, stored, message)
-	} else {
+	if !isNew {
 		s.Events.Publish(ctx, getAudience(stored), event.MessageNew, message)
+		return nil
+	}
+	isPublished, err := s.publishNew(ctx, stored, message)
+	if isPublished && !stored.Filtered {
+		s.enqueueNotification(ctx, stored)
 	}
 	return err
 }

@@ -51,10 +51,14 @@ func (s *Service) announceSend(ctx context.Context, channel permission.Channel, 
 		return nil
 	}
 	isPublished, err := s.publishNew(ctx, stored, message)
-	if isPublished {
-		s.announceToFlows(ctx, channel, stored)
+	if !isPublished || stored.Filtered {
+		return err
 	}
-	return err
+	if channel.NotifiesAlways || len(stored.MentionIDs) > 0 || stored.ReplyToID != nil {
+		s.enqueueNotification(ctx, stored)
+	}
+	s.announceToFlows(ctx, channel, stored)
+	return nil
 }
 
 func (s *Service) createMessage(

@@ -38,6 +38,7 @@ func (s *Service) getDirectChannel(ctx context.Context, userID, channelID uuid.U
 	access := database.ChannelAccess{ID: row.ID, Type: row.Type, Name: row.Name}
 	channel := Channel{
 		ChannelAccess: access, IsPrivate: true, Permissions: granted, FilterLevel: api.FilterLevelOff, Locales: []string{row.Locale},
+		NotifiesAlways: true,
 	}
 	if api.ChannelType(row.Type) == api.ChannelTypeMatch {
 		channel.FilterLevel = api.FilterLevelStandard // Its members are strangers.

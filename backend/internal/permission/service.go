@@ -33,6 +33,8 @@ type Channel struct {
 	// FilterLevel and Locales select the word lists for what the member writes. Only GetChannel sets them.
 	FilterLevel api.FilterLevel
 	Locales     []string
+	// NotifiesAlways states that a message can notify a user whom it does not mention. Only GetChannel sets it.
+	NotifiesAlways bool
 }
 
 // Service loads the inputs of Compute from PostgreSQL.
@@ -86,6 +88,7 @@ func (s *Service) GetChannel(ctx context.Context, userID, channelID uuid.UUID) (
 		return Channel{}, errChannelNotFound
 	}
 	channel.FilterLevel, channel.Locales = api.FilterLevel(row.FilterLevel), row.Locales
+	channel.NotifiesAlways = row.NotifiesAlways
 	return channel, nil
 }
 

@@ -80,14 +80,5 @@ WHERE u.chosen_presence <> 'dnd'
         SELECT FROM relationships b WHERE b.user_id = u.id AND b.other_id = @author_id AND b.type = 'blocked'
     );
 
--- name: FilterChannelsThatNotifyAlways :many
--- The channels in which ListNotificationCandidates can find a user whom a message does not mention.
-SELECT c.id FROM channels c
-WHERE c.id = ANY((SELECT @channel_ids::uuid[])::uuid[]) AND (
-    c.server_id IS NULL
-    OR (SELECT true FROM memberships m WHERE m.server_id = c.server_id AND m.notification_level = 'all' LIMIT 1)
-    OR (SELECT true FROM read_states r WHERE r.channel_id = c.id AND r.notification_level = 'all' LIMIT 1)
-);
-
 -- name: GetServerName :one
 SELECT name FROM servers WHERE id = @id;

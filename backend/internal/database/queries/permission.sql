@@ -7,7 +7,12 @@ SELECT * FROM member_access WHERE user_id = ANY(@user_ids::uuid[]);
 -- name: ListRequestedChannelAccess :many
 -- Selecting an array hides its length, so PostgreSQL reuses one plan for every batch. LIMIT keeps
 -- that plan to lookups by key, where a join could read all members of a server.
-SELECT sqlc.embed(channel_access), sqlc.embed(member_access), s.filter_level, ARRAY[viewer.locale, owner.locale]::text[] AS locales
+SELECT sqlc.embed(channel_access), sqlc.embed(member_access), s.filter_level, ARRAY[viewer.locale, owner.locale]::text[] AS locales,
+    coalesce(
+        (SELECT true FROM memberships m WHERE m.server_id = s.id AND m.notification_level = 'all' LIMIT 1),
+        (SELECT true FROM read_states r WHERE r.channel_id = channel_access.id AND r.notification_level = 'all' LIMIT 1),
+        false
+    )::boolean AS notifies_always
 FROM (SELECT unnest((SELECT @channel_ids::uuid[])) AS channel_id, unnest((SELECT @user_ids::uuid[])) AS user_id) requested
 CROSS JOIN LATERAL (SELECT * FROM channel_access c WHERE c.id = requested.channel_id LIMIT 1) channel_access
 CROSS JOIN LATERAL (
