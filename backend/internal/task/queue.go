@@ -14,8 +14,12 @@ import (
 )
 
 const (
-	concurrency  = 10
-	pollInterval = 100 * time.Millisecond
+	concurrency = 10
+	// asynq polls an empty queue, which is most of an idle node's CPU time. The bulk queue has the
+	// shortest interval, because a member watches for the reply of a keyword flow.
+	mainPollInterval   = 250 * time.Millisecond
+	bulkPollInterval   = 100 * time.Millisecond
+	fanoutPollInterval = 500 * time.Millisecond
 )
 
 // Queue enqueues and processes the tasks of the nodes that have the same key prefix.
@@ -111,13 +115,13 @@ func (q *Queue) Run(ctx context.Context) error {
 	defer scheduler.Shutdown()
 
 	group, ctx := errgroup.WithContext(ctx)
-	for _, queue := range []*Queue{q, q.Bulk, q.Fanout} {
-		group.Go(func() error { return queue.runWorker(ctx) })
-	}
+	group.Go(func() error { return q.runWorker(ctx, mainPollInterval) })
+	group.Go(func() error { return q.Bulk.runWorker(ctx, bulkPollInterval) })
+	group.Go(func() error { return q.Fanout.runWorker(ctx, fanoutPollInterval) })
 	return group.Wait()
 }
 
-func (q *Queue) runWorker(ctx context.Context) error {
+func (q *Queue) runWorker(ctx context.Context, pollInterval time.Duration) error {
 	worker := asynq.NewServerFromRedisClient(q.redis, asynq.Config{
 		Queues:            map[string]int{q.name: 1},
 		Concurrency:       concurrency,
