@@ -53,10 +53,11 @@ WITH revoked AS (
 SELECT revoked.id FROM revoked;
 
 -- name: ListActiveSessions :many
+-- Selecting the array hides its length. PostgreSQL would otherwise plan this query for each request.
 SELECT s.id AS session_id, s.user_id, u.username, u.appearance
 FROM sessions s
 JOIN users u ON u.id = s.user_id
-WHERE s.id = ANY(@session_ids::uuid[]) AND s.expires_at > @now;
+WHERE s.id = ANY((SELECT @session_ids::uuid[])::uuid[]) AND s.expires_at > @now;
 
 -- name: DeleteExpiredSignInCodes :exec
 DELETE FROM sign_in_codes WHERE expires_at <= @now;
