@@ -68,6 +68,9 @@ func (s *Service) erase(ctx context.Context, userID uuid.UUID) error {
 			return err
 		}
 	}
+	if err := s.Servers.EraseIcons(ctx, userID); err != nil {
+		return err
+	}
 	if err := s.deleteRows(ctx, userID); err != nil {
 		return err
 	}

@@ -124,6 +124,24 @@ func TestServerPassesToLongestStandingMember(t *testing.T) {
 	requireOwner(t, c, c.Member)
 }
 
+func TestServerLosesIconOfErasedUploader(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	c.Owner.UploadServerIcon(c.Server.ID)
+
+	eraseAccount(c, c.Owner, c.Member)
+
+	assert.Nil(t, c.Member.GetServer(c.Server.ID).IconURL)
+}
+
+func TestServerKeepsIconOfAnotherUploader(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	iconURL := c.Owner.UploadServerIcon(c.Server.ID)
+
+	eraseAccount(c, c.Member, c.Owner)
+
+	assert.Equal(t, &iconURL, c.Owner.GetServer(c.Server.ID).IconURL)
+}
+
 func TestServerPassesToHighestRankBeforeSeniority(t *testing.T) {
 	c := testsupport.StartCommunity(t)
 	roles := []api.Role{c.CreateRole("First", c.Member), c.CreateRole("Second", c.Join(c.Outsider))}

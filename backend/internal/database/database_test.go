@@ -25,6 +25,16 @@ func TestMigrationsRevertAndReapply(t *testing.T) {
 	assert.Equal(t, columnCount, backend.CountRows(columns))
 }
 
+func TestMigrationFindsUploaderOfExistingIcon(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+	c.Owner.UploadServerIcon(c.Server.ID)
+	require.NoError(t, c.DB.MigrateToVersion(20))
+
+	require.NoError(t, c.DB.Migrate())
+
+	assert.Equal(t, 1, c.CountRows("servers WHERE icon_uploader_id = $1", c.Owner.Account.ID))
+}
+
 func TestConnectionErrorIsOneLineWithoutPassword(t *testing.T) {
 	t.Parallel()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")

@@ -11,6 +11,7 @@ import (
 	"fivestack/backend/internal/admin"
 	"fivestack/backend/internal/api"
 	"fivestack/backend/internal/database"
+	"fivestack/backend/internal/event"
 	"fivestack/backend/internal/icon"
 )
 
@@ -40,6 +41,24 @@ func (s *Service) DeleteIcon(ctx context.Context, caller api.Caller, serverID uu
 	return s.replaceIcon(ctx, caller, serverID, nil)
 }
 
+// EraseIcons deletes the server icons that a user uploaded. After a failure it can be repeated.
+func (s *Service) EraseIcons(ctx context.Context, uploaderID uuid.UUID) error {
+	uploads, err := s.DB.ListUploadedServerIcons(ctx, uploaderID)
+	if err != nil {
+		return fmt.Errorf("list uploaded server icons: %w", err)
+	}
+	for _, upload := range uploads {
+		if err := s.Bucket.Delete(ctx, icon.GetObjectKey(upload.IconID)); err != nil {
+			return err
+		}
+		if err := s.DB.ClearServerIcon(ctx, upload.IconID); err != nil {
+			return fmt.Errorf("clear server icon: %w", err)
+		}
+		s.Events.Publish(ctx, event.ServerTopic(upload.ServerID), event.ServerUpdate, api.ServerReference{ServerID: upload.ServerID})
+	}
+	return nil
+}
+
 func (s *Service) replaceIcon(ctx context.Context, caller api.Caller, serverID uuid.UUID, iconID *uuid.UUID) (api.Server, error) {
 	var previousID *uuid.UUID
 	err := s.Changes.RunWithPermission(ctx, caller, serverID, api.PermissionManageServer, func(change *admin.Change) error {
@@ -47,7 +66,11 @@ func (s *Service) replaceIcon(ctx context.Context, caller api.Caller, serverID u
 		if previousID == nil && iconID == nil {
 			return nil
 		}
-		if err := change.Tx.SetServerIcon(ctx, database.SetServerIconParams{ID: serverID, IconID: iconID}); err != nil {
+		update := database.SetServerIconParams{ID: serverID, IconID: iconID}
+		if iconID != nil {
+			update.IconUploaderID = &caller.UserID
+		}
+		if err := change.Tx.SetServerIcon(ctx, update); err != nil {
 			return fmt.Errorf("set server icon: %w", err)
 		}
 		change.PublishServerUpdate()

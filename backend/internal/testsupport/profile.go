@@ -6,6 +6,7 @@ import (
 	"image/png"
 	"net/http"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"fivestack/backend/internal/api"
@@ -26,9 +27,20 @@ func (c *Client) UpdateAccount(update api.AccountUpdate) api.Account {
 // UploadAvatar sets an avatar and returns its URL.
 func (c *Client) UploadAvatar() string {
 	c.t.Helper()
+	return Decode[api.Account](c.putImage("/me/avatar"), http.StatusOK).Appearance.AvatarURL
+}
+
+// UploadServerIcon sets the icon of a server and returns its URL.
+func (c *Client) UploadServerIcon(serverID uuid.UUID) string {
+	c.t.Helper()
+	return *Decode[api.Server](c.putImage(GetServerPath(serverID)+"/icon"), http.StatusOK).IconURL
+}
+
+func (c *Client) putImage(path string) Response {
+	c.t.Helper()
 	var upload bytes.Buffer
 	require.NoError(c.t, png.Encode(&upload, image.NewGray(image.Rect(0, 0, 30, 20))))
-	return Decode[api.Account](c.Put("/me/avatar", upload.String()), http.StatusOK).Appearance.AvatarURL
+	return c.Put(path, upload.String())
 }
 
 // DeleteAccount starts the grace period.

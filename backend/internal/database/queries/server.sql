@@ -90,7 +90,13 @@ UPDATE servers SET are_invites_paused = @are_invites_paused WHERE id = @id;
 UPDATE servers SET filter_level = @filter_level WHERE id = @id;
 
 -- name: SetServerIcon :exec
-UPDATE servers SET icon_id = @icon_id WHERE id = @id;
+UPDATE servers SET icon_id = @icon_id, icon_uploader_id = @icon_uploader_id WHERE id = @id;
+
+-- name: ListUploadedServerIcons :many
+SELECT id AS server_id, icon_id::uuid FROM servers WHERE icon_uploader_id = @user_id::uuid;
+
+-- name: ClearServerIcon :exec
+UPDATE servers SET icon_id = NULL, icon_uploader_id = NULL WHERE icon_id = @icon_id::uuid;
 
 -- name: IsIconInUse :one
 SELECT EXISTS (SELECT FROM servers WHERE icon_id = @icon_id::uuid);

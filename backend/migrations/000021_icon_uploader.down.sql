@@ -1,0 +1,1 @@
+ALTER TABLE servers DROP COLUMN icon_uploader_id;
