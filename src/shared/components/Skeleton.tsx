@@ -39,19 +39,26 @@ export function SkeletonLine({ width }: { width: DimensionValue }): ReactElement
   return <View className="h-3 rounded-pill bg-surface3" style={{ width }} />;
 }
 
+/** A tile beside a short title and a line of `lineWidth`. */
+export function SkeletonRow({ lineWidth }: { lineWidth: DimensionValue }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3">
+      <SkeletonTile size={40} />
+      <View className="flex-1 gap-2">
+        <SkeletonLine width="34%" />
+        <SkeletonLine width={lineWidth} />
+      </View>
+    </View>
+  );
+}
+
 /** The placeholder of a list whose rows have an avatar and two lines. */
 export function RowsSkeleton(): ReactElement {
   return (
     <Skeleton>
       <View className="gap-5 p-4">
         {LINE_WIDTHS.map((width, index) => (
-          <View key={index} className="flex-row items-center gap-3">
-            <SkeletonTile size={40} />
-            <View className="flex-1 gap-2">
-              <SkeletonLine width="34%" />
-              <SkeletonLine width={width} />
-            </View>
-          </View>
+          <SkeletonRow key={index} lineWidth={width} />
         ))}
       </View>
     </Skeleton>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Skeleton, SkeletonLine, SkeletonTile } from '@shared/components/Skeleton';
+import { Skeleton, SkeletonLine, SkeletonRow, SkeletonTile } from '@shared/components/Skeleton';
 import { NODE_HEADER_HEIGHT, ROW_GAP, SCRIPT_NODE_WIDTH } from '../flow/layout';
 import { CanvasGrid } from './CanvasGrid';
 
@@ -20,14 +20,10 @@ export function BuilderSkeleton(): ReactElement {
             <View key={width} className="items-center">
               {index > 0 && <View className="w-0.5 bg-surface3" style={{ height: ROW_GAP }} />}
               <View
-                className="flex-row items-center gap-2.5 rounded-[18px] bg-surface2 px-2.5"
+                className="justify-center rounded-[18px] bg-surface2 px-2.5"
                 style={{ width: SCRIPT_NODE_WIDTH, height: NODE_HEADER_HEIGHT }}
               >
-                <SkeletonTile size={38} />
-                <View className="flex-1 gap-2">
-                  <SkeletonLine width="30%" />
-                  <SkeletonLine width={width} />
-                </View>
+                <SkeletonRow lineWidth={width} />
               </View>
             </View>
           ))}
