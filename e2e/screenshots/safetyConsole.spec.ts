@@ -4,7 +4,10 @@ import { test } from '../support/fixtures';
 import { HELD_TEXT, openReportAbout, signInToConsole } from '../support/safety';
 
 test('safety console', async ({ page }) => {
-  const capturePage = (name: string) => page.screenshot({ path: `screenshots/safety-${name}.png` });
+  async function capturePage(name: string) {
+    await page.waitForLoadState('networkidle');
+    await page.screenshot({ path: `screenshots/safety-${name}.png` });
+  }
   const { owner, member, server, channelId } = await createCommunity();
   await member.sendMessage(channelId, HELD_TEXT);
   const message = await member.sendMessage(channelId, 'uninstall, nobody wants you on this team');
