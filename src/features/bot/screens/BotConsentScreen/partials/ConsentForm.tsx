@@ -68,7 +68,7 @@ export function ConsentForm({
   const form = useSubmitForm({
     schema: consentSchema,
     defaultValues: {
-      // The settings of an installed bot never grant a permission unless the user switches it on.
+      // An installed bot gains no permission beyond those of @everyone unless the user switches it on.
       permissions: grantablePermissions.filter(
         permission =>
           !installation ||
