@@ -1,6 +1,6 @@
 import { createCommunity } from './support/createCommunity';
 import { expect, test } from './support/fixtures';
-import { HELD_TEXT, openReportAbout, signInToConsole } from './support/safety';
+import { HELD_TEXT, openReportAbout, releaseHeldMessage, signInToConsole } from './support/safety';
 
 test('a reported message is removed in the console, and the reporter sees the outcome', async ({
   openPhone,
@@ -44,36 +44,41 @@ test('a held message reaches other members only once it is dismissed', async ({
   await expect(heldMarker).toBeVisible();
   await expect.poll(() => reader.listVisibleMessages()).toEqual(['later']);
 
-  await signInToConsole(page);
-  await openReportAbout(page, member.username);
-  await page.getByRole('button', { name: 'Dismiss and release' }).click();
+  await releaseHeldMessage(page, member.username);
 
   await expect.poll(() => reader.listVisibleMessages()).toEqual(['later', HELD_TEXT]);
   await expect.poll(() => author.listVisibleMessages()).toEqual(['later', HELD_TEXT]);
   await expect(heldMarker).toBeHidden();
 });
 
-test('a held mention is no search result or notification until it is dismissed', async ({
-  openPhone,
-  page,
-}) => {
+test('a held mention notifies only once it is dismissed', async ({ openPhone, page }) => {
   const { owner, member, channelId } = await createCommunity();
   const reader = await openPhone({ user: owner });
   const listNotifications = () =>
     reader.faults.receivedFrames.filter(frame => frame.includes('["notification",'));
-  await reader.getButton('Search messages').click();
+  await expect
+    .poll(() => reader.faults.receivedFrames.some(frame => frame.startsWith('40')))
+    .toBe(true);
 
   await member.sendMessage(channelId, `<@${owner.id}> ${HELD_TEXT}`);
   await member.sendMessage(channelId, `<@${owner.id}> later`);
-  await reader.getField('Search messages').fill('yourself');
-  await expect(reader.getText('No messages found')).toBeVisible();
   await expect.poll(listNotifications).toEqual([expect.stringContaining('later')]);
 
-  await signInToConsole(page);
-  await openReportAbout(page, member.username);
-  await page.getByRole('button', { name: 'Dismiss and release' }).click();
+  await releaseHeldMessage(page, member.username);
 
   await expect.poll(listNotifications).toHaveLength(2);
+});
+
+test('a held message is a search result only once it is dismissed', async ({ openPhone, page }) => {
+  const { owner, member, channelId } = await createCommunity();
+  await member.sendMessage(channelId, HELD_TEXT);
+  const reader = await openPhone({ user: owner });
+  await reader.getButton('Search messages').click();
+  await reader.getField('Search messages').fill('yourself');
+  await expect(reader.getText('No messages found')).toBeVisible();
+
+  await releaseHeldMessage(page, member.username);
+
   await reader.getField('Search messages').fill('should');
   await expect(reader.getButton(/you should/).first()).toBeVisible();
 });

@@ -21,3 +21,9 @@ export async function openReportAbout(page: Page, username: string) {
   await page.getByRole('link', { name: username }).first().click();
   await expect(page.getByRole('heading', { name: 'Decision' })).toBeVisible();
 }
+
+export async function releaseHeldMessage(page: Page, authorUsername: string) {
+  await signInToConsole(page);
+  await openReportAbout(page, authorUsername);
+  await page.getByRole('button', { name: 'Dismiss and release' }).click();
+}

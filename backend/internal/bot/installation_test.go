@@ -22,14 +22,19 @@ func TestInstallationIsAuditedWithItsPermissions(t *testing.T) {
 	assert.Equal(t, &[]api.Permission{api.PermissionViewChannel, api.PermissionSendMessages}, entry.Detail.Allowed)
 }
 
-func TestConfigurationAndRemovalAreAudited(t *testing.T) {
+func TestConfigurationIsAudited(t *testing.T) {
 	c := testsupport.StartCommunity(t)
-	botID := c.InstallCodeBot().Account.ID
 
-	c.InstallBot(botID)
+	c.InstallBot(c.InstallCodeBot().Account.ID)
+
 	assert.Equal(t, api.AuditActionBotConfigure, c.GetLastAuditEntry().Action)
+}
 
-	c.Owner.Delete(c.GetInstallationPath(botID)).RequireSuccess()
+func TestRemovalIsAudited(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+
+	c.Owner.Delete(c.GetInstallationPath(c.InstallCodeBot().Account.ID)).RequireSuccess()
+
 	assert.Equal(t, api.AuditActionBotUninstall, c.GetLastAuditEntry().Action)
 }
 

@@ -180,20 +180,30 @@ func TestOnlyItsBotAnswersInteractionOnce(t *testing.T) {
 	bot.Post(path, api.InteractionResponse{}).RequireError(api.ErrorCodeNotFound)
 }
 
-func TestRepeatedInteractionEndsOnlyAfterResponse(t *testing.T) {
-	c, bot, card := startWithCard(t)
-	request := api.InteractionRequest{ID: uuid.New(), Type: api.InteractionTypeButton, MessageID: &card.ID, ComponentID: "join"}
-	socket := c.Member.Connect()
+func newJoinRequest(card api.Message) api.InteractionRequest {
+	return api.InteractionRequest{ID: uuid.New(), Type: api.InteractionTypeButton, MessageID: &card.ID, ComponentID: "join"}
+}
+
+func TestRepeatedInteractionDoesNotEndBeforeResponse(t *testing.T) {
+	c, _, card := startWithCard(t)
+	request, socket := newJoinRequest(card), c.Member.Connect()
 	c.Member.Interact(c.ChannelID, request).RequireSuccess()
 
 	c.Member.Interact(c.ChannelID, request).RequireSuccess()
+
 	socket.RequireNoEvent()
+}
+
+func TestRepeatedInteractionEndsAgainAfterResponse(t *testing.T) {
+	c, bot, card := startWithCard(t)
+	request, socket := newJoinRequest(card), c.Member.Connect()
+	c.Member.Interact(c.ChannelID, request).RequireSuccess()
 	bot.Post("/bot/interactions/"+request.ID.String()+"/response", api.InteractionResponse{}).RequireSuccess()
+	testsupport.ReadEvent[api.InteractionEnd](socket, event.InteractionEnd)
+
 	c.Member.Interact(c.ChannelID, request).RequireSuccess()
 
-	for range 2 {
-		assert.Equal(t, request.ID, testsupport.ReadEvent[api.InteractionEnd](socket, event.InteractionEnd).ID)
-	}
+	assert.Equal(t, request.ID, testsupport.ReadEvent[api.InteractionEnd](socket, event.InteractionEnd).ID)
 }
 
 func TestInteractionExpires(t *testing.T) {

@@ -84,15 +84,25 @@ func TestCommandModeratesOnlyBelowRankOfActor(t *testing.T) {
 	assert.Equal(t, api.ErrorCodeRankTooLow, runFlowCommand(c, c.Member, botID, target.FormatMention()))
 }
 
-func TestCommandBansFormerMemberOnlyForModerator(t *testing.T) {
-	c := testsupport.StartCommunity(t)
+// banFormerMember returns the outcome of a command in which actor bans a user who has left.
+func banFormerMember(c testsupport.Community, actor *testsupport.Client) api.ErrorCode {
 	botID, target := c.InstallFlow(newCommandScript(api.FlowBlock{ID: "ban", Type: api.FlowBlockTypeBan})), c.Join(c.Outsider)
 	target.Post(c.GetPath("/leave"), nil).RequireSuccess()
+	return runFlowCommand(c, actor, botID, target.FormatMention())
+}
 
-	assert.Equal(t, api.ErrorCodeForbidden, runFlowCommand(c, c.Member, botID, target.FormatMention()))
-	assert.Empty(t, runFlowCommand(c, c.Owner, botID, target.FormatMention()))
+func TestCommandBansFormerMember(t *testing.T) {
+	c := testsupport.StartCommunity(t)
 
-	assert.Equal(t, 1, c.CountRows("bans WHERE user_id = $1", target.Account.ID))
+	require.Empty(t, banFormerMember(c, c.Owner))
+
+	assert.Equal(t, 1, c.CountRows("bans WHERE user_id = $1", c.Outsider.Account.ID))
+}
+
+func TestBanOfFormerMemberRequiresPermissionOfActor(t *testing.T) {
+	c := testsupport.StartCommunity(t)
+
+	assert.Equal(t, api.ErrorCodeForbidden, banFormerMember(c, c.Member))
 }
 
 func TestButtonModeratesAuthorOfKeywordOnlyForModerator(t *testing.T) {
