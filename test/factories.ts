@@ -63,6 +63,7 @@ export function buildServer(overrides = {}): Schemas['Server'] {
     categories: [],
     channels: [buildChannel()],
     roles: [buildRole({ id, name: '@everyone', isAssignable: false })],
+    ownRoleIds: [],
     createdAt: '2027-01-01T12:00:00Z',
     ...overrides,
   };

@@ -2565,7 +2565,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/ServerSummary' } }
     Server:
       type: object
-      required: [id, name, ownerId, memberCount, permissions, categories, channels, roles, createdAt, areInvitesPaused, filterLevel]
+      required: [id, name, ownerId, memberCount, permissions, categories, channels, roles, ownRoleIds, createdAt, areInvitesPaused, filterLevel]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -2587,6 +2587,10 @@ components:
           type: array
           description: Highest first. The last one is @everyone.
           items: { $ref: '#/components/schemas/Role' }
+        ownRoleIds:
+          type: array
+          description: The caller's roles, without @everyone.
+          items: { type: string, format: uuid }
         createdAt: { type: string, format: date-time }
         iconUrl: { type: string, description: A path to append to the API URL. It needs no token. }
         areInvitesPaused: { type: boolean }

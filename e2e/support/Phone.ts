@@ -23,9 +23,15 @@ export class Phone {
     return this.page.getByRole('radio', { name });
   }
 
-  /** Finds visible text. The screens below the top of the stack stay mounted but hidden. */
+  /**
+   * Finds visible text. The screens below the top of the stack stay mounted but hidden, and a static
+   * conversation repeats the text of the list that it covers for a frame.
+   */
   getText(text: string | RegExp) {
-    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    return this.page
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .and(this.page.locator(':not([data-testid=static-conversation] *)'));
   }
 
   getField(name: string | RegExp) {
@@ -57,6 +63,7 @@ export class Phone {
   async openChannel(name = 'general') {
     await this.getChannelRow(name).click();
     await expect(this.page.getByRole('heading', { name, exact: true })).toBeVisible();
+    await expect(this.page.getByTestId('static-conversation')).toBeHidden();
     await expect(this.page.getByRole('progressbar')).toBeHidden();
   }
 

@@ -56,6 +56,14 @@ func listNames(roles []api.Role, isListed func(api.Role) bool) (names []string) 
 	return names
 }
 
+func TestServerListsRolesOfCaller(t *testing.T) {
+	h := startHierarchy(t)
+
+	server := h.Member.GetServer(h.Server.ID)
+
+	assert.Equal(t, []uuid.UUID{h.manager.ID}, server.OwnRoleIds)
+}
+
 func TestServerTellsWhichRolesCallerControls(t *testing.T) {
 	h := startHierarchy(t)
 

@@ -36,6 +36,7 @@ func (s *Service) Get(ctx context.Context, caller api.Caller, serverID uuid.UUID
 		AreInvitesPaused: stored.AreInvitesPaused,
 		FilterLevel:      api.FilterLevel(stored.FilterLevel),
 		Permissions:      viewer.Permissions.ToNames(),
+		OwnRoleIds:       append([]uuid.UUID{}, viewer.RoleIDs...),
 		MutedUntil:       viewer.ActiveMuteEnd,
 		CreatedAt:        stored.CreatedAt,
 	}

@@ -10,7 +10,7 @@ import {
   ThreadDetailsScreen,
 } from '@features/dm';
 import { GamePickerScreen, MatchChatScreen, MatchRoomScreen } from '@features/matchmaking';
-import { ChannelScreen } from '@features/message';
+import { ChannelScreen, ConversationWarmUp } from '@features/message';
 import { NoticeDialog } from '@features/moderation';
 import { SearchScreen } from '@features/search';
 import {
@@ -56,6 +56,7 @@ export function SignedInNavigator({
           <>
             <EventNavigation navigationRef={navigationRef} />
             <NoticeDialog />
+            <ConversationWarmUp />
           </>
         }
       >

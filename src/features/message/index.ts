@@ -1,5 +1,6 @@
 export { buildDirectChannel } from './buildDirectChannel';
 export { Conversation } from './components/Conversation';
+export { ConversationWarmUp } from './components/ConversationWarmUp';
 export { MessagingProvider } from './components/MessagingProvider';
 export { useTypingUsernames } from './hooks/useTyping';
 export { formatMessagePreview } from './messagePreview';

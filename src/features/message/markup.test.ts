@@ -61,3 +61,16 @@ test('never previews the text of a spoiler', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('parses a line alike with and without markup after it', () => {
+  const joinText = (content: string) =>
+    parseMarkup(content)
+      .map(({ text }) => text)
+      .join('');
+  const lines = fc.string({ unit: 'grapheme-ascii' }).map(text => `a${text}a`);
+  fc.assert(
+    fc.property(lines, line => {
+      expect(joinText(`${line}\n\n**b**`)).toBe(`${joinText(line)}\n\nb`);
+    }),
+  );
+});

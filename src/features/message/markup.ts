@@ -15,6 +15,8 @@ const SPOILER_DELIMITER = '||';
 /** Replaces the delimiter during parsing, because an angle bracket ends a URL and `|` does not. */
 const SPOILER_MARKER = '<||>';
 const EXTENSION_PATTERN = /(<\|\|>|<@&?[0-9a-f-]{36}>|\B@everyone\b)/;
+/** Matches each character that can start markup, and the whitespace that the parser changes. */
+const MARKUP_PATTERN = /[*_`~\\|@:\n\r]|^\s|\s$|^$/;
 
 const parser = new MarkdownIt('zero', { linkify: true }).enable([
   'backticks',
@@ -32,6 +34,9 @@ type Token = ReturnType<typeof parser.parse>[number];
 
 /** Parses bold, italic, code, links, spoilers and mentions. Other Markdown stays literal. */
 export function parseMarkup(content: string): Span[] {
+  if (!MARKUP_PATTERN.test(content)) {
+    return [{ type: 'text', text: content }];
+  }
   const blocks = parser
     .parse(content.replaceAll(SPOILER_DELIMITER, SPOILER_MARKER), {})
     .filter(({ type }) => type === 'inline' || type === 'fence');

@@ -14,7 +14,7 @@ export const EVERYONE = '@everyone';
 export const NO_MENTIONS: Mentions = { users: [], roles: [], isEveryone: false };
 
 const CODE_PATTERN = /(```[\s\S]*?```|`[^`]*`)/;
-const TOKEN_PATTERN = /<@&?[0-9a-f-]{36}>/g;
+export const TOKEN_PATTERN = /<@&?[0-9a-f-]{36}>/g;
 const QUERY_PATTERN = /(?:^|[\s(*|])@([^\s@]{0,32})$/;
 
 /** Returns the name that a message shows for `token`, or undefined when it had no effect. */

@@ -1,66 +1,88 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  buildChannel,
-  buildMember,
-  buildMessage,
-  buildRole,
-  buildServer,
-  currentUser,
-} from '@test/factories';
-import { prepareSignedInApp, pressButton } from '@test/launchApp';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { buildChannel, buildMessage, buildRole, buildServer, otherUser } from '@test/factories';
+import { enterText, prepareSignedInApp, pressButton } from '@test/launchApp';
 
+const HIDDEN = { includeHiddenElements: true };
 const role = buildRole();
 const server = buildServer({ channels: [buildChannel({ id: 'channel-1' })] });
-const OWN_MEMBER_ROUTE = `GET /servers/${server.id}/members/${currentUser.id}`;
 const roleMention = buildMessage(1, { mentions: { users: [], roles: [role], isEveryone: false } });
 
-function buildOwnMember(roleIds: string[]) {
-  return { member: buildMember({ user: currentUser, roleIds }) };
-}
-
-async function openChannel(items: object[], roleIds: string[] = []) {
+async function openChannel(items: object[], routes: Record<string, object> = {}) {
   const app = await prepareSignedInApp([server]);
   app.backend.setRoute('GET /channels/channel-1/messages', { items });
-  app.backend.setRoute(OWN_MEMBER_ROUTE, buildOwnMember(roleIds));
+  Object.entries(routes).forEach(([route, body]) => app.backend.setRoute(route, body));
   app.launch();
   await app.waitUntilSynchronized();
   await pressButton('general, text channel');
   return app;
 }
 
-/** Returns before any timer, frame or response. */
-function reopenChannelSynchronously() {
+/** Calls `checkFirstFrame` before any timer, frame or response, and then waits for the list. */
+async function reopenChannel(checkFirstFrame = (_queries: ReturnType<typeof within>) => {}) {
+  await pressButton('Back');
   fireEvent.press(screen.getByRole('button', { name: 'general, text channel' }));
+  checkFirstFrame(within(screen.getByTestId('static-conversation', HIDDEN)));
+  await waitFor(() => expect(screen.queryByTestId('static-conversation', HIDDEN)).toBeNull());
 }
 
-test('fills the list of a cached channel before the first frame', async () => {
-  await openChannel(Array.from({ length: 30 }, (_, index) => buildMessage(30 - index)));
-  await screen.findByText('message 30');
-  await pressButton('Back');
+test('draws the newest cached message in the first frame', async () => {
+  await openChannel([buildMessage(2), buildMessage(1)]);
+  await screen.findByText('message 2');
 
-  reopenChannelSynchronously();
-
-  // FlashList's Jest setup measures 900 points for the list and 100 for a row.
-  expect(screen.getAllByTestId('message-row')).toHaveLength(9);
+  await reopenChannel(firstFrame => {
+    expect(firstFrame.getByText('message 2', HIDDEN)).toBeOnTheScreen();
+  });
 });
 
-test('highlights a mention of an own role before the first frame', async () => {
-  await openChannel([roleMention], [role.id]);
+test('replaces the static rows with the list', async () => {
+  await openChannel([buildMessage(1)]);
+  await screen.findByText('message 1');
+
+  await reopenChannel();
+
+  expect(screen.getByText('message 1')).toBeOnTheScreen();
+});
+
+test('draws a queued message in the first frame', async () => {
+  const app = await openChannel([buildMessage(1)]);
+  await screen.findByText('message 1');
+  app.setOnline(false);
+  await enterText('Message #general', 'on my way');
+  await pressButton('Send');
+
+  await reopenChannel(firstFrame => {
+    expect(firstFrame.getByText('on my way', HIDDEN)).toBeOnTheScreen();
+  });
+});
+
+test('hides the message of a blocked user in the first frame', async () => {
+  const relationships = { items: [{ type: 'blocked', user: otherUser }] };
+  await openChannel([buildMessage(1)], { 'GET /relationships': relationships });
+  await screen.findByText('Blocked message');
+
+  await reopenChannel(firstFrame => {
+    expect(firstFrame.getByText('Blocked message', HIDDEN)).toBeOnTheScreen();
+    expect(firstFrame.queryByText('message 1', HIDDEN)).toBeNull();
+  });
+});
+
+test('highlights a mention of an own role in the first frame', async () => {
+  const routes = { [`GET /servers/${server.id}`]: { ...server, ownRoleIds: [role.id] } };
+  await openChannel([roleMention], routes);
   await screen.findByTestId('mention-highlight');
-  await pressButton('Back');
 
-  reopenChannelSynchronously();
-
-  expect(screen.getByTestId('mention-highlight')).toBeOnTheScreen();
+  await reopenChannel(firstFrame => {
+    expect(firstFrame.getByTestId('mention-highlight', HIDDEN)).toBeOnTheScreen();
+  });
 });
 
 test('highlights a mention of a role that was granted while the channel was closed', async () => {
   const app = await openChannel([roleMention]);
   await screen.findByText('message 1');
   await pressButton('Back');
-  app.backend.setRoute(OWN_MEMBER_ROUTE, buildOwnMember([role.id]));
+  app.backend.setRoute(`GET /servers/${server.id}`, { ...server, ownRoleIds: [role.id] });
 
-  app.emit('member:update', { serverId: server.id, userId: currentUser.id });
+  app.emit('server:update', { serverId: server.id });
   await pressButton('general, text channel');
 
   expect(await screen.findByTestId('mention-highlight')).toBeOnTheScreen();

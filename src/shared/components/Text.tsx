@@ -29,12 +29,15 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const isRightToLeft = useContext(DirectionContext) === 'rtl';
+  // React Native reads `left` as the start of the layout. `text-center` takes precedence.
+  const classes = isRightToLeft ? clsx('text-left', className) : className;
   return (
     <NativeText
       maxFontSizeMultiplier={maxHeadingFontScales[variant]}
       {...props}
-      // React Native reads `left` as the start of the layout. `text-center` takes precedence.
-      className={isRightToLeft ? clsx('text-left', className) : className}
+      className={classes}
+      // Text without classes does not need NativeWind's wrapper component.
+      cssInterop={classes === undefined ? false : undefined}
       // Letter spacing would separate the joined letters of Arabic.
       style={[
         variantStyles[variant],

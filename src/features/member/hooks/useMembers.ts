@@ -4,7 +4,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useAccountScope, useCurrentUser } from '@shared/account/AccountContext';
+import { useAccountScope } from '@shared/account/AccountContext';
 import type { Schemas } from '@shared/api/types';
 import { usePagedQuery } from '@shared/api/usePagedQuery';
 
@@ -43,16 +43,4 @@ export function useMember(
       http('get', '/servers/{serverId}/members/{userId}', { path: { serverId, userId } }),
     gcTime: 0,
   });
-}
-
-/** The signed-in user's roles in `serverId`. They stay cached until a `member:update` names the user. */
-export function useOwnRoleIds(serverId: string): readonly string[] | undefined {
-  const { http } = useAccountScope();
-  const userId = useCurrentUser().id;
-  return useQuery({
-    queryKey: [...memberQueryKeys.getDetail(serverId, userId), 'roleIds'],
-    queryFn: () =>
-      http('get', '/servers/{serverId}/members/{userId}', { path: { serverId, userId } }),
-    select: ({ member }) => member.roleIds,
-  }).data;
 }

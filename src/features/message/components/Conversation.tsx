@@ -1,35 +1,13 @@
-import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BotReplies } from '@features/botInteraction';
+import type { ReactElement } from 'react';
 import { useBlockedUserIds } from '@features/friend';
 import { useUnreadBoundary } from '@features/unread';
 import type { Schemas } from '@shared/api/types';
-import { ConfirmDialog } from '@shared/components/ConfirmDialog';
-import { useTranslation } from '@shared/i18n/useTranslation';
-import { useMessageAnnouncements } from '../hooks/useMessageAnnouncements';
-import { useMessageFocus } from '../hooks/useMessageFocus';
-import { useMessaging } from '../hooks/useMessaging';
-import { useReplyTarget } from '../hooks/useReplyTarget';
-import { RowContext, type RowContextValue } from '../hooks/useRowContext';
-import { buildReplyPreview } from '../messagePreview';
-import type { MessageRowModel } from '../messageRows';
-import type { MessageText } from '../services/Outbox';
-import { Composer } from './Composer';
-import { EmojiSheet } from './EmojiPicker';
-import { MessageActionsSheet } from './MessageActionsSheet';
-import { MessageEditor } from './MessageEditor';
-import { MessageList, type MessageListHandle } from './MessageList';
-import { SlowModeLabel } from './SlowMode';
-import { TypingIndicator } from './TypingIndicator';
+import { useCachedHistory } from '../hooks/useCachedHistory';
+import { DeferredMount } from './DeferredMount';
+import { InteractiveConversation } from './InteractiveConversation';
+import { StaticConversation } from './StaticConversation';
 
 const NO_ROLE_IDS: readonly string[] = [];
-
-interface EditedMessage {
-  messageId: string;
-  row: MessageRowModel;
-}
 
 interface ConversationProps {
   channel: Schemas['Channel'];
@@ -40,123 +18,34 @@ interface ConversationProps {
   focusedMessageId?: string;
 }
 
-/** The messages of a channel with their composer and actions. Give it the channel's id as its key. */
+/**
+ * The messages of a channel with their composer and actions. Give it the channel's id as its key.
+ *
+ * A screen's transition waits for its first render. A cached history therefore starts as static
+ * rows, which cost less than half as much, and the list mounts during the transition.
+ */
 export function Conversation({
   channel,
   mutedUntil,
   ownRoleIds = NO_ROLE_IDS,
   focusedMessageId,
 }: ConversationProps): ReactElement {
-  const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
-  const { outbox } = useMessaging();
   const blockedUserIds = useBlockedUserIds();
   const unreadBoundary = useUnreadBoundary(channel.id);
-  const { anchorId, setAnchorId, highlightedId, setHighlightedId } =
-    useMessageFocus(focusedMessageId);
-  const listRef = useRef<MessageListHandle>(null);
-  const [selectedRow, setSelectedRow] = useState<MessageRowModel | null>(null);
-  const [reactionTarget, setReactionTarget] = useState<Schemas['Message'] | null>(null);
-  const [, setReplyTo] = useReplyTarget(channel.id);
-  const [editedMessage, setEditedMessage] = useState<EditedMessage | null>(null);
-  const [deletedMessageId, setDeletedMessageId] = useState<string | null>(null);
-  useMessageAnnouncements(channel.id);
-
-  const canSend = channel.permissions.includes('sendMessages');
-  const canReact = channel.permissions.includes('addReactions');
-  const rowContext = useMemo(
-    (): RowContextValue => ({
-      channelType: channel.type,
-      canSend,
-      canReact,
-      ownRoleIds,
-      blockedUserIds,
-      highlightedMessageId: highlightedId,
-      onSelectRow: setSelectedRow,
-      onPickEmoji: setReactionTarget,
-    }),
-    [channel.type, canSend, canReact, ownRoleIds, blockedUserIds, highlightedId],
-  );
-
-  function startReply(message: Schemas['Message']): void {
-    setEditedMessage(null);
-    setReplyTo(buildReplyPreview(message));
-  }
-
-  function saveEdit({ messageId, row }: EditedMessage, text: MessageText): void {
-    if (text.content !== row.content) {
-      outbox.enqueue(channel.id, { type: 'edit', messageId, ...text });
-    }
-    setEditedMessage(null);
-  }
-
-  function deleteMessage(messageId: string): void {
-    outbox.enqueue(channel.id, { type: 'delete', messageId });
-    setDeletedMessageId(null);
-  }
+  const cachedHistory = useCachedHistory(channel.id);
+  const commonProps = { channel, ownRoleIds, blockedUserIds, unreadBoundary };
+  const placeholder =
+    cachedHistory && focusedMessageId === undefined ? (
+      <StaticConversation {...commonProps} history={cachedHistory} />
+    ) : undefined;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      automaticOffset
-      // The keyboard covers the home indicator, so the composer's inset is not needed above it.
-      keyboardVerticalOffset={-bottom}
-      style={{ flex: 1 }}
-    >
-      <RowContext value={rowContext}>
-        <MessageList
-          key={anchorId}
-          ref={listRef}
-          channel={channel}
-          anchorId={anchorId}
-          unreadBoundary={unreadBoundary}
-          onAnchorChange={setAnchorId}
-          onHighlight={setHighlightedId}
-        />
-      </RowContext>
-      <View className="px-3" style={{ paddingBottom: bottom + 10 }}>
-        <BotReplies channelId={channel.id} />
-        <TypingIndicator channelId={channel.id} trailing={<SlowModeLabel channel={channel} />} />
-        {editedMessage ? (
-          <MessageEditor
-            key={editedMessage.messageId}
-            channelId={channel.id}
-            row={editedMessage.row}
-            onSave={text => saveEdit(editedMessage, text)}
-            onCancel={() => setEditedMessage(null)}
-          />
-        ) : (
-          <Composer
-            channel={channel}
-            mutedUntil={mutedUntil}
-            onSent={() => listRef.current?.showLatest()}
-          />
-        )}
-      </View>
-      {selectedRow && (
-        <MessageActionsSheet
-          row={selectedRow}
-          permissions={channel.permissions}
-          onReply={startReply}
-          onPickEmoji={setReactionTarget}
-          onEdit={messageId => setEditedMessage({ messageId, row: selectedRow })}
-          onDelete={setDeletedMessageId}
-          onClose={() => setSelectedRow(null)}
-        />
-      )}
-      {reactionTarget && !selectedRow && (
-        <EmojiSheet message={reactionTarget} onClose={() => setReactionTarget(null)} />
-      )}
-      {deletedMessageId !== null && (
-        <ConfirmDialog
-          icon="trash-can"
-          title={t('message.deleteTitle')}
-          description={t('message.deleteDescription')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => deleteMessage(deletedMessageId)}
-          onCancel={() => setDeletedMessageId(null)}
-        />
-      )}
-    </KeyboardAvoidingView>
+    <DeferredMount placeholder={placeholder}>
+      <InteractiveConversation
+        {...commonProps}
+        mutedUntil={mutedUntil}
+        focusedMessageId={focusedMessageId}
+      />
+    </DeferredMount>
   );
 }

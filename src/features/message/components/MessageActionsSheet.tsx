@@ -105,7 +105,7 @@ export function MessageActionsSheet({
     <Sheet label={t('message.actions')} onClose={onClose}>
       {close => (
         <>
-          <View className="rounded-card bg-background px-4 py-3">
+          <View className="rounded-card bg-background py-3 pe-4 ps-[68px]">
             <MessageBody row={{ ...row, content, isGroupStart: true }} numberOfLines={3} />
           </View>
           {isInteractive && permissions.includes('addReactions') && (

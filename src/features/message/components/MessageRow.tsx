@@ -1,15 +1,13 @@
 import { clsx } from 'clsx';
 import { memo, type ReactElement, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { AttachmentList } from '@features/attachment';
 import { MessageComponents } from '@features/botInteraction';
 import { useCurrentUser } from '@shared/account/AccountContext';
 import { Gradient } from '@shared/components/Gradient';
 import { useDevice } from '@shared/device/DeviceContext';
-import { useTranslation } from '@shared/i18n/useTranslation';
 import { colors } from '@shared/theme/tokens';
 import { isThreadType } from '../buildDirectChannel';
-import { useMessaging } from '../hooks/useMessaging';
 import { useRowContext } from '../hooks/useRowContext';
 import { isUserMentioned } from '../mentions';
 import type { MessageRowModel } from '../messageRows';
@@ -20,11 +18,11 @@ import { MessageBubble } from './MessageBubble';
 import { ReactionBar } from './ReactionBar';
 import { ReplyPreview } from './ReplyPreview';
 import { BlockedMessage, DayMarker, HeldMarker, UnreadMarker } from './RowMarkers';
+import { RowPressable } from './RowPressable';
 
 const FAILED_TINT = [`${colors.dangerFill}33`, `${colors.dangerFill}0D`];
 const MENTION_TINT = [`${colors.primaryStrong}33`, `${colors.primaryStrong}0D`];
 const FOCUS_TINT = [`${colors.currency}2E`, `${colors.currency}0D`];
-const LONG_PRESS_DELAY_MS = 300;
 
 interface MessageRowProps {
   row: MessageRowModel;
@@ -54,14 +52,14 @@ function MessageRowView({ row, channelId, isFirstUnread }: MessageRowProps): Rea
 }
 
 function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>): ReactElement {
-  const { t } = useTranslation();
   const device = useDevice();
   const currentUser = useCurrentUser();
-  const { outbox } = useMessaging();
-  const { channelType, ownRoleIds, highlightedMessageId, onSelectRow } = useRowContext();
+  const { channelType, ownRoleIds, highlightedMessageId, isStatic, onSelectRow } = useRowContext();
   const { entry, message, attachments, replyTo } = row;
   const isMentioned =
-    message && channelType !== 'dm' && isUserMentioned(message, currentUser.id, ownRoleIds);
+    message !== undefined &&
+    channelType !== 'dm' &&
+    isUserMentioned(message, currentUser.id, ownRoleIds);
 
   function selectRow(): void {
     device.triggerHaptic('impact');
@@ -89,47 +87,26 @@ function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>)
     return (
       <>
         {replyTo && (
-          <View className="flex-row gap-1 ps-5">
+          <View className="-ms-8 flex-row gap-1">
             <View className="mt-3 w-7 rounded-ss-tag border-s-2 border-t-2 border-textTertiary/40" />
             <ReplyPreview reply={replyTo} />
           </View>
         )}
-        <MessageBody row={row}>{details}</MessageBody>
+        <MessageBody row={row} isStatic={isStatic}>
+          {details}
+        </MessageBody>
       </>
     );
   }
 
-  const hasControls = Boolean(
-    message?.call ?? message?.components ?? replyTo ?? attachments?.length ?? message?.reactions,
+  const hasAvatarColumn = !message?.call && !isThreadType(channelType);
+  const className = clsx(
+    hasAvatarColumn ? 'pe-4 ps-[68px]' : 'px-4',
+    isMentioned ? 'pb-2' : 'pb-0.5',
+    row.isGroupStart ? 'mt-1 pt-1.5' : 'pt-0.5',
   );
-
-  return (
-    <Pressable
-      testID="message-row"
-      accessibilityActions={[{ name: 'longpress', label: t('message.actions') }]}
-      accessibilityHint={isMentioned ? t('mention.mentionsYou') : undefined}
-      // As one accessibility element, the row would hide its controls from VoiceOver.
-      accessible={!hasControls}
-      onAccessibilityAction={selectRow}
-      delayLongPress={LONG_PRESS_DELAY_MS}
-      onLongPress={selectRow}
-      onPress={entry?.failure && (() => outbox.retry(entry.id))}
-      className={clsx(
-        'px-4 active:bg-surface1',
-        isMentioned ? 'pb-2' : 'pb-0.5',
-        row.isGroupStart ? 'mt-1 pt-1.5' : 'pt-0.5',
-      )}
-    >
-      {hasControls && (
-        <View
-          accessible
-          role="button"
-          aria-label={t('message.actions')}
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={selectRow}
-          className="pointer-events-none absolute end-0 top-0 h-touch w-touch"
-        />
-      )}
+  const layers = (
+    <>
       {entry?.failure && <Gradient colors={FAILED_TINT} angle={90} />}
       {isMentioned && (
         <View
@@ -145,7 +122,16 @@ function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>)
         </View>
       )}
       {renderContent()}
-    </Pressable>
+    </>
+  );
+  return isStatic ? (
+    <View testID="message-row" className={className}>
+      {layers}
+    </View>
+  ) : (
+    <RowPressable row={row} isMentioned={isMentioned} onSelect={selectRow} className={className}>
+      {layers}
+    </RowPressable>
   );
 }
 

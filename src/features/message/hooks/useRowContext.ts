@@ -10,6 +10,8 @@ export interface RowContextValue {
   ownRoleIds: readonly string[];
   blockedUserIds: readonly string[];
   highlightedMessageId?: string;
+  /** The rows belong to a `StaticConversation`. They take no presses and draw no avatars. */
+  isStatic?: boolean;
   onSelectRow: (row: MessageRowModel) => void;
   onPickEmoji: (message: Schemas['Message']) => void;
 }

@@ -6,5 +6,14 @@ test('gives a server that was stored without a filter level the default level', 
 
   const migrated = decodeStoredValue(serverFormat, JSON.stringify({ version: 1, value }));
 
-  expect(migrated).toEqual({ ...value, data: { name: 'Squad', filterLevel: 'standard' } });
+  expect(migrated).toMatchObject({ ...value, data: { name: 'Squad', filterLevel: 'standard' } });
+});
+
+test('gives a server that was stored without own roles an empty list', () => {
+  const data = { name: 'Squad', filterLevel: 'strict' };
+  const value = { queryKey: ['servers', 'detail', 'server-1'], data };
+
+  const migrated = decodeStoredValue(serverFormat, JSON.stringify({ version: 2, value }));
+
+  expect(migrated).toEqual({ ...value, data: { ...data, ownRoleIds: [] } });
 });

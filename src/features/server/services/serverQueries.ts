@@ -18,6 +18,10 @@ export const serverFormat: StoredFormat<StoredQuery<Schemas['Server']>> = {
       const { queryKey, data } = stored as StoredQuery<object>;
       return { queryKey, data: { ...data, filterLevel: 'standard' } };
     },
+    (stored: unknown): unknown => {
+      const { queryKey, data } = stored as StoredQuery<object>;
+      return { queryKey, data: { ...data, ownRoleIds: [] } };
+    },
   ],
 };
 

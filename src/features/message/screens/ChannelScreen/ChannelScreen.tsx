@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MemberSheetProvider, useOwnRoleIds } from '@features/member';
+import { MemberSheetProvider } from '@features/member';
 import { useServer } from '@features/server';
 import { OfflineBanner } from '@shared/components/OfflineBanner';
 import { QueryView } from '@shared/components/QueryView';
@@ -12,13 +12,15 @@ import type { ScreenProps } from '@shared/navigation/routes';
 import { ChannelHeaderActions } from '../../components/ChannelHeaderActions';
 import { ChannelIntro } from '../../components/ChannelIntro';
 import { Conversation } from '../../components/Conversation';
+import { useFrameCount } from '../../hooks/useFrameCount';
 
 export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
   const { t } = useTranslation();
   const { serverId, channelId, focusedMessageId } = route.params;
   const server = useServer(serverId);
-  const ownRoleIds = useOwnRoleIds(serverId);
   const channel = server.data?.channels.find(({ id }) => id === channelId);
+  // The header's buttons would delay the screen's transition, so they mount during it.
+  const isFirstFrame = useFrameCount(1) === 0;
 
   return (
     <Screen surface="surface1">
@@ -26,7 +28,9 @@ export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
         title={channel?.name}
         titleIcon="pound"
         subtitle={server.data?.name}
-        actions={channel && <ChannelHeaderActions serverId={serverId} channel={channel} />}
+        actions={
+          !isFirstFrame && channel && <ChannelHeaderActions serverId={serverId} channel={channel} />
+        }
       />
       <OfflineBanner description={t('offline.savedMessages')} />
       <View className="flex-1 bg-background">
@@ -40,7 +44,7 @@ export function ChannelScreen({ route }: ScreenProps<'Channel'>): ReactElement {
                   channel={channel}
                   mutedUntil={loadedServer.mutedUntil}
                   focusedMessageId={focusedMessageId}
-                  ownRoleIds={ownRoleIds}
+                  ownRoleIds={loadedServer.ownRoleIds}
                 />
               </MemberSheetProvider>
             ) : (
