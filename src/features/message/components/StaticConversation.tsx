@@ -69,8 +69,10 @@ export function StaticConversation({
     >
       <View className="flex-1 justify-end overflow-hidden">
         {isStartLoaded && viewportRows.length === rows.length && (
-          <View>
-            <ChannelStart channel={channel} isEmpty={false} />
+          <View className="grow">
+            <View>
+              <ChannelStart channel={channel} isEmpty={false} />
+            </View>
           </View>
         )}
         <RowContext value={rowContext}>
