@@ -7,8 +7,8 @@ import type { MessageRowModel } from '../messageRows';
 import { StaticConversation } from './StaticConversation';
 
 /**
- * Lays out one invisible message in the second frame after a launch. That loads the modules, fonts
- * and formatters of a conversation, which would otherwise delay the first one that the user opens.
+ * Lays out one invisible message in the second frame after a launch. That loads the modules and fonts
+ * of a conversation, which would otherwise delay the first one that the user opens.
  */
 export function ConversationWarmUp(): ReactElement | null {
   const currentUser = useCurrentUser();

@@ -18,17 +18,18 @@ const AVATAR_SIZE = 40;
 const AVATAR_CLASSES = '-mb-[42px] -ms-[52px] mt-0.5 self-start';
 
 const styles = StyleSheet.create({
-  placeholder: {
+  staticAvatar: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,
     borderRadius: AVATAR_SIZE * avatarRadiusRatio,
   },
+  name: { maxWidth: '100%' },
 });
 
 interface MessageBodyProps {
   row: MessageRowModel;
   numberOfLines?: number;
-  /** The avatar is only its colour. */
+  /** Reduces the avatar to its colour, and leaves out the time. */
   isStatic?: boolean;
   /** Shown below the text. */
   children?: ReactNode;
@@ -44,47 +45,52 @@ export function MessageBody({
   isStatic,
   children,
 }: MessageBodyProps): ReactElement {
-  const { author, isGroupStart } = row;
   return (
     <>
-      {isGroupStart && isStatic && <AvatarPlaceholder userId={author.id} />}
-      {isGroupStart && !isStatic && (
-        <MemberLink user={author} className={AVATAR_CLASSES}>
-          <UserAvatar user={author} size={AVATAR_SIZE} />
-        </MemberLink>
-      )}
-      {isGroupStart && <AuthorLine row={row} />}
+      {row.isGroupStart && (isStatic ? <StaticAuthor row={row} /> : <Author row={row} />)}
       <MessageText row={row} numberOfLines={numberOfLines} />
       {children}
     </>
   );
 }
 
-function AvatarPlaceholder({ userId }: { userId: string }): ReactElement {
-  const [, backgroundColor] = identityColors[getIdentityColor(userId)].gradient;
-  return <View className={AVATAR_CLASSES} style={[styles.placeholder, { backgroundColor }]} />;
-}
-
-function AuthorLine({
-  row: { author, message, createdAt },
-}: {
-  row: MessageRowModel;
-}): ReactElement {
+function Author({ row }: { row: MessageRowModel }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-      <Text
-        variant="titleSmall"
-        numberOfLines={1}
-        className="max-w-full"
-        style={{ color: getNameColor(author, message?.authorColor) }}
-      >
-        {message?.authorNickname ?? getDisplayName(t, author)}
-      </Text>
-      {author.appearance?.isBot && <BotTag />}
-      <Text variant="caption" color="textTertiary">
-        {formatTime(t, createdAt)}
-      </Text>
-    </View>
+    <>
+      <MemberLink user={row.author} className={AVATAR_CLASSES}>
+        <UserAvatar user={row.author} size={AVATAR_SIZE} />
+      </MemberLink>
+      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+        <AuthorName row={row} />
+        {row.author.appearance?.isBot && <BotTag />}
+        <Text variant="caption" color="textTertiary">
+          {formatTime(t, row.createdAt)}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+function StaticAuthor({ row }: { row: MessageRowModel }): ReactElement {
+  const [, backgroundColor] = identityColors[getIdentityColor(row.author.id)].gradient;
+  return (
+    <>
+      <View className={AVATAR_CLASSES} style={[styles.staticAvatar, { backgroundColor }]} />
+      <AuthorName row={row} />
+    </>
+  );
+}
+
+function AuthorName({ row: { author, message } }: { row: MessageRowModel }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Text
+      variant="titleSmall"
+      numberOfLines={1}
+      style={[styles.name, { color: getNameColor(author, message?.authorColor) }]}
+    >
+      {message?.authorNickname ?? getDisplayName(t, author)}
+    </Text>
   );
 }

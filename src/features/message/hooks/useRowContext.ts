@@ -10,7 +10,7 @@ export interface RowContextValue {
   ownRoleIds: readonly string[];
   blockedUserIds: readonly string[];
   highlightedMessageId?: string;
-  /** The rows belong to a `StaticConversation`. They take no presses and draw no avatars. */
+  /** The rows belong to a `StaticConversation`. They take no presses, and leave out details. */
   isStatic?: boolean;
   onSelectRow: (row: MessageRowModel) => void;
   onPickEmoji: (message: Schemas['Message']) => void;
