@@ -60,6 +60,16 @@ test('shows a message again when its deletion failed', () => {
   expect(listContents([buildMessage(1)], [entry])).toEqual(['message 1']);
 });
 
+test('updates a row when its first reaction is queued', () => {
+  const messages = [buildMessage(1)];
+  const entry = buildEntry({ type: 'react', messageId: 'message-1', emoji: '🔥', isAdded: true });
+
+  const [previousRow] = buildMessageRows(messages, [], currentUser);
+  const [row] = buildMessageRows(messages, [entry], currentUser);
+
+  expect([previousRow?.hasReactions, row?.hasReactions]).toEqual([false, true]);
+});
+
 test.each([
   ['the same author within 5 minutes', { createdAt: '2027-01-01T12:05:00Z' }, false],
   ['the same author after 5 minutes', { createdAt: '2027-01-01T12:05:01Z' }, true],

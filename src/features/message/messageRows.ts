@@ -18,13 +18,22 @@ export interface MessageRowModel {
   message?: Schemas['Message'];
   /** The queued or failed operation that the row reflects. */
   entry?: OutboxEntry;
+  /** The message has a stored or a queued reaction. */
+  hasReactions?: boolean;
   isGroupStart: boolean;
   isGroupEnd: boolean;
   isDayStart: boolean;
 }
 
 /** The fields that can differ between two rows of the same message or entry. */
-const ROW_INPUTS = ['author', 'entry', 'isGroupStart', 'isGroupEnd', 'isDayStart'] as const;
+const ROW_INPUTS = [
+  'author',
+  'entry',
+  'hasReactions',
+  'isGroupStart',
+  'isGroupEnd',
+  'isDayStart',
+] as const;
 const rowsBySource = new WeakMap<object, MessageRowModel>();
 
 type UngroupedRow = Omit<MessageRowModel, 'isGroupStart' | 'isGroupEnd' | 'isDayStart'>;
@@ -88,11 +97,11 @@ function buildStoredRow(
   message: Schemas['Message'],
   entries: readonly OutboxEntry[],
 ): UngroupedRow[] {
-  const entry = entries
-    .filter(({ operation }) => operation.type !== 'send' && operation.messageId === message.id)
-    // A queued reaction is shown by its count, so only a failed one affects the row.
-    .filter(({ operation, failure }) => operation.type !== 'react' || failure)
-    .at(-1);
+  const messageEntries = entries.filter(
+    ({ operation }) => operation.type !== 'send' && operation.messageId === message.id,
+  );
+  // A queued reaction is shown by its count, so only a failed one becomes the row's entry.
+  const entry = messageEntries.filter(candidate => !isQueuedReaction(candidate)).at(-1);
   if (entry?.operation.type === 'delete' && !entry.failure) {
     return [];
   }
@@ -109,8 +118,13 @@ function buildStoredRow(
       createdAt,
       message,
       entry,
+      hasReactions: message.reactions !== undefined || messageEntries.some(isQueuedReaction),
     },
   ];
+}
+
+function isQueuedReaction({ operation, failure }: OutboxEntry): boolean {
+  return operation.type === 'react' && !failure;
 }
 
 function buildQueuedRow(entry: OutboxEntry, author: Schemas['User']): UngroupedRow[] {

@@ -77,7 +77,7 @@ function ExpandedRow({ row, channelId }: Omit<MessageRowProps, 'isFirstUnread'>)
         )}
         {message?.components && <MessageComponents message={message} />}
         {message?.filtered && <HeldMarker />}
-        {message && !message.filtered && <ReactionBar message={message} />}
+        {message && row.hasReactions && !message.filtered && <ReactionBar message={message} />}
         {entry && <DeliveryStatus entry={entry} />}
       </>
     );

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { Linking, Platform, type TextStyle } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Linking, Platform, StyleSheet } from 'react-native';
 import { Text } from '@shared/components/Text';
 import { useToast } from '@shared/components/Toast';
 import { useTranslation } from '@shared/i18n/useTranslation';
@@ -9,18 +9,34 @@ import { findMentionLabel } from '../mentions';
 import { formatMention } from '../messagePreview';
 import type { MessageRowModel } from '../messageRows';
 
-const CODE_STYLE: TextStyle = {
-  fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-  fontSize: 14,
-  backgroundColor: colors.surface3,
-};
-const MENTION_STYLE: TextStyle = {
-  fontFamily: fonts.bodySemiBold,
-  color: colors.primary,
-  backgroundColor: colors.primaryContainer,
-  borderRadius: 6,
-  paddingHorizontal: 3,
-};
+const styles = StyleSheet.create({
+  bold: { fontFamily: fonts.bodySemiBold },
+  italic: { fontStyle: 'italic' },
+  link: { textDecorationLine: 'underline' },
+  hiddenSpoiler: { backgroundColor: colors.surface4, borderRadius: 6 },
+  revealedSpoiler: { backgroundColor: colors.surface3 },
+  code: {
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    fontSize: 14,
+    backgroundColor: colors.surface3,
+  },
+  mention: {
+    fontFamily: fonts.bodySemiBold,
+    color: colors.primary,
+    backgroundColor: colors.primaryContainer,
+    borderRadius: 6,
+    paddingHorizontal: 3,
+  },
+});
+
+/** Rows outlive their components, so a reopened or recycled row is not parsed again. */
+const spansByRow = new WeakMap<MessageRowModel, Span[]>();
+
+function getSpans(row: MessageRowModel): Span[] {
+  const spans = spansByRow.get(row) ?? parseMarkup(row.content);
+  spansByRow.set(row, spans);
+  return spans;
+}
 
 interface MessageTextProps {
   row: MessageRowModel;
@@ -39,7 +55,7 @@ export function MessageText({
   const showToast = useToast();
   // The list recycles this component, so the state names the row whose spoilers are shown.
   const [revealedKey, setRevealedKey] = useState<string>();
-  const spans = useMemo(() => parseMarkup(row.content), [row.content]);
+  const spans = getSpans(row);
   const isPending = row.entry !== undefined && row.entry.operation.type !== 'react';
   const color: ColorToken =
     (isPending || row.message?.filtered) && !isOnAccent ? 'textTertiary' : 'text';
@@ -59,7 +75,7 @@ export function MessageText({
           variant="labelSmall"
           color="textSecondary"
           onPress={() => setRevealedKey(row.key)}
-          style={{ backgroundColor: colors.surface4, borderRadius: 6 }}
+          style={styles.hiddenSpoiler}
         >
           {`\u00A0\u00A0${t('message.spoiler')}\u00A0\u00A0`}
         </Text>
@@ -76,12 +92,12 @@ export function MessageText({
         color={url === undefined || isOnAccent ? color : 'primary'}
         onPress={url === undefined ? undefined : () => openLink(url)}
         style={[
-          isBold && { fontFamily: fonts.bodySemiBold },
-          isItalic && { fontStyle: 'italic' },
-          isSpoiler && { backgroundColor: colors.surface3 },
-          url !== undefined && { textDecorationLine: 'underline' },
-          type === 'code' && CODE_STYLE,
-          isMention && findMentionLabel(t, span.text, row.mentions) !== undefined && MENTION_STYLE,
+          isBold && styles.bold,
+          isItalic && styles.italic,
+          isSpoiler && styles.revealedSpoiler,
+          url !== undefined && styles.link,
+          type === 'code' && styles.code,
+          isMention && findMentionLabel(t, span.text, row.mentions) !== undefined && styles.mention,
         ]}
       >
         {isMention ? formatMention(t, span.text, row.mentions) : span.text}
