@@ -35,6 +35,8 @@ type execution struct {
 	serverID        uuid.UUID
 	bindings        bindings
 	isMemberRequest bool
+	// completedSteps is empty unless the run is resumed.
+	completedSteps []api.FlowStep
 }
 
 // HasRole reads the member on each call, so it sees the run's own changes. A former member has no role.

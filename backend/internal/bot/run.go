@@ -24,11 +24,8 @@ func (s *Service) runOnce(ctx context.Context, installed activeBot, entry flow.E
 		bot: installed.getCaller(), serverID: installation.ServerID, bindings: decodeJSON[bindings](installation.Bindings),
 		isMemberRequest: entry.IsMemberRequest(),
 	}
-	rowCount, err := s.DB.CreateFlowRun(ctx, database.CreateFlowRunParams{
-		ID: run.runID, BotID: installation.BotID, ServerID: run.serverID, Version: installation.FlowVersion,
-		TriggerType: string(entry.Type), StartID: entry.ID, Now: s.Clock.Now(),
-	})
-	if err != nil || rowCount == 0 {
+	isStarted, err := run.recordStart(ctx, entry, installation.FlowVersion)
+	if err != nil || !isStarted {
 		return nil, err
 	}
 
@@ -48,6 +45,24 @@ func (s *Service) runOnce(ctx context.Context, installed activeBot, entry flow.E
 	})
 }
 
+// recordStart reports whether the run is new, or is a join's run that a rate limit has stopped. The
+// latter continues at the refused block, which had no effect.
+func (e *execution) recordStart(ctx context.Context, entry flow.Entry, version int) (isStarted bool, err error) {
+	rowCount, err := e.DB.CreateFlowRun(ctx, database.CreateFlowRunParams{
+		ID: e.runID, BotID: e.bot.UserID, ServerID: e.serverID, Version: version,
+		TriggerType: string(entry.Type), StartID: entry.ID, Now: e.Clock.Now(),
+	})
+	if err != nil || rowCount > 0 || entry.Type != api.FlowTriggerTypeMemberJoined {
+		return rowCount > 0, err
+	}
+	encodedSteps, err := e.DB.ResumeFlowRun(ctx, database.ResumeFlowRunParams{ID: e.runID, Version: version})
+	if database.IsNoRows(err) {
+		return false, nil
+	}
+	e.completedSteps = slices.DeleteFunc(decodeJSON[[]api.FlowStep](encodedSteps), func(step api.FlowStep) bool { return step.ErrorCode != nil })
+	return err == nil, err
+}
+
 func getRunID(causeID, botID uuid.UUID, entryID string) uuid.UUID {
 	return uuid.NewSHA1(causeID, append(botID[:], entryID...))
 }
@@ -59,7 +74,7 @@ func (e *execution) runEntry(ctx context.Context, entry flow.Entry, serverName s
 	var steps []api.FlowStep
 	variables, err := e.loadVariables(ctx, serverName)
 	if err == nil {
-		steps, err = flow.Run(ctx, entry, variables, e)
+		steps, err = flow.Run(ctx, entry, variables, e, e.completedSteps)
 	}
 	switch {
 	case err == nil:

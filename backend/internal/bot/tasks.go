@@ -20,12 +20,16 @@ const (
 
 	runRetention  = 7 * 24 * time.Hour
 	maxRetryCount = 3
+	// With asynq's backoff, the last attempt comes 7 to 15 minutes after the join.
+	maxDeferralCount = 5
 )
 
 type joinPayload struct {
 	ID       uuid.UUID `json:"id"`
 	ServerID uuid.UUID `json:"serverId"`
 	UserID   uuid.UUID `json:"userId"`
+	// DeferralCount is the number of earlier attempts that a rate limit has stopped.
+	DeferralCount int `json:"deferralCount"`
 }
 
 // RegisterTasks registers the package's tasks with queue.
@@ -53,9 +57,19 @@ func (s *Service) EnqueueJoin(ctx context.Context, serverID, userID uuid.UUID) {
 	s.enqueue(ctx, joinTask, encodeJSON(joinPayload{ID: uuid.New(), ServerID: serverID, UserID: userID}))
 }
 
+// deferJoin schedules another attempt. The random delays spread a burst of joins over the bot's rate limit.
+func (s *Service) deferJoin(ctx context.Context, join joinPayload) {
+	if join.DeferralCount >= maxDeferralCount {
+		return
+	}
+	delay := asynq.DefaultRetryDelayFunc(join.DeferralCount, nil, nil)
+	join.DeferralCount++
+	s.enqueue(ctx, joinTask, encodeJSON(join), asynq.ProcessIn(delay))
+}
+
 // enqueue only logs a failure, because the message or the join is already committed.
-func (s *Service) enqueue(ctx context.Context, taskType string, payload []byte) {
-	if err := s.Tasks.Bulk.Enqueue(ctx, taskType, payload, asynq.MaxRetry(maxRetryCount)); err != nil {
+func (s *Service) enqueue(ctx context.Context, taskType string, payload []byte, options ...asynq.Option) {
+	if err := s.Tasks.Bulk.Enqueue(ctx, taskType, payload, append(options, asynq.MaxRetry(maxRetryCount))...); err != nil {
 		s.Logger.ErrorContext(ctx, "flows not scheduled", "error", err)
 	}
 }

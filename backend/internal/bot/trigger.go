@@ -38,19 +38,26 @@ func (s *Service) loadInstalledFlow(ctx context.Context, installed activeBot) (a
 }
 
 // runScripts runs the scripts of bots whose trigger satisfies isMatch. A failed run is no error.
-func (s *Service) runScripts(ctx context.Context, bots []activeBot, source cause, isMatch func(api.FlowTrigger) bool) error {
+// isRateLimited is true when a rate limit has stopped any run.
+func (s *Service) runScripts(
+	ctx context.Context, bots []activeBot, source cause, isMatch func(api.FlowTrigger) bool,
+) (isRateLimited bool, err error) {
 	for _, installed := range slices.DeleteFunc(bots, func(b activeBot) bool { return !b.isFlowBot() }) {
 		definition, err := s.loadInstalledFlow(ctx, installed)
 		if err != nil {
-			return err
+			return false, err
 		}
 		for _, entry := range flow.ListEntries(definition, isMatch) {
-			if _, err := s.runOnce(ctx, installed, entry, source); err != nil {
-				return err
+			failureCode, err := s.runOnce(ctx, installed, entry, source)
+			if err != nil {
+				return false, err
+			}
+			if failureCode != nil && *failureCode == api.ErrorCodeRateLimited {
+				isRateLimited = true
 			}
 		}
 	}
-	return nil
+	return isRateLimited, nil
 }
 
 func (s *Service) runKeywordScripts(ctx context.Context, messageID uuid.UUID) error {
@@ -64,9 +71,10 @@ func (s *Service) runKeywordScripts(ctx context.Context, messageID uuid.UUID) er
 		return err
 	}
 	source := cause{id: stored.ID, actorID: stored.AuthorID, channelID: stored.ChannelID, target: target{stored.AuthorID, stored.ChannelID, stored.ID}}
-	return s.runScripts(ctx, bots, source, func(trigger api.FlowTrigger) bool {
+	_, err = s.runScripts(ctx, bots, source, func(trigger api.FlowTrigger) bool {
 		return trigger.Type == api.FlowTriggerTypeKeyword && flow.ContainsKeyword(stored.Content, trigger.Keywords)
 	})
+	return err
 }
 
 // listKeywordBots returns the bots with keyword scripts that can view a person's message. Its author
@@ -97,12 +105,26 @@ func (s *Service) listKeywordBots(ctx context.Context, stored database.Message) 
 }
 
 func (s *Service) runJoinScripts(ctx context.Context, join joinPayload) error {
+	if join.DeferralCount > 0 {
+		switch _, err := s.Permissions.GetTarget(ctx, join.UserID, join.ServerID); {
+		case isRefusal(err):
+			return nil // The member has left, or was removed.
+		case err != nil:
+			return err
+		}
+	}
 	bots, err := s.listActiveBots(ctx, join.ServerID, nil)
 	if err != nil {
 		return err
 	}
 	source := cause{id: join.ID, actorID: join.UserID, target: target{UserID: join.UserID}}
-	return s.runScripts(ctx, bots, source, func(trigger api.FlowTrigger) bool { return trigger.Type == api.FlowTriggerTypeMemberJoined })
+	isRateLimited, err := s.runScripts(ctx, bots, source, func(trigger api.FlowTrigger) bool {
+		return trigger.Type == api.FlowTriggerTypeMemberJoined
+	})
+	if isRateLimited {
+		s.deferJoin(ctx, join)
+	}
+	return err
 }
 
 // runAddedScripts only logs a failure, because the bot is installed regardless.
@@ -110,7 +132,7 @@ func (s *Service) runAddedScripts(ctx context.Context, installer api.Caller, ser
 	bots, err := s.listActiveBots(ctx, serverID, &botID)
 	if err == nil {
 		source := cause{id: uuid.New(), actorID: installer.UserID}
-		err = s.runScripts(ctx, bots, source, func(trigger api.FlowTrigger) bool { return trigger.Type == api.FlowTriggerTypeBotAdded })
+		_, err = s.runScripts(ctx, bots, source, func(trigger api.FlowTrigger) bool { return trigger.Type == api.FlowTriggerTypeBotAdded })
 	}
 	if err != nil {
 		s.Logger.ErrorContext(ctx, "botAdded scripts not run", "error", err)

@@ -150,6 +150,16 @@ func (b *Backend) EnqueueTask(taskType string) {
 	require.NoError(b.t, queue.Enqueue(b.t.Context(), taskType, nil))
 }
 
+// RunScheduledBulkTasks runs the delayed tasks of the bulk queue now, and returns their number.
+func (b *Backend) RunScheduledBulkTasks() int {
+	b.t.Helper()
+	queueName := task.ListQueueNames(b.Sandbox.KeyPrefix)[1]
+	taskCount, err := asynq.NewInspectorFromRedisClient(b.Redis).RunAllScheduledTasks(queueName)
+	require.NoError(b.t, err)
+	b.WaitForIdleQueue()
+	return taskCount
+}
+
 // WaitUntil polls condition on the test's goroutine, and fails the test after Timeout.
 func (b *Backend) WaitUntil(description string, condition func() bool) {
 	b.t.Helper()

@@ -35,14 +35,19 @@ type interpreter struct {
 	environment Environment
 	variables   Variables
 	steps       []api.FlowStep
+	// completedSteps are those of an earlier attempt. The run starts with the same steps.
+	completedSteps []api.FlowStep
 }
 
 // Run runs the blocks of entry in order until one fails, and returns the steps, that one included.
-// The steps hold the texts of the run.
-func Run(ctx context.Context, entry Entry, variables Variables, environment Environment) ([]api.FlowStep, error) {
+// The steps hold the texts of the run. It takes the branches of completedSteps, and does not repeat
+// their actions.
+func Run(
+	ctx context.Context, entry Entry, variables Variables, environment Environment, completedSteps []api.FlowStep,
+) ([]api.FlowStep, error) {
 	variables.Values = maps.Clone(variables.Values)
 	variables.Values[api.FlowVariableChoice] = variables.fillText(entry.Label, api.MaxComponentLabelLength)
-	run := &interpreter{environment: environment, variables: variables, steps: []api.FlowStep{}}
+	run := &interpreter{environment: environment, variables: variables, steps: []api.FlowStep{}, completedSteps: completedSteps}
 	err := run.runBlocks(ctx, entry.Blocks)
 	return run.steps, err
 }
@@ -50,7 +55,10 @@ func Run(ctx context.Context, entry Entry, variables Variables, environment Envi
 func (i *interpreter) runBlocks(ctx context.Context, blocks []api.FlowBlock) error {
 	for _, block := range blocks {
 		runBlock := i.runAction
-		if isCondition(block.Type) {
+		switch {
+		case len(i.steps) < len(i.completedSteps):
+			runBlock = i.replayStep
+		case isCondition(block.Type):
 			runBlock = i.runCondition
 		}
 		if err := runBlock(ctx, block); err != nil {
@@ -58,6 +66,15 @@ func (i *interpreter) runBlocks(ctx context.Context, blocks []api.FlowBlock) err
 		}
 	}
 	return nil
+}
+
+func (i *interpreter) replayStep(ctx context.Context, block api.FlowBlock) error {
+	step := i.completedSteps[len(i.steps)]
+	i.steps = append(i.steps, step)
+	if step.IsMet == nil {
+		return nil
+	}
+	return i.runBranch(ctx, block, *step.IsMet)
 }
 
 func (i *interpreter) runCondition(ctx context.Context, block api.FlowBlock) (err error) {
@@ -68,14 +85,17 @@ func (i *interpreter) runCondition(ctx context.Context, block api.FlowBlock) (er
 		isMet = i.environment.IsInChannel(block.ChannelName)
 	}
 	i.steps = append(i.steps, api.FlowStep{BlockID: block.ID, Type: block.Type, IsMet: &isMet})
-	switch {
-	case err != nil:
+	if err != nil {
 		return err
-	case isMet:
-		return i.runBlocks(ctx, block.ThenBlocks)
-	default:
-		return i.runBlocks(ctx, block.ElseBlocks)
 	}
+	return i.runBranch(ctx, block, isMet)
+}
+
+func (i *interpreter) runBranch(ctx context.Context, condition api.FlowBlock, isMet bool) error {
+	if isMet {
+		return i.runBlocks(ctx, condition.ThenBlocks)
+	}
+	return i.runBlocks(ctx, condition.ElseBlocks)
 }
 
 func (i *interpreter) runAction(ctx context.Context, block api.FlowBlock) error {
@@ -118,7 +138,7 @@ func Simulate(ctx context.Context, request api.FlowTestRequest, userName string)
 	return Run(ctx, entries[0], Variables{Values: map[api.FlowVariable]string{
 		api.FlowVariableUser: userName, api.FlowVariableTarget: userName, api.FlowVariableText: request.Text,
 		api.FlowVariableServer: request.ServerName, api.FlowVariableChannel: NormalizeChannelName(request.ChannelName),
-	}}, environment)
+	}}, environment, nil)
 }
 
 func (s simulation) HasRole(_ context.Context, roleName string) (bool, error) {

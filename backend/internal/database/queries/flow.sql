@@ -32,6 +32,15 @@ INSERT INTO flow_runs (id, bot_id, server_id, version, trigger_type, start_id, s
 VALUES (@id, @bot_id, @server_id, @version, @trigger_type, @start_id, @now)
 ON CONFLICT DO NOTHING;
 
+-- name: ResumeFlowRun :one
+-- Restarts a run of the given version that a rate limit has stopped, and returns its previous steps.
+UPDATE flow_runs SET steps = NULL, error_code = NULL
+FROM (
+    SELECT r.id, r.steps FROM flow_runs r WHERE r.id = @id AND r.version = @version AND r.error_code = 'rate_limited' FOR UPDATE
+) stopped
+WHERE flow_runs.id = stopped.id
+RETURNING stopped.steps;
+
 -- name: EndFlowRun :exec
 UPDATE flow_runs SET steps = @steps, error_code = @error_code, duration_ms = @duration_ms WHERE id = @id;
 
@@ -52,7 +61,8 @@ DELETE FROM flow_runs WHERE started_at <= @started_before;
 
 -- name: CreateFlowTarget :exec
 -- Inserts no row for a deleted channel.
-INSERT INTO flow_targets (client_id, channel_id, target) SELECT @client_id, id, @target FROM channels WHERE id = @channel_id;
+INSERT INTO flow_targets (client_id, channel_id, target) SELECT @client_id, id, @target FROM channels WHERE id = @channel_id
+ON CONFLICT DO NOTHING;
 
 -- name: GetFlowTarget :one
 SELECT target FROM flow_targets WHERE client_id = @client_id;
