@@ -71,6 +71,9 @@ func (s *Service) erase(ctx context.Context, userID uuid.UUID) error {
 	if err := s.Servers.EraseIcons(ctx, userID); err != nil {
 		return err
 	}
+	if err := s.RevokeGrants(ctx, userID); err != nil {
+		return err
+	}
 	if err := s.deleteRows(ctx, userID); err != nil {
 		return err
 	}

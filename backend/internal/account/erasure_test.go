@@ -36,6 +36,17 @@ func TestErasureLeavesNoPersonalDataInAnyStore(t *testing.T) {
 	assert.Empty(t, listObjects(t, b))
 }
 
+func TestErasureRevokesGrantOfLinkedAccount(t *testing.T) {
+	b := testsupport.StartWithProviders(t)
+	player := b.SignUp("player")
+	player.LinkAccount(api.LinkProviderGame, "gamer")
+
+	player.DeleteAccount()
+	sweepAfter(b, 30*day)
+
+	assert.True(t, b.Providers.Services[api.LinkProviderGame].IsGrantExpired("gamer"))
+}
+
 func TestErasureLeavesReferencesOnlyInSharedHistory(t *testing.T) {
 	b := testsupport.StartWithProviders(t)
 	subject, _ := createActiveUser(b)

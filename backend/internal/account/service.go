@@ -41,6 +41,8 @@ type Service struct {
 	ExportLimiter, DownloadLimiter *ratelimit.Limiter
 	// DisconnectBots stops the bots of a deleted account, and EraseBots erases them.
 	DisconnectBots, EraseBots func(ctx context.Context, ownerID uuid.UUID) error
+	// RevokeGrants ends the access to the linked accounts of an erased account.
+	RevokeGrants func(ctx context.Context, userID uuid.UUID) error
 }
 
 // PreviewDeletion describes what deleting the caller's account now would do.

@@ -34,16 +34,6 @@ func (n *node) wireAccounts(shared sharedServices, wired *features) error {
 		DB: n.db, Events: shared.events, Icons: routes.serverHandler.Service.GetIconStore(), Users: routes.userHandler.Service,
 	}
 
-	routes.accountHandler.Service = &account.Service{
-		DB: n.db, Redis: n.redis, KeyPrefix: n.Config.RedisKeyPrefix, Clock: n.Clock, Logger: n.Logger,
-		Events: shared.events, Tasks: shared.tasks, Bucket: shared.bucket,
-		Sessions: wired.sessions, Servers: routes.serverHandler.Service,
-		DisconnectBots: routes.botHandler.Service.DisconnectOwned, EraseBots: routes.botHandler.Service.EraseOwned,
-		ExportLimiter:   shared.limits.NewLimiter("export-create", settings.DataExport),
-		DownloadLimiter: shared.limits.NewLimiter("export-download", settings.DataDownload),
-	}
-	routes.accountHandler.Service.RegisterTasks(shared.tasks)
-
 	flows := &oauthflow.Store{
 		Redis: n.redis, KeyPrefix: n.Config.RedisKeyPrefix, Clock: n.Clock, Cipher: shared.keys.OAuthFlow,
 		ReturnURLs:     settings.ReturnURLs,
@@ -70,6 +60,17 @@ func (n *node) wireAccounts(shared sharedServices, wired *features) error {
 	routes.linkedAccountHandler.Service.RegisterTasks(shared.tasks)
 	routes.config.LinkProviders = routes.linkedAccountHandler.Service.ListProviders()
 	routes.questHandler.Service.HasGameStore = settings.GameStore.IsConfigured()
+
+	routes.accountHandler.Service = &account.Service{
+		DB: n.db, Redis: n.redis, KeyPrefix: n.Config.RedisKeyPrefix, Clock: n.Clock, Logger: n.Logger,
+		Events: shared.events, Tasks: shared.tasks, Bucket: shared.bucket,
+		Sessions: wired.sessions, Servers: routes.serverHandler.Service,
+		DisconnectBots: routes.botHandler.Service.DisconnectOwned, EraseBots: routes.botHandler.Service.EraseOwned,
+		RevokeGrants:    routes.linkedAccountHandler.Service.RevokeGrants,
+		ExportLimiter:   shared.limits.NewLimiter("export-create", settings.DataExport),
+		DownloadLimiter: shared.limits.NewLimiter("export-download", settings.DataDownload),
+	}
+	routes.accountHandler.Service.RegisterTasks(shared.tasks)
 	return nil
 }
 

@@ -97,6 +97,22 @@ func TestLinkingAgainReplacesAccount(t *testing.T) {
 	assert.Nil(t, links[0].Activity)
 }
 
+func TestLinkingAnotherAccountRevokesPreviousGrant(t *testing.T) {
+	f := startFixture(t, game)
+
+	f.player.LinkAccount(game, "smurf")
+
+	assert.True(t, f.service.IsGrantExpired(accountName))
+}
+
+func TestLinkingSameAccountKeepsGrant(t *testing.T) {
+	f := startFixture(t, game)
+
+	f.player.LinkAccount(game, accountName)
+
+	assert.False(t, f.service.IsGrantExpired(accountName))
+}
+
 func TestUnreachableProviderIsReported(t *testing.T) {
 	f := startFixture(t, game)
 	result := f.Authorize(f.player.StartLink(music), accountName)

@@ -102,6 +102,10 @@ func (s *Service) Link(
 		return api.LinkedAccount{}, oauthflow.ExposeProviderError(ctx, s.Logger, flow.Provider, err)
 	}
 
+	previousLinks, err := s.DB.ListLinkedAccounts(ctx, caller.UserID)
+	if err != nil {
+		return api.LinkedAccount{}, fmt.Errorf("list linked accounts: %w", err)
+	}
 	link, err := s.DB.ReplaceLinkedAccount(ctx, database.ReplaceLinkedAccountParams{
 		UserID: caller.UserID, Provider: string(kind), ExternalID: account.ID, Now: s.Clock.Now(),
 		DisplayName:     cmp.Or(cleanText(account.Name), cleanText(account.ID)),
@@ -113,6 +117,12 @@ func (s *Service) Link(
 	}
 	if err != nil {
 		return api.LinkedAccount{}, fmt.Errorf("store linked account: %w", err)
+	}
+	for _, previous := range previousLinks {
+		// Old and new tokens of the same account can share a grant.
+		if previous.Provider == link.Provider && previous.ExternalID != link.ExternalID {
+			s.revokeGrant(ctx, previous)
+		}
 	}
 	if err := s.publishChange(ctx, caller.UserID, kind); err != nil {
 		return api.LinkedAccount{}, err
@@ -132,6 +142,18 @@ func (s *Service) Unlink(ctx context.Context, caller api.Caller, kind api.LinkPr
 	err = s.publishChange(ctx, caller.UserID, kind)
 	s.revokeGrant(ctx, link)
 	return err
+}
+
+// RevokeGrants asks the providers to revoke the tokens of all of a user's accounts.
+func (s *Service) RevokeGrants(ctx context.Context, userID uuid.UUID) error {
+	links, err := s.DB.ListLinkedAccounts(ctx, userID)
+	if err != nil {
+		return fmt.Errorf("list linked accounts: %w", err)
+	}
+	for _, link := range links {
+		s.revokeGrant(ctx, link)
+	}
+	return nil
 }
 
 // revokeGrant only logs a failure, because a provider must not be able to prevent unlinking.
