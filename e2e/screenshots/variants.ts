@@ -42,17 +42,20 @@ function setTextScale(page: Page, scale: number) {
       const maxFactor = allowFontScaling === false ? 1 : maxFontSizeMultiplier;
       return maxFactor ?? (fiber.return ? findMaxFactor(fiber.return) : Infinity);
     };
-    for (const element of document.querySelectorAll<HTMLElement>(
-      '[style*="font-size"]:not(svg *)',
-    )) {
-      if (!element.style.fontFamily.includes('Material')) {
-        const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber'));
-        const factor = Math.min(systemFactor, findMaxFactor(element[fiberKey]));
-        element.dataset.baseFont ??= `${element.style.fontSize} ${element.style.lineHeight}`;
-        const [size, lineHeight] = element.dataset.baseFont.split(' ').map(parseFloat);
-        element.style.fontSize = `${size * factor}px`;
-        element.style.lineHeight = lineHeight ? `${lineHeight * factor}px` : '';
-      }
+    // react-native-web gives the root of each text and each input a `dir` attribute.
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] *')].filter(
+      element => !getComputedStyle(element).fontFamily.includes('Material'),
+    );
+    for (const element of texts) {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.dataset.baseFont ??= `${fontSize} ${lineHeight}`;
+    }
+    for (const element of texts) {
+      const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber'));
+      const factor = Math.min(systemFactor, findMaxFactor(element[fiberKey]));
+      const [size, lineHeight] = element.dataset.baseFont.split(' ').map(parseFloat);
+      element.style.fontSize = `${size * factor}px`;
+      element.style.lineHeight = lineHeight ? `${lineHeight * factor}px` : '';
     }
   }, scale);
 }
