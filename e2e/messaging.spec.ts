@@ -90,6 +90,20 @@ test('reactions of two members add up live, and one is taken back', async ({ ope
   await expect(phone.getButton('😎, 1 reaction')).toBeVisible();
 });
 
+test('an emoji from the sheet is sent where the cursor was', async ({ openPhone }) => {
+  const { owner, channelId } = await createCommunity();
+  const phone = await openPhone({ user: owner });
+  await phone.openChannel();
+  await phone.getField('Message #general').pressSequentially('gg!');
+  await phone.page.keyboard.press('ArrowLeft');
+
+  await phone.getButton('Insert emoji').click();
+  await phone.getButton('🏆').click();
+  await phone.getButton('Send').click();
+
+  await expect.poll(() => owner.listContents(channelId)).toEqual(['gg🏆!']);
+});
+
 test('a rejected reaction is undone and reported', async ({ openPhone }) => {
   const { owner, member, channelId } = await createCommunity();
   await member.sendMessage(channelId, 'ace');

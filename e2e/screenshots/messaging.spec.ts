@@ -43,6 +43,9 @@ test('rich messages', async ({ openPhone }) => {
   await phone.getField('Message #general').fill('thanks @');
   await captureScreen(phone, 'composer-reply');
   await phone.getField('Message #general').fill('');
+  await phone.getButton('Insert emoji').click();
+  await captureScreen(phone, 'composer-emoji');
+  await phone.getButton('🏆').click();
   await phone.getButton('Open ace.png').click();
   await captureScreen(phone, 'image-viewer');
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildChannel, buildMessage, buildServer } from '@test/factories';
-import { prepareSignedInApp, pressButton } from '@test/launchApp';
+import { enterText, prepareSignedInApp, pressButton } from '@test/launchApp';
 
 const photo = {
   name: 'ace.png',
@@ -62,4 +62,27 @@ test('drops a reply target that is deleted', async () => {
   app.emit('message:delete', { channelId: 'channel-1', id: 'message-1' });
 
   await waitFor(() => expect(screen.queryByText('Replying to toastie')).toBeNull());
+});
+
+test('appends an emoji to a draft without a cursor', async () => {
+  await openChannel();
+  await enterText('Message #general', 'gg');
+
+  await pressButton('Insert emoji');
+  await pressButton('🏆');
+
+  expect(screen.getByDisplayValue('gg🏆')).toBeOnTheScreen();
+});
+
+test('replaces the selected text with an emoji', async () => {
+  await openChannel();
+  await enterText('Message #general', 'nice shot there');
+  fireEvent(screen.getByLabelText('Message #general'), 'selectionChange', {
+    nativeEvent: { selection: { start: 5, end: 9 } },
+  });
+
+  await pressButton('Insert emoji');
+  await pressButton('🎯');
+
+  expect(screen.getByDisplayValue('nice 🎯 there')).toBeOnTheScreen();
 });

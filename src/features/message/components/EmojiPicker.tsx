@@ -16,17 +16,18 @@ const GROUP_NAMES = Object.keys(EMOJI_GROUPS) as (keyof typeof EMOJI_GROUPS)[];
 
 interface EmojiTileProps {
   emoji: string;
-  reactions: readonly Reaction[];
+  /** Present when the tile toggles a reaction to a message. */
+  reactions?: readonly Reaction[];
   onPress: (emoji: string) => void;
 }
 
 function EmojiTile({ emoji, reactions, onPress }: EmojiTileProps): ReactElement {
   const { t } = useTranslation();
-  const isOwn = reactions.some(reaction => reaction.emoji === emoji && reaction.isOwn);
+  const isOwn = reactions?.some(reaction => reaction.emoji === emoji && reaction.isOwn);
   return (
     <View className="w-1/6 p-1">
       <Touchable
-        aria-label={t(isOwn ? 'reaction.remove' : 'reaction.add', { emoji })}
+        aria-label={reactions ? t(isOwn ? 'reaction.remove' : 'reaction.add', { emoji }) : emoji}
         onPress={() => onPress(emoji)}
         className={clsx(
           TILE_CLASSES,
@@ -79,16 +80,35 @@ export function QuickReactions({ message, onShowMore, onDone }: QuickReactionsPr
   );
 }
 
-interface EmojiSheetProps {
+interface ReactionSheetProps {
   message: Schemas['Message'];
   onClose: () => void;
 }
 
-export function EmojiSheet({ message, onClose }: EmojiSheetProps): ReactElement {
+export function ReactionSheet({ message, onClose }: ReactionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { reactions, toggleReaction } = useReactions(message);
   return (
-    <Sheet label={t('reaction.pick')} onClose={onClose}>
+    <EmojiSheet
+      label={t('reaction.pick')}
+      reactions={reactions}
+      onSelect={toggleReaction}
+      onClose={onClose}
+    />
+  );
+}
+
+interface EmojiSheetProps {
+  label: string;
+  reactions?: readonly Reaction[];
+  onSelect: (emoji: string) => void;
+  onClose: () => void;
+}
+
+export function EmojiSheet({ label, reactions, onSelect, onClose }: EmojiSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet label={label} onClose={onClose}>
       {close =>
         GROUP_NAMES.map(name => (
           <View key={name} className="gap-1">
@@ -103,7 +123,7 @@ export function EmojiSheet({ message, onClose }: EmojiSheetProps): ReactElement 
                   reactions={reactions}
                   onPress={() => {
                     close();
-                    toggleReaction(emoji);
+                    onSelect(emoji);
                   }}
                 />
               ))}

@@ -16,7 +16,7 @@ import { buildReplyPreview } from '../messagePreview';
 import type { MessageRowModel } from '../messageRows';
 import type { MessageText } from '../services/Outbox';
 import { Composer } from './Composer';
-import { EmojiSheet } from './EmojiPicker';
+import { ReactionSheet } from './EmojiPicker';
 import { MessageActionsSheet } from './MessageActionsSheet';
 import { MessageEditor } from './MessageEditor';
 import { MessageList, type MessageListHandle } from './MessageList';
@@ -142,7 +142,7 @@ export function InteractiveConversation({
         />
       )}
       {reactionTarget && !selectedRow && (
-        <EmojiSheet message={reactionTarget} onClose={() => setReactionTarget(null)} />
+        <ReactionSheet message={reactionTarget} onClose={() => setReactionTarget(null)} />
       )}
       {deletedMessageId !== null && (
         <ConfirmDialog

@@ -19,6 +19,7 @@ import {
   NO_MENTIONS,
 } from '../mentions';
 import type { MessageText } from '../services/Outbox';
+import { EmojiButton } from './EmojiButton';
 import { MentionSuggestions } from './MentionSuggestions';
 
 /** The counter appears when fewer code points than this remain. */
@@ -59,6 +60,7 @@ export function MessageInput({
 }: MessageInputProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
+  const selectionRef = useRef<{ start: number; end: number }>(null);
   const [cursorIndex, setCursorIndex] = useState(0);
   const mentionQuery = findMentionQuery(text, cursorIndex);
   const suggestions = useMentionSuggestions(channelId, mentionQuery);
@@ -86,6 +88,13 @@ export function MessageInput({
     inputRef.current?.focus();
   }
 
+  function insertEmoji(emoji: string): void {
+    const { start = text.length, end = text.length } = selectionRef.current ?? {};
+    const prefix = text.slice(0, start) + emoji;
+    selectionRef.current = { start: prefix.length, end: prefix.length };
+    changeText(prefix + text.slice(end), prefix.length);
+  }
+
   return (
     <View className="gap-1.5">
       {suggestions && <MentionSuggestions suggestions={suggestions} onSelect={insertMention} />}
@@ -101,17 +110,23 @@ export function MessageInput({
       )}
       <View className="flex-row items-end gap-2">
         {leading}
-        <TextInput
-          ref={inputRef}
-          {...inputColorProps}
-          aria-label={label}
-          placeholder={label}
-          value={text}
-          onChangeText={nextText => changeText(nextText, findEditEndIndex(text, nextText))}
-          multiline
-          className="max-h-36 min-h-composer min-w-0 flex-1 rounded-cardLarge bg-surface2 px-4 py-3.5"
-          style={inputTextStyle}
-        />
+        <View className="flex-1 flex-row items-end rounded-cardLarge bg-surface2 ps-4">
+          <TextInput
+            ref={inputRef}
+            {...inputColorProps}
+            aria-label={label}
+            placeholder={label}
+            value={text}
+            onChangeText={nextText => changeText(nextText, findEditEndIndex(text, nextText))}
+            onSelectionChange={({ nativeEvent }) => {
+              selectionRef.current = nativeEvent.selection;
+            }}
+            multiline
+            className="max-h-36 min-h-composer min-w-0 flex-1 py-3.5"
+            style={inputTextStyle}
+          />
+          <EmojiButton onSelect={insertEmoji} />
+        </View>
         {submitReplacement ?? (
           <Touchable
             aria-label={submitLabel}
