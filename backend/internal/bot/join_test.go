@@ -105,6 +105,17 @@ func TestRunOfReplacedVersionIsNotResumed(t *testing.T) {
 	assert.Equal(t, "Hi first", getLastMessage(c).Content)
 }
 
+func TestDeferredJoinStartsNoScriptOfLaterBot(t *testing.T) {
+	c, _ := joinPastSendLimit(t, greetingBlock)
+	c.InstallFlow(api.FlowScript{
+		Trigger: api.FlowTrigger{ID: "joined", Type: api.FlowTriggerTypeMemberJoined}, Blocks: []api.FlowBlock{warnBlock},
+	})
+
+	retryAfterSendWindow(c)
+
+	assert.Zero(t, c.CountRows("warnings"))
+}
+
 func TestJoinIsDeferredFiveTimes(t *testing.T) {
 	c, _ := joinPastSendLimit(t, greetingBlock)
 

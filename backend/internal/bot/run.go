@@ -15,7 +15,7 @@ import (
 	"fivestack/backend/internal/database"
 )
 
-// runOnce runs entry and logs the run, unless source has already started it. An interrupted run is
+// runOnce runs entry and logs the run, unless recordStart refuses it. A run that a crash interrupts is
 // not resumed: a retry must never repeat an action. failureCode says why the run stopped.
 func (s *Service) runOnce(ctx context.Context, installed activeBot, entry flow.Entry, source cause) (failureCode *api.ErrorCode, err error) {
 	installation := installed.BotInstallation
@@ -45,14 +45,14 @@ func (s *Service) runOnce(ctx context.Context, installed activeBot, entry flow.E
 	})
 }
 
-// recordStart reports whether the run is new, or is a join's run that a rate limit has stopped. The
-// latter continues at the refused block, which had no effect.
+// recordStart reports whether the run may start. A deferred cause starts no new run. It continues
+// one that a rate limit has stopped, at the refused block, which had no effect.
 func (e *execution) recordStart(ctx context.Context, entry flow.Entry, version int) (isStarted bool, err error) {
-	rowCount, err := e.DB.CreateFlowRun(ctx, database.CreateFlowRunParams{
-		ID: e.runID, BotID: e.bot.UserID, ServerID: e.serverID, Version: version,
-		TriggerType: string(entry.Type), StartID: entry.ID, Now: e.Clock.Now(),
-	})
-	if err != nil || rowCount > 0 || entry.Type != api.FlowTriggerTypeMemberJoined {
+	if !e.isDeferred {
+		rowCount, err := e.DB.CreateFlowRun(ctx, database.CreateFlowRunParams{
+			ID: e.runID, BotID: e.bot.UserID, ServerID: e.serverID, Version: version,
+			TriggerType: string(entry.Type), StartID: entry.ID, Now: e.Clock.Now(),
+		})
 		return rowCount > 0, err
 	}
 	encodedSteps, err := e.DB.ResumeFlowRun(ctx, database.ResumeFlowRunParams{ID: e.runID, Version: version})

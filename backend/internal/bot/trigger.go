@@ -24,6 +24,8 @@ type cause struct {
 	channelID uuid.UUID
 	text      string
 	target    target
+	// isDeferred is true when the event is processed again because of a rate limit.
+	isDeferred bool
 }
 
 // target is what moderation blocks apply to. An absent id is uuid.Nil.
@@ -45,12 +47,12 @@ func (s *Service) runScripts(
 	for _, installed := range slices.DeleteFunc(bots, func(b activeBot) bool { return !b.isFlowBot() }) {
 		definition, err := s.loadInstalledFlow(ctx, installed)
 		if err != nil {
-			return false, err
+			return isRateLimited, err
 		}
 		for _, entry := range flow.ListEntries(definition, isMatch) {
 			failureCode, err := s.runOnce(ctx, installed, entry, source)
 			if err != nil {
-				return false, err
+				return isRateLimited, err
 			}
 			if failureCode != nil && *failureCode == api.ErrorCodeRateLimited {
 				isRateLimited = true
@@ -105,7 +107,8 @@ func (s *Service) listKeywordBots(ctx context.Context, stored database.Message) 
 }
 
 func (s *Service) runJoinScripts(ctx context.Context, join joinPayload) error {
-	if join.DeferralCount > 0 {
+	source := cause{id: join.ID, actorID: join.UserID, target: target{UserID: join.UserID}, isDeferred: join.DeferralCount > 0}
+	if source.isDeferred {
 		switch _, err := s.Permissions.GetTarget(ctx, join.UserID, join.ServerID); {
 		case isRefusal(err):
 			return nil // The member has left, or was removed.
@@ -117,7 +120,6 @@ func (s *Service) runJoinScripts(ctx context.Context, join joinPayload) error {
 	if err != nil {
 		return err
 	}
-	source := cause{id: join.ID, actorID: join.UserID, target: target{UserID: join.UserID}}
 	isRateLimited, err := s.runScripts(ctx, bots, source, func(trigger api.FlowTrigger) bool {
 		return trigger.Type == api.FlowTriggerTypeMemberJoined
 	})
